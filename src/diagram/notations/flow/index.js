@@ -1,0 +1,3 @@
+import { flowChart } from './flowChart';
+
+export const FLOW_NOTATIONS = [flowChart];

@@ -1,0 +1,81 @@
+import { getBoundingBox } from '../geometry';
+
+// Paint order. Containers come first, outermost first, at their nesting depth.
+const OVERLAY_LAYER = 1000;
+const NODE_LAYER = 1001;
+const EDGE_LAYER = 1002;
+const BOUNDARY_LAYER = 1003;
+
+function getObjectLayer(measurement, measurementsById) {
+  const { role } = measurement.objectType;
+  if (role === 'boundary') {
+    return BOUNDARY_LAYER;
+  }
+  if (role === 'overlay') {
+    return OVERLAY_LAYER;
+  }
+  if (!measurement.metrics.padding) {
+    return NODE_LAYER;
+  }
+  const parent = measurementsById.get(measurement.object.parentId);
+  return parent ? getObjectLayer(parent, measurementsById) + 1 : 0;
+}
+
+function buildObjectItem(measurement, { x, y, width, height, label }, layer) {
+  const frame = { x, y, width, height };
+  return {
+    id: measurement.object.id,
+    kind: 'object',
+    layer,
+    isContainer: layer <= OVERLAY_LAYER,
+    frame,
+    labelFrame: label,
+    bounds: label ? getBoundingBox([frame, label]) : frame,
+    measurement,
+  };
+}
+
+function buildEdgeItem(
+  measurement,
+  { points, label, sourceLabel, targetLabel },
+) {
+  return {
+    id: measurement.id,
+    kind: measurement.kind,
+    layer: EDGE_LAYER,
+    points,
+    labelFrame: label,
+    sourceLabelFrame: sourceLabel,
+    targetLabelFrame: targetLabel,
+    bounds: getBoundingBox(points.concat(label, sourceLabel, targetLabel)),
+    measurement,
+  };
+}
+
+/**
+ * Joins the results of measureModel and computeLayout into { width, height, items, itemsById }.
+ * `items` is in paint order. drawItem gives an item's primitives, so items off screen cost none.
+ */
+export function buildScene({ objects, edges }, layout) {
+  const measurementsById = new Map(
+    objects.map(measurement => [measurement.object.id, measurement]),
+  );
+  const items = [
+    ...objects.map(measurement =>
+      buildObjectItem(
+        measurement,
+        layout.nodes.get(measurement.object.id),
+        getObjectLayer(measurement, measurementsById),
+      ),
+    ),
+    ...edges.map(measurement =>
+      buildEdgeItem(measurement, layout.edges.get(measurement.id)),
+    ),
+  ].sort((a, b) => a.layer - b.layer);
+  return {
+    width: layout.width,
+    height: layout.height,
+    items,
+    itemsById: new Map(items.map(item => [item.id, item])),
+  };
+}

@@ -1,0 +1,63 @@
+import { drawEdge } from '../shapes/drawEdge';
+import { buildEllipsePath } from '../shapes/paths';
+import { drawPath, drawTextBlock } from '../shapes/primitives';
+
+const LINK_MARKER_SIZE = 16;
+
+/** An arrow in a disc at the bottom right corner marks an object that links to another diagram. */
+function drawLinkMarker({ width, height }, stroke) {
+  const x = width - LINK_MARKER_SIZE * 0.75;
+  const y = height - LINK_MARKER_SIZE * 0.75;
+  const disc = buildEllipsePath({
+    x,
+    y,
+    width: LINK_MARKER_SIZE,
+    height: LINK_MARKER_SIZE,
+  });
+  return [
+    drawPath(disc, { fill: stroke, stroke: 'surface' }),
+    drawPath(`M${x + 5.5} ${y + 10.5}l5 -5m-4 0h4v4`, { stroke: 'surface' }),
+  ];
+}
+
+function drawObjectItem({ frame, labelFrame, measurement }) {
+  const { object, shape, metrics, content } = measurement;
+  const size = { width: frame.width, height: frame.height };
+  const label = labelFrame
+    ? drawTextBlock(metrics.label, {
+        ...labelFrame,
+        x: labelFrame.x - frame.x,
+        y: labelFrame.y - frame.y,
+      })
+    : [];
+  const linkMarker = object.linkedDiagramId
+    ? drawLinkMarker(size, content.stroke)
+    : [];
+  return {
+    x: frame.x,
+    y: frame.y,
+    primitives: shape.draw(size, metrics, content).concat(label, linkMarker),
+  };
+}
+
+function drawEdgeLabel(block, frame) {
+  return frame ? drawTextBlock(block, frame, { fill: 'textMuted' }) : [];
+}
+
+function drawEdgeItem(item) {
+  const { style, label, sourceLabel, targetLabel } = item.measurement;
+  return {
+    x: 0,
+    y: 0,
+    primitives: drawEdge(item.points, style).concat(
+      drawEdgeLabel(label, item.labelFrame),
+      drawEdgeLabel(sourceLabel, item.sourceLabelFrame),
+      drawEdgeLabel(targetLabel, item.targetLabelFrame),
+    ),
+  };
+}
+
+/** Returns { x, y, primitives } for a scene item. The primitives are relative to `x`, `y`. */
+export function drawItem(item) {
+  return item.kind === 'object' ? drawObjectItem(item) : drawEdgeItem(item);
+}

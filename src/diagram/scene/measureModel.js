@@ -1,0 +1,64 @@
+import { listAncestors, listEdges } from '../model/queries';
+import { getNotation } from '../notations/registry';
+import { listVisibleObjects } from './listVisibleObjects';
+import { measureEdge } from './measureEdge';
+import { measureObject } from './measureObject';
+
+/** A tree stores only `parentId`; this derives the line from the parent to the object. */
+function createConnector(model, notation, { object, objectType }) {
+  return {
+    id: `connector:${object.id}`,
+    kind: 'connector',
+    sourceId: object.parentId,
+    targetId: object.id,
+    role: objectType.role === 'attachment' ? 'attachment' : 'flow',
+    isReversed: false,
+    style: notation.getConnectorStyle(object, model),
+    label: null,
+    sourceLabel: null,
+    targetLabel: null,
+  };
+}
+
+/** An edge to a hidden object ends on the collapsed ancestor; one that lies wholly inside it is omitted. */
+function listVisibleEdges(model, objects, languageOrder) {
+  const visibleIds = new Set(objects.map(({ object }) => object.id));
+  const getVisibleId = objectId =>
+    visibleIds.has(objectId)
+      ? objectId
+      : listAncestors(model, objectId).find(({ id }) => visibleIds.has(id)).id;
+  const edges = [];
+  for (const edge of listEdges(model)) {
+    const sourceId = getVisibleId(edge.sourceId);
+    const targetId = getVisibleId(edge.targetId);
+    if (sourceId === edge.sourceId && targetId === edge.targetId) {
+      edges.push(measureEdge(model, edge, languageOrder));
+    } else if (sourceId !== targetId) {
+      edges.push({
+        ...measureEdge(model, edge, languageOrder),
+        sourceId,
+        targetId,
+      });
+    }
+  }
+  return edges;
+}
+
+/** Returns the visible objects and edges with their text wrapped and their shapes sized. */
+export function measureModel(model, languageOrder) {
+  const notation = getNotation(model.diagram.type);
+  const objects = listVisibleObjects(model).map(object =>
+    measureObject(model, object, languageOrder),
+  );
+  const connectors = notation.isTree
+    ? objects
+        .filter(({ object }) => object.parentId)
+        .map(measurement => createConnector(model, notation, measurement))
+    : [];
+  return {
+    notation,
+    direction: model.diagram.layoutDirection,
+    objects,
+    edges: connectors.concat(listVisibleEdges(model, objects, languageOrder)),
+  };
+}

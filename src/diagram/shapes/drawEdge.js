@@ -1,0 +1,71 @@
+import { drawMarker } from './edgeMarkers';
+import { formatPoint } from './paths';
+import { drawPath, STROKE_WIDTH } from './primitives';
+
+const CORNER_RADIUS = 8;
+
+function formatPointToward(corner, neighbor, distance) {
+  const ratio =
+    distance / (Math.hypot(neighbor.x - corner.x, neighbor.y - corner.y) || 1);
+  return formatPoint(
+    corner.x + (neighbor.x - corner.x) * ratio,
+    corner.y + (neighbor.y - corner.y) * ratio,
+  );
+}
+
+/** Joins `points` with straight segments and rounded corners. */
+function buildRoundedPath(points) {
+  let d = `M${formatPoint(points[0].x, points[0].y)}`;
+  for (let index = 1; index < points.length - 1; index++) {
+    const previous = points[index - 1];
+    const corner = points[index];
+    const next = points[index + 1];
+    const radius = Math.min(
+      CORNER_RADIUS,
+      Math.hypot(corner.x - previous.x, corner.y - previous.y) / 2,
+      Math.hypot(next.x - corner.x, next.y - corner.y) / 2,
+    );
+    d += `L${formatPointToward(corner, previous, radius)}`;
+    d += `Q${formatPoint(corner.x, corner.y)} ${formatPointToward(corner, next, radius)}`;
+  }
+  const end = points[points.length - 1];
+  return `${d}L${formatPoint(end.x, end.y)}`;
+}
+
+/** Joins the two ends with one S-curve that leaves and arrives along `axis`. */
+function buildCurvedPath(points, axis) {
+  const start = points[0];
+  const end = points[points.length - 1];
+  const middle = (start[axis] + end[axis]) / 2;
+  const controlPoints = [
+    { ...start, [axis]: middle },
+    { ...end, [axis]: middle },
+    end,
+  ];
+  return `M${formatPoint(start.x, start.y)}C${controlPoints.map(({ x, y }) => formatPoint(x, y)).join(' ')}`;
+}
+
+/** Returns the primitives of an edge; the first is its line. See docs/notations.md for `style`. */
+export function drawEdge(points, style) {
+  const {
+    stroke = 'edge',
+    strokeWidth = STROKE_WIDTH,
+    dash = null,
+    sourceMarker = 'none',
+    targetMarker = 'none',
+  } = style;
+  const d = style.curveAxis
+    ? buildCurvedPath(points, style.curveAxis)
+    : buildRoundedPath(points);
+  const lines = style.isDouble
+    ? [
+        drawPath(d, { stroke, strokeWidth: 5 }),
+        drawPath(d, { stroke: 'surface', strokeWidth: 2.5 }),
+      ]
+    : [drawPath(d, { stroke, strokeWidth, dash })];
+  const lastIndex = points.length - 1;
+  return lines.concat(
+    drawMarker(sourceMarker, points[1], points[0], stroke),
+    drawMarker(targetMarker, points[lastIndex - 1], points[lastIndex], stroke),
+  );
+}

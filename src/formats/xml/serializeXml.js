@@ -1,0 +1,61 @@
+import { XMLBuilder } from 'fast-xml-parser';
+
+// XML 1.0 cannot hold most control characters or a lone surrogate, not even as a reference.
+const ILLEGAL_CHARACTER_PATTERN =
+  /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+const REFERENCES = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '"': '&quot;',
+  '\t': '&#9;',
+  '\n': '&#10;',
+  '\r': '&#13;',
+};
+
+function escapeValue(value, pattern) {
+  return String(value)
+    .replace(ILLEGAL_CHARACTER_PATTERN, '\ufffd')
+    .replace(pattern, character => REFERENCES[character]);
+}
+
+// The builder's own escaping leaves line breaks in attributes, which a parser turns into spaces.
+const BUILDER_OPTIONS = {
+  preserveOrder: true,
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  suppressEmptyNode: true,
+  suppressBooleanAttributes: false,
+  processEntities: false,
+  maxNestedTags: 1000,
+  tagValueProcessor: (name, value) => escapeValue(value, /[&<>\r]/g),
+  attributeValueProcessor: (name, value) => escapeValue(value, /[&<>"\t\n\r]/g),
+};
+
+/** `children` holds elements and strings. Null, undefined and false children, and null or undefined attributes, are omitted. */
+export function createXmlElement(name, attributes = {}, children = []) {
+  return { name, attributes, children };
+}
+
+function toBuilderNode(node) {
+  if (typeof node === 'string') {
+    return { '#text': node };
+  }
+  return {
+    [node.name]: node.children.filter(Boolean).map(toBuilderNode),
+    ':@': Object.fromEntries(
+      Object.entries(node.attributes).filter(
+        ([, value]) => value !== null && value !== undefined,
+      ),
+    ),
+  };
+}
+
+/** Adds no white space, so text is written exactly as given. */
+export function serializeXml(element) {
+  return new XMLBuilder(BUILDER_OPTIONS).build([toBuilderNode(element)]);
+}
+
+export function serializeXmlDocument(element) {
+  return `<?xml version="1.0" encoding="UTF-8"?>\n${serializeXml(element)}\n`;
+}
