@@ -1,7 +1,12 @@
+import { BPMN_NOTATIONS } from './bpmn';
 import { FLOW_NOTATIONS } from './flow';
 import { STRUCTURE_NOTATIONS } from './structure';
 
-export const NOTATIONS = [...FLOW_NOTATIONS, ...STRUCTURE_NOTATIONS];
+export const NOTATIONS = [
+  ...BPMN_NOTATIONS,
+  ...FLOW_NOTATIONS,
+  ...STRUCTURE_NOTATIONS,
+];
 
 /** The groups of the Diagram Type Picker, in order. */
 export const NOTATION_GROUPS = [

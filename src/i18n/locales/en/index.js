@@ -4,6 +4,7 @@ import canvas from './canvas.json';
 import common from './common.json';
 import editor from './editor.json';
 import examples from './examples.json';
+import exchange from './exchange.json';
 import exports from './exports.json';
 import flows from './flows.json';
 import icons from './icons.json';
@@ -27,6 +28,7 @@ export default {
   common,
   editor,
   examples,
+  exchange,
   exports,
   flows,
   icons,
