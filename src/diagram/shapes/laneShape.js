@@ -1,0 +1,125 @@
+import { inflateRectangle } from '../geometry';
+import { listChildren } from '../model/queries';
+import { wrapLabel } from '../text/wrapText';
+import { buildRectanglePath } from './paths';
+import { drawPath, drawTextBlock, STROKE_WIDTH } from './primitives';
+import { roundUpToEven } from './shapeFactories';
+
+const MIN_HEADER_THICKNESS = 32;
+const HEADER_PADDING = 7;
+const MIN_BODY_LENGTH = 200;
+const MIN_BREADTHS = { right: 112, down: 172 };
+const MAX_TEXT_WIDTHS = { right: 120, down: 152 };
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** Measures a pool or lane, whose header is at the left for direction `right` and on top for `down`. */
+export function measureBand(content) {
+  const { direction } = content;
+  const text = wrapLabel(content, {
+    maxWidth: MAX_TEXT_WIDTHS[direction],
+    font: 'bold',
+  });
+  const headerThickness = roundUpToEven(
+    Math.max(MIN_HEADER_THICKNESS, text.height + 2 * HEADER_PADDING),
+  );
+  const length = headerThickness + MIN_BODY_LENGTH;
+  const breadth = roundUpToEven(
+    Math.max(MIN_BREADTHS[direction], text.width + 4 * HEADER_PADDING),
+  );
+  return direction === 'right'
+    ? {
+        width: length,
+        height: breadth,
+        padding: { ...NO_PADDING, left: headerThickness },
+        text,
+      }
+    : {
+        width: breadth,
+        height: length,
+        padding: { ...NO_PADDING, top: headerThickness },
+        text,
+      };
+}
+
+/** Returns the header's rectangle, given the band's `size` and the result of measureBand. */
+export function getBandHeader(size, { padding }) {
+  return {
+    x: 0,
+    y: 0,
+    width: padding.left || size.width,
+    height: padding.top || size.height,
+  };
+}
+
+function drawLaneSymbol(size, { fill, stroke, direction }) {
+  const { width, height } = size;
+  const isHorizontal = direction === 'right';
+  const header = isHorizontal ? { width: 8, height } : { width, height: 8 };
+  const divider = isHorizontal
+    ? `M0 ${height / 2}h${width}`
+    : `M${width / 2} 0v${height}`;
+  return [
+    drawPath(buildRectanglePath(size), { fill: 'surface', stroke }),
+    drawPath(buildRectanglePath(header), { fill, stroke }),
+    drawPath(divider, { stroke }),
+  ];
+}
+
+function createLaneShape(bodyFill, drawBorder) {
+  // Fills stop short of the lane's bounds, where the enclosing pool has drawn its border.
+  const drawFill = (rectangle, fill, cornerRadius) =>
+    drawPath(
+      buildRectanglePath(
+        inflateRectangle(rectangle, -STROKE_WIDTH / 2),
+        cornerRadius,
+      ),
+      { fill },
+    );
+  return {
+    symbolSize: { width: 44, height: 30 },
+    drawSymbol: drawLaneSymbol,
+    measure: measureBand,
+    draw(size, metrics, { fill, direction }) {
+      const header = getBandHeader(size, metrics);
+      return [
+        drawFill({ x: 0, y: 0, ...size }, bodyFill, 4),
+        drawFill(header, fill, 0),
+        ...drawBorder(size, direction),
+        ...drawTextBlock(metrics.text, header, {
+          isRotated: direction === 'right',
+        }),
+      ];
+    },
+  };
+}
+
+function drawFrame(size) {
+  return [drawPath(buildRectanglePath(size), { stroke: 'divider' })];
+}
+
+function drawLeadingDivider({ width, height }, direction) {
+  const d =
+    direction === 'right'
+      ? `M${STROKE_WIDTH} 0H${width - STROKE_WIDTH}`
+      : `M0 ${STROKE_WIDTH}V${height - STROKE_WIDTH}`;
+  return [drawPath(d, { stroke: 'divider' })];
+}
+
+const BODY_FILLS = ['surface', 'surfaceAlternate'];
+const topLevelShapes = BODY_FILLS.map(fill => createLaneShape(fill, drawFrame));
+const nestedShapes = BODY_FILLS.map(fill =>
+  createLaneShape(fill, drawLeadingDivider),
+);
+const firstNestedShape = createLaneShape('surface', () => []);
+
+/** Sibling lanes alternate their background. A lane outside any pool draws its own frame. */
+export function getLaneShape(lane, model) {
+  const laneIndex = listChildren(model, lane.parentId).filter(
+    ({ objectType, order }) =>
+      objectType === lane.objectType && order < lane.order,
+  ).length;
+  if (lane.parentId === null) {
+    return topLevelShapes[laneIndex % 2];
+  }
+  return laneIndex === 0 ? firstNestedShape : nestedShapes[laneIndex % 2];
+}
