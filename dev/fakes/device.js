@@ -1,3 +1,5 @@
+import { createObservableValue } from '../../src/services/createObservableValue';
+
 export function createFakeKeychain() {
   let storedToken = null;
 
@@ -28,27 +30,17 @@ export function createFakeNetwork() {
 }
 
 export function createFakeDisplay() {
-  const listeners = new Set();
-  let isExternal = false;
+  const { subscribe, setValue } = createObservableValue(false);
   let isKeptAwake = false;
 
   return {
-    subscribe(listener) {
-      listeners.add(listener);
-      listener(isExternal);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    subscribe,
     setKeepAwake(value) {
       isKeptAwake = value;
     },
 
     isKeptAwake: () => isKeptAwake,
-    setExternal(value) {
-      isExternal = value;
-      listeners.forEach(listener => listener(value));
-    },
+    setExternal: setValue,
   };
 }
 

@@ -1,0 +1,5 @@
+import { getStringAsync } from 'expo-clipboard';
+
+export const clipboard = {
+  readText: () => getStringAsync(),
+};

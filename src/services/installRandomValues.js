@@ -1,0 +1,4 @@
+import { getRandomValues } from 'expo-crypto';
+
+// uuid reads this global, which Hermes does not provide.
+globalThis.crypto ??= { getRandomValues };
