@@ -23,18 +23,14 @@ export function buildFlowGraph(notation, model) {
   };
 }
 
-/** Returns the nodes whose pool, subprocess or top level contains a node with `role`. */
-function listNodesInScopesWith(graph, role) {
-  const scopeIds = new Set(
-    graph.nodes
-      .filter(node => graph.getRole(node) === role)
-      .map(graph.getScopeId),
-  );
+/** Returns the nodes whose pool, subprocess or top level contains a node that satisfies `predicate`. */
+function listNodesInScopesWith(graph, predicate) {
+  const scopeIds = new Set(graph.nodes.filter(predicate).map(graph.getScopeId));
   return graph.nodes.filter(node => scopeIds.has(graph.getScopeId(node)));
 }
 
 /** Reports only the first node of each unreachable fragment, since one new edge repairs it. */
-function listUnreachableWarnings(graph, isEntry) {
+function listUnreachableWarnings(graph, isStart, isEntry) {
   const boundariesByHostId = groupItems(
     graph.nodes,
     node => node.builtIn.hostId,
@@ -53,11 +49,9 @@ function listUnreachableWarnings(graph, isEntry) {
       }
     }
   };
-  graph.nodes
-    .filter(node => graph.getRole(node) === 'start' || isEntry(node))
-    .forEach(visitFrom);
+  graph.nodes.filter(node => isStart(node) || isEntry(node)).forEach(visitFrom);
 
-  const candidates = listNodesInScopesWith(graph, 'start').filter(
+  const candidates = listNodesInScopesWith(graph, isStart).filter(
     node => graph.getRole(node) !== 'boundary',
   );
   const sources = candidates.filter(
@@ -84,11 +78,10 @@ function hasTooFewBranches(graph, node, canMerge) {
 }
 
 function listDeadEnds(graph, isExit) {
-  return listNodesInScopesWith(graph, 'end').filter(
+  const isEnd = node => graph.getRole(node) === 'end';
+  return listNodesInScopesWith(graph, isEnd).filter(
     node =>
-      graph.getRole(node) !== 'end' &&
-      graph.listOutgoing(node).length === 0 &&
-      !isExit(node),
+      !isEnd(node) && graph.listOutgoing(node).length === 0 && !isExit(node),
   );
 }
 
@@ -113,6 +106,7 @@ function listUnlabeledBranches(graph, needsBranchLabel) {
 /**
  * Lists unreachable nodes, dead ends, splits with too few branches and unlabeled branches.
  * A scope without a start has no unreachable node, and one without an end has no dead end.
+ * - `isStart(object)`: for a notation without an object type of role `start`.
  * - `isEntry(object)`, `isExit(object)`: the flow may also begin or stop at `object`.
  * - `canMerge(object)`: with several incoming flows, this split needs no second branch.
  * - `needsBranchLabel(edge, decision)`: false exempts a branch, such as a default flow.
@@ -121,6 +115,7 @@ export function listFlowWarnings(
   notation,
   model,
   {
+    isStart = object => getRole(notation, object) === 'start',
     isEntry = () => false,
     isExit = () => false,
     canMerge = () => true,
@@ -130,7 +125,7 @@ export function listFlowWarnings(
   const graph = buildFlowGraph(notation, model);
   const lacksBranches = node => hasTooFewBranches(graph, node, canMerge);
   return [
-    ...listUnreachableWarnings(graph, isEntry),
+    ...listUnreachableWarnings(graph, isStart, isEntry),
     ...graph.nodes
       .filter(lacksBranches)
       .map(node => createWarning(node, 'flows.warnings.tooFewBranches')),
