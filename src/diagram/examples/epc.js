@@ -1,0 +1,80 @@
+import { createEdgeChain } from './createEdgeChain';
+
+export const epcExample = {
+  id: 'epc',
+  type: 'epc',
+  name: 'Invoice check',
+  layoutDirection: 'down',
+  objects: [
+    {
+      id: 'received',
+      objectType: 'epcEvent',
+      label: 'Supplier invoice received',
+    },
+    {
+      id: 'check',
+      objectType: 'epcFunction',
+      label: 'Match invoice to order',
+      description:
+        'Compare prices and quantities with the purchase order and the goods receipt.',
+      attributes: { auditRelevant: true },
+    },
+    { id: 'invoice', objectType: 'epcDocument', label: 'Invoice' },
+    {
+      id: 'payables',
+      objectType: 'epcOrganizationalUnit',
+      label: 'Accounts payable',
+    },
+    { id: 'result', objectType: 'epcConnector', builtIn: { operator: 'xor' } },
+    { id: 'correct', objectType: 'epcEvent', label: 'Invoice is correct' },
+    {
+      id: 'incorrect',
+      objectType: 'epcEvent',
+      label: 'Invoice differs from order',
+    },
+    {
+      id: 'dispute',
+      objectType: 'epcProcessInterface',
+      label: 'Supplier complaint',
+    },
+    {
+      id: 'approve',
+      objectType: 'epcFunction',
+      label: 'Approve payment',
+      description: 'Invoices above €10,000 need a second signature.',
+      attributes: { auditRelevant: true },
+    },
+    { id: 'head', objectType: 'epcPosition', label: 'Head of finance' },
+    { id: 'approved', objectType: 'epcEvent', label: 'Payment approved' },
+    { id: 'split', objectType: 'epcConnector', builtIn: { operator: 'and' } },
+    { id: 'pay', objectType: 'epcFunction', label: 'Schedule bank transfer' },
+    { id: 'erp', objectType: 'epcItSystem', label: 'ERP system' },
+    { id: 'archive', objectType: 'epcFunction', label: 'Archive invoice' },
+    {
+      id: 'record',
+      objectType: 'epcInformationObject',
+      label: 'Supplier record',
+    },
+    { id: 'join', objectType: 'epcConnector', builtIn: { operator: 'and' } },
+    { id: 'settled', objectType: 'epcEvent', label: 'Invoice settled' },
+  ],
+  edges: [
+    ...createEdgeChain('controlFlow', [
+      'received',
+      'check',
+      'result',
+      'correct',
+      'approve',
+      'approved',
+      'split',
+    ]),
+    ...createEdgeChain('controlFlow', ['result', 'incorrect', 'dispute']),
+    ...createEdgeChain('controlFlow', ['split', 'pay', 'join', 'settled']),
+    ...createEdgeChain('controlFlow', ['split', 'archive', 'join']),
+    ...createEdgeChain('informationFlow', ['invoice', 'check']),
+    ...createEdgeChain('informationFlow', ['archive', 'record']),
+    ...createEdgeChain('assignment', ['check', 'payables']),
+    ...createEdgeChain('assignment', ['approve', 'head']),
+    ...createEdgeChain('assignment', ['pay', 'erp']),
+  ],
+};

@@ -1,0 +1,91 @@
+export const epcOrgChartExample = {
+  id: 'epcOrgChart',
+  type: 'epcOrgChart',
+  name: 'Finance team',
+  layoutDirection: 'down',
+  objects: [
+    { id: 'office', objectType: 'epcOrgLocation', label: 'Head office' },
+    {
+      id: 'finance',
+      objectType: 'epcOrgUnit',
+      label: 'Finance',
+      parentId: 'office',
+      description:
+        'Keeps the books, pays suppliers and reports to the management each month.',
+    },
+    {
+      id: 'head',
+      objectType: 'epcOrgPosition',
+      label: 'Head of finance',
+      parentId: 'finance',
+    },
+    {
+      id: 'headHolder',
+      objectType: 'epcOrgPerson',
+      label: 'Priya Nair',
+      parentId: 'head',
+    },
+    {
+      id: 'payables',
+      objectType: 'epcOrgUnit',
+      label: 'Accounts payable',
+      parentId: 'finance',
+    },
+    {
+      id: 'payablesClerk',
+      objectType: 'epcOrgPosition',
+      label: 'Invoice clerk',
+      parentId: 'payables',
+    },
+    {
+      id: 'firstClerk',
+      objectType: 'epcOrgPerson',
+      label: 'Jonas Weber',
+      parentId: 'payablesClerk',
+    },
+    {
+      id: 'secondClerk',
+      objectType: 'epcOrgPerson',
+      label: 'Amira Haddad',
+      parentId: 'payablesClerk',
+    },
+    {
+      id: 'receivables',
+      objectType: 'epcOrgUnit',
+      label: 'Accounts receivable',
+      parentId: 'finance',
+    },
+    {
+      id: 'refunds',
+      objectType: 'epcOrgPosition',
+      label: 'Refund specialist',
+      parentId: 'receivables',
+      description: 'Releases refunds and answers chargebacks.',
+    },
+    {
+      id: 'refundsHolder',
+      objectType: 'epcOrgPerson',
+      label: 'Lucía Romero',
+      parentId: 'refunds',
+    },
+    {
+      id: 'controlling',
+      objectType: 'epcOrgUnit',
+      label: 'Planning and analysis',
+      parentId: 'finance',
+    },
+    {
+      id: 'controller',
+      objectType: 'epcOrgPosition',
+      label: 'Controller',
+      parentId: 'controlling',
+    },
+    {
+      id: 'controllerHolder',
+      objectType: 'epcOrgPerson',
+      label: 'Kenji Mori',
+      parentId: 'controller',
+    },
+  ],
+  edges: [],
+};
