@@ -1,0 +1,55 @@
+import { getBorderPoint, getEndLabelFrame } from './ports';
+
+/** Returns every node, port and edge of `elkGraph` by id. */
+function indexElements(elkGraph) {
+  const elements = new Map([[elkGraph.id, elkGraph]]);
+  for (const { children = [], ports = [], edges = [] } of elements.values()) {
+    for (const element of [...children, ...ports, ...edges]) {
+      elements.set(element.id, element);
+    }
+  }
+  return elements;
+}
+
+function readRoute(edge, index, elements, frames) {
+  const { sections, sources, labels } = elements.get(`e${index}`);
+  const sourcePort = elements.get(`s${index}`);
+  const targetPort = elements.get(`t${index}`);
+  const [{ startPoint, bendPoints = [], endPoint }] = sections;
+  const points = [startPoint, ...bendPoints, endPoint];
+  if (sources[0] === targetPort.id) {
+    points.reverse();
+  }
+  return {
+    points: [
+      getBorderPoint(points[0], sourcePort, frames.get(edge.sourceId)),
+      ...points.slice(1, -1),
+      getBorderPoint(
+        points[points.length - 1],
+        targetPort,
+        frames.get(edge.targetId),
+      ),
+    ],
+    label: labels[0],
+    sourceLabel: getEndLabelFrame(sourcePort, edge.sourceLabel),
+    targetLabel: getEndLabelFrame(targetPort, edge.targetLabel),
+  };
+}
+
+/** Returns { nodes, edges } from the elkjs result for the input that buildElkGraph made of `graph`. */
+export function readElkLayout(graph, elkGraph) {
+  const elements = indexElements(elkGraph);
+  const nodes = new Map(
+    graph.nodes.map((node, index) => {
+      const { x, y, width, height, labels } = elements.get(`n${index}`);
+      return [node.id, { x, y, width, height, label: labels[0] }];
+    }),
+  );
+  const edges = new Map(
+    graph.edges.map((edge, index) => [
+      edge.id,
+      readRoute(edge, index, elements, nodes),
+    ]),
+  );
+  return { nodes, edges };
+}

@@ -1,0 +1,134 @@
+import { getBoundingBox, getCenter } from '../../../geometry';
+import { addSlot, assignCenters } from './assignCenters';
+import { buildForest } from './buildForest';
+
+const MAIN_TOPIC_MARGIN = 14;
+const TOPIC_MARGIN = 5;
+// Sets the first and the last of a topic's children apart from their cousins.
+const OUTER_TOPIC_MARGIN = 12;
+const MAIN_BRANCH_LENGTH = 56;
+const BRANCH_LENGTH = 32;
+// A taller fan of branches gets longer curves, up to MAX_BRANCH_GROWTH.
+const BRANCH_GROWTH_RATIO = 0.08;
+const MAX_BRANCH_GROWTH = 80;
+const CONTOUR_RESOLUTION = 8;
+
+function buildSlots(root, mainTopics) {
+  const slots = [];
+  addSlot(slots, null, {
+    vertex: { ...root, children: mainTopics },
+    height: root.node.height + 2 * MAIN_TOPIC_MARGIN,
+  });
+  for (let index = 0; index < slots.length; index++) {
+    const parent = slots[index];
+    const { children } = parent.vertex;
+    const getMargin = isOuter => {
+      const margin = isOuter ? OUTER_TOPIC_MARGIN : TOPIC_MARGIN;
+      return parent.level === 0 ? MAIN_TOPIC_MARGIN : margin;
+    };
+    parent.children = children.map((vertex, childIndex) => {
+      const marginTop = getMargin(childIndex === 0);
+      const marginBottom = getMargin(childIndex === children.length - 1);
+      const height = marginTop + vertex.node.height + marginBottom;
+      return addSlot(slots, parent, { vertex, height, marginTop });
+    });
+  }
+  return slots;
+}
+
+/** Records, for each y within `bounds`, how far to the right the topics and branches reach. */
+function createContour(bounds) {
+  const getIndex = y => Math.floor((y - bounds.y) / CONTOUR_RESOLUTION);
+  const extents = new Float64Array(getIndex(bounds.y + bounds.height) + 1);
+  const getRange = ({ y, height }) =>
+    extents.subarray(getIndex(y), getIndex(y + height) + 1);
+  return {
+    getRight: span => getRange(span).reduce((a, b) => Math.max(a, b)),
+    setRight: (span, right) => getRange(span).fill(right),
+  };
+}
+
+/**
+ * Sets the `frame` and the branch `points` of each slot, right of a root whose center is the origin.
+ * Children follow their own parent, so a long label moves no other branch. A branch runs straight
+ * until it has passed every topic beside it, and curves from there.
+ */
+function positionTopics(slots) {
+  const [root, ...topics] = slots;
+  const { width, height } = root.vertex.node;
+  root.frame = { x: -width / 2, y: -height / 2, width, height };
+  for (const slot of topics) {
+    const { node } = slot.vertex;
+    const y = slot.centerY - root.centerY - slot.height / 2 + slot.marginTop;
+    slot.frame = { x: 0, y, width: node.width, height: node.height };
+  }
+  const contour = createContour(getBoundingBox(slots.map(slot => slot.frame)));
+  contour.setRight(root.frame, width / 2);
+
+  for (const parent of slots.filter(slot => slot.children.length > 0)) {
+    const start = {
+      x: parent.frame.x + parent.frame.width,
+      y: getCenter(parent.frame).y,
+    };
+    const fan = getBoundingBox([
+      start,
+      ...parent.children.map(slot => slot.frame),
+    ]);
+    const fork = { x: contour.getRight(fan), y: start.y };
+    const left =
+      fork.x +
+      (parent === root ? MAIN_BRANCH_LENGTH : BRANCH_LENGTH) +
+      Math.min(MAX_BRANCH_GROWTH, Math.round(fan.height * BRANCH_GROWTH_RATIO));
+    contour.setRight(fan, left);
+    for (const child of parent.children) {
+      const end = { x: left, y: getCenter(child.frame).y };
+      child.frame.x = left;
+      child.points = fork.x > start.x ? [start, fork, end] : [start, end];
+      contour.setRight(child.frame, left + child.frame.width);
+    }
+  }
+}
+
+/** Returns the slots of one side of `root`, mirrored when `isLeft`. */
+async function computeSide(root, isLeft, options) {
+  // Main topics alternate, so that neither a new last topic nor a subtopic moves one across.
+  const mainTopics = root.children.filter(
+    (_, index) => index % 2 === Number(isLeft),
+  );
+  const slots = buildSlots(root, mainTopics);
+  if (mainTopics.length > 0) {
+    await assignCenters(slots, options);
+  }
+  positionTopics(slots);
+  if (isLeft) {
+    for (const slot of slots.slice(1)) {
+      slot.frame.x = -slot.frame.x - slot.frame.width;
+      slot.points = slot.points.map(({ x, y }) => ({ x: -x, y }));
+    }
+  }
+  return slots;
+}
+
+/** Lays out main topics on both sides of the root. Further roots, if any, follow below. */
+export async function computeMindMapLayout(graph, options) {
+  const nodes = new Map();
+  const edges = new Map();
+  let top = 0;
+  for (const root of buildForest(graph)) {
+    const slots = [
+      ...(await computeSide(root, false, options)),
+      ...(await computeSide(root, true, options)),
+    ];
+    const bounds = getBoundingBox(slots.map(slot => slot.frame));
+    const offsetY = top - bounds.y;
+    const translate = part => ({ ...part, y: part.y + offsetY });
+    for (const { vertex, frame, points } of slots) {
+      nodes.set(vertex.node.id, translate(frame));
+      if (vertex.edge) {
+        edges.set(vertex.edge.id, { points: points.map(translate) });
+      }
+    }
+    top += bounds.height + MAIN_BRANCH_LENGTH;
+  }
+  return { nodes, edges };
+}
