@@ -1,3 +1,4 @@
+import { mapValues } from '../collections';
 import { inflateRectangle } from '../geometry';
 import { listChildren } from '../model/queries';
 import { wrapLabel } from '../text/wrapText';
@@ -12,15 +13,22 @@ const MIN_BREADTHS = { right: 112, down: 172 };
 const MAX_TEXT_WIDTHS = { right: 120, down: 152 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
+const shapeCache = new Map();
+// Keyed by a lane's `label`, which an edit to it replaces.
+const headerThicknessCache = new WeakMap();
+
 /** Measures a pool or lane, whose header is at the left for direction `right` and on top for `down`. */
-export function measureBand(content) {
+export function measureBand(
+  content,
+  minHeaderThickness = MIN_HEADER_THICKNESS,
+) {
   const { direction } = content;
   const text = wrapLabel(content, {
     maxWidth: MAX_TEXT_WIDTHS[direction],
     font: 'bold',
   });
   const headerThickness = roundUpToEven(
-    Math.max(MIN_HEADER_THICKNESS, text.height + 2 * HEADER_PADDING),
+    Math.max(minHeaderThickness, text.height + 2 * HEADER_PADDING),
   );
   const length = headerThickness + MIN_BODY_LENGTH;
   const breadth = roundUpToEven(
@@ -65,7 +73,16 @@ function drawLaneSymbol(size, { fill, stroke, direction }) {
   ];
 }
 
-function createLaneShape(bodyFill, drawBorder) {
+function drawBorder(borderKind, size, direction) {
+  const leadingEdge =
+    direction === 'right'
+      ? `M${STROKE_WIDTH} 0H${size.width - STROKE_WIDTH}`
+      : `M0 ${STROKE_WIDTH}V${size.height - STROKE_WIDTH}`;
+  const d = borderKind === 'frame' ? buildRectanglePath(size) : leadingEdge;
+  return borderKind === 'none' ? [] : [drawPath(d, { stroke: 'divider' })];
+}
+
+function createLaneShape({ bodyFill, borderKind, headerThickness }) {
   // Fills stop short of the lane's bounds, where the enclosing pool has drawn its border.
   const drawFill = (rectangle, fill, cornerRadius) =>
     drawPath(
@@ -78,13 +95,13 @@ function createLaneShape(bodyFill, drawBorder) {
   return {
     symbolSize: { width: 44, height: 30 },
     drawSymbol: drawLaneSymbol,
-    measure: measureBand,
+    measure: content => measureBand(content, headerThickness),
     draw(size, metrics, { fill, direction }) {
       const header = getBandHeader(size, metrics);
       return [
         drawFill({ x: 0, y: 0, ...size }, bodyFill, 4),
         drawFill(header, fill, 0),
-        ...drawBorder(size, direction),
+        ...drawBorder(borderKind, size, direction),
         ...drawTextBlock(metrics.text, header, {
           isRotated: direction === 'right',
         }),
@@ -93,33 +110,51 @@ function createLaneShape(bodyFill, drawBorder) {
   };
 }
 
-function drawFrame(size) {
-  return [drawPath(buildRectanglePath(size), { stroke: 'divider' })];
-}
-
-function drawLeadingDivider({ width, height }, direction) {
-  const d =
-    direction === 'right'
-      ? `M${STROKE_WIDTH} 0H${width - STROKE_WIDTH}`
-      : `M0 ${STROKE_WIDTH}V${height - STROKE_WIDTH}`;
-  return [drawPath(d, { stroke: 'divider' })];
-}
-
-const BODY_FILLS = ['surface', 'surfaceAlternate'];
-const topLevelShapes = BODY_FILLS.map(fill => createLaneShape(fill, drawFrame));
-const nestedShapes = BODY_FILLS.map(fill =>
-  createLaneShape(fill, drawLeadingDivider),
-);
-const firstNestedShape = createLaneShape('surface', () => []);
-
-/** Sibling lanes alternate their background. A lane outside any pool draws its own frame. */
-export function getLaneShape(lane, model) {
-  const laneIndex = listChildren(model, lane.parentId).filter(
-    ({ objectType, order }) =>
-      objectType === lane.objectType && order < lane.order,
-  ).length;
-  if (lane.parentId === null) {
-    return topLevelShapes[laneIndex % 2];
+/** Returns the header thickness that fits `label` in each of its languages. */
+function getHeaderThickness(label, layoutDirection) {
+  if (!headerThicknessCache.has(label)) {
+    const thicknesses = mapValues(MAX_TEXT_WIDTHS, (_, direction) =>
+      Object.values(label)
+        .map(text => measureBand({ text, direction }).padding)
+        .reduce(
+          (max, { top, left }) => Math.max(max, top, left),
+          MIN_HEADER_THICKNESS,
+        ),
+    );
+    headerThicknessCache.set(label, thicknesses);
   }
-  return laneIndex === 0 ? firstNestedShape : nestedShapes[laneIndex % 2];
+  return headerThicknessCache.get(label)[layoutDirection];
+}
+
+function getBorderKind(lane, laneIndex) {
+  if (lane.parentId === null) {
+    return 'frame';
+  }
+  return laneIndex === 0 ? 'none' : 'divider';
+}
+
+/**
+ * Sibling lanes alternate their background and share one header thickness.
+ * A lane outside any pool draws its own frame.
+ */
+export function getLaneShape(lane, model) {
+  const siblings = listChildren(model, lane.parentId).filter(
+    ({ objectType }) => objectType === lane.objectType,
+  );
+  const laneIndex = siblings.filter(({ order }) => order < lane.order).length;
+  const options = {
+    bodyFill: laneIndex % 2 === 0 ? 'surface' : 'surfaceAlternate',
+    borderKind: getBorderKind(lane, laneIndex),
+    headerThickness: Math.max(
+      MIN_HEADER_THICKNESS,
+      ...siblings.map(({ label }) =>
+        getHeaderThickness(label, model.diagram.layoutDirection),
+      ),
+    ),
+  };
+  const cacheKey = JSON.stringify(options);
+  if (!shapeCache.has(cacheKey)) {
+    shapeCache.set(cacheKey, createLaneShape(options));
+  }
+  return shapeCache.get(cacheKey);
 }

@@ -117,14 +117,14 @@ export function createClinicalCardShape(iconId, cornerRadius) {
       const body = buildRectanglePath(size, cornerRadius);
       return [
         drawPath(body, { fill }),
-        ...drawDetails(size, metrics, cornerRadius),
-        drawPath(body, { stroke }),
         drawTypeIcon(ICON_CENTER_X, headerHeight / 2, stroke),
         ...drawTextBlock(
           title,
           { x: TEXT_LEFT, width: title.width, height: headerHeight },
           { anchor: 'start' },
         ),
+        ...drawDetails(size, metrics, cornerRadius),
+        drawPath(body, { stroke }),
       ];
     },
   };

@@ -18,7 +18,7 @@ const BAR_THICKNESS = 6;
 export function formatBracketed(text) {
   const innerText = text
     .trim()
-    .replace(/^\[([^[\]]*)\]$/, '$1')
+    .replace(/^\[(.*)\]$/s, '$1')
     .trim();
   return innerText ? `[${innerText}]` : '';
 }
