@@ -1,0 +1,34 @@
+import { listSeedChanges } from '../../test/helpers/listSeedChanges';
+
+export async function loadApp(page, query = '') {
+  await page.goto(`/${query}`);
+  await page.waitForFunction(() => window.preview?.navigation.isReady());
+}
+
+/** Starts a fresh install that holds `seed` ({ folders, bundles, settings }). `query` sets the fakes' modes. */
+export async function openApp(page, { query, ...seed } = {}) {
+  await loadApp(page, query);
+  const changes = listSeedChanges(seed);
+  if (changes.length > 0) {
+    await page.evaluate(
+      json => window.preview.writeChanges(JSON.parse(json)),
+      JSON.stringify(changes),
+    );
+    await loadApp(page, query);
+  }
+}
+
+export function openScreen(page, name, params) {
+  return page.evaluate(
+    route => window.preview.navigation.navigate(route.name, route.params),
+    { name, params },
+  );
+}
+
+export function getControl(page, name, role = 'button') {
+  return page.getByRole(role, { name, exact: true });
+}
+
+export function tapControl(page, name, role) {
+  return getControl(page, name, role).tap();
+}

@@ -1,0 +1,73 @@
+import { useCallback, useEffect, useLayoutEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider, useSelector } from 'react-redux';
+import { ErrorBoundary } from './components/common/ErrorBoundary';
+import { OverlayProvider } from './components/modals/OverlayProvider';
+import { ServicesContext, useServices } from './context/ServicesContext';
+import { ThemeProvider } from './context/ThemeContext';
+import { useAsyncValue } from './hooks/useAsyncValue';
+import { i18n, resolveInterfaceLanguage } from './i18n';
+import { AppNavigator } from './navigation/AppNavigator';
+import { RecoveryScreen } from './screens/Startup/RecoveryScreen';
+import { createStore } from './store/createStore';
+
+/** Applies the language and appearance, then lets the launch screen go. */
+function Preferences({ uiLanguage, appearance, children }) {
+  const { locale, splashScreen } = useServices();
+  useLayoutEffect(() => {
+    i18n.changeLanguage(
+      resolveInterfaceLanguage(uiLanguage, locale.getLanguageTags()),
+    );
+  }, [uiLanguage, locale]);
+  useEffect(() => {
+    splashScreen.hide();
+  }, [splashScreen]);
+  return <ThemeProvider appearance={appearance}>{children}</ThemeProvider>;
+}
+
+function LoadedApp() {
+  const uiLanguage = useSelector(state => state.settings.uiLanguage);
+  const appearance = useSelector(state => state.settings.appearance);
+  return (
+    <Preferences uiLanguage={uiLanguage} appearance={appearance}>
+      <ErrorBoundary>
+        <AppNavigator />
+      </ErrorBoundary>
+    </Preferences>
+  );
+}
+
+/** `services` holds everything that needs a device. See docs/services.md. */
+export function App({ services }) {
+  const {
+    value: store,
+    error,
+    reloadValue,
+  } = useAsyncValue(useCallback(() => createStore(services), [services]));
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <I18nextProvider i18n={i18n}>
+            <StatusBar barStyle="light-content" />
+            {store && (
+              <Provider store={store}>
+                <LoadedApp />
+              </Provider>
+            )}
+            {error && (
+              <Preferences uiLanguage={null} appearance="system">
+                <OverlayProvider>
+                  <RecoveryScreen error={error} onRetry={reloadValue} />
+                </OverlayProvider>
+              </Preferences>
+            )}
+          </I18nextProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { Text } from './Text';
+
+const TONES = {
+  neutral: { background: 'controlTint', foreground: 'controlFill' },
+  accent: { background: 'accentTint', foreground: 'accentText' },
+};
+
+export function Badge({ label, tone = 'neutral', style }) {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+  return (
+    <View
+      style={[styles.badge, { backgroundColor: colors[background] }, style]}
+    >
+      <Text variant="captionBold" color={foreground} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { paddingHorizontal: 7, paddingVertical: 2, borderRadius: 6 },
+});

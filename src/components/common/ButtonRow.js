@@ -1,0 +1,19 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Lays buttons out side by side, and stacks them when their labels do not fit. */
+export function ButtonRow({ children }) {
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        child => child && <View style={styles.cell}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  cell: { flexGrow: 1, minWidth: '44%', maxWidth: '100%' },
+});

@@ -1,0 +1,17 @@
+import { useWindowDimensions } from 'react-native';
+import { WIDE_WINDOW_WIDTH } from '../constants/dimensions';
+
+const MIN_TABLET_SIDE = 600;
+
+/** Classifies the window, not the device, so that split view gets the phone layout. */
+export function useWindowClass() {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    width,
+    height,
+    fontScale,
+    isLandscape: width > height,
+    isWide: width >= WIDE_WINDOW_WIDTH,
+    isTablet: Math.min(width, height) >= MIN_TABLET_SIDE,
+  };
+}

@@ -1,0 +1,3 @@
+import { LibraryScreen } from '../screens/Library/LibraryScreen';
+
+export const LIBRARY_ROUTES = [{ name: 'Library', component: LibraryScreen }];

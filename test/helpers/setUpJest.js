@@ -1,0 +1,28 @@
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/src/mock'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList renders only what fits the size that it measures, and Jest has no layout.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual(
+    '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+  ),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 1600 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 1600 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 60 }),
+}));
+
+// React Navigation's stack triggers a deprecation notice in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
+setUpTests();
+configure({ asyncUtilTimeout: 10000 });
