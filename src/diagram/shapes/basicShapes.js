@@ -8,6 +8,7 @@ import { drawPath } from './primitives';
 import { createBoxShape } from './shapeFactories';
 
 const getSlant = ({ width }) => Math.min(16, width / 5);
+const getStadiumRadius = ({ height }) => Math.min(28, height / 2);
 const getCurveDepth = ({ height }) => Math.min(8, height / 6);
 
 export const rectangleShape = createBoxShape({
@@ -24,9 +25,8 @@ export const stadiumShape = createBoxShape({
   maxTextWidth: 124,
   paddingX: 22,
   paddingY: 9,
-  getOutline: size =>
-    getRoundedOutline(size, Math.min(size.width, size.height) / 2),
-  getPath: size => buildRectanglePath(size, size.height / 2),
+  getOutline: size => getRoundedOutline(size, getStadiumRadius(size)),
+  getPath: size => buildRectanglePath(size, getStadiumRadius(size)),
   symbolSize: { width: 44, height: 24 },
 });
 

@@ -32,17 +32,16 @@ function buildRoundedPath(points) {
   return `${d}L${formatPoint(end.x, end.y)}`;
 }
 
-/** Joins the two ends with one S-curve that leaves and arrives along `axis`. */
+/** Joins each point to the next with an S-curve that leaves and arrives along `axis`. */
 function buildCurvedPath(points, axis) {
-  const start = points[0];
-  const end = points[points.length - 1];
-  const middle = (start[axis] + end[axis]) / 2;
-  const controlPoints = [
-    { ...start, [axis]: middle },
-    { ...end, [axis]: middle },
-    end,
-  ];
-  return `M${formatPoint(start.x, start.y)}C${controlPoints.map(({ x, y }) => formatPoint(x, y)).join(' ')}`;
+  const curves = points.slice(1).map((end, index) => {
+    const start = points[index];
+    const middle = (start[axis] + end[axis]) / 2;
+    return [{ ...start, [axis]: middle }, { ...end, [axis]: middle }, end]
+      .map(({ x, y }) => formatPoint(x, y))
+      .join(' ');
+  });
+  return `M${formatPoint(points[0].x, points[0].y)}C${curves.join('C')}`;
 }
 
 /** Returns the primitives of an edge; the first is its line. See docs/notations.md for `style`. */

@@ -3,7 +3,6 @@ import bpmn from './bpmn.json';
 import canvas from './canvas.json';
 import common from './common.json';
 import editor from './editor.json';
-import examples from './examples.json';
 import exchange from './exchange.json';
 import exports from './exports.json';
 import flows from './flows.json';
@@ -27,7 +26,6 @@ export default {
   canvas,
   common,
   editor,
-  examples,
   exchange,
   exports,
   flows,
