@@ -1,1 +1,9 @@
-export const BPMN_NOTATIONS = [];
+import { bpmnChoreography } from './bpmnChoreography';
+import { bpmnCollaboration } from './bpmnCollaboration';
+import { bpmnConversation } from './bpmnConversation';
+
+export const BPMN_NOTATIONS = [
+  bpmnCollaboration,
+  bpmnChoreography,
+  bpmnConversation,
+];

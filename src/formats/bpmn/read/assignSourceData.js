@@ -1,0 +1,123 @@
+// `sourceData` holds what is left of an element once the model has taken its share.
+import { createXmlElement } from '../../xml/serializeXml';
+import { isElement } from '../../xml/xmlTree';
+
+// The exporter derives these from the model.
+const DERIVED_ATTRIBUTES = ['name', 'default'];
+const SHARED_ROOT_NAMES = ['import', 'extension'];
+
+const isOwnExtension = name => name.startsWith('laneway:');
+
+function extractRemainder(source, element, omittedAttributes = []) {
+  const attributes = Object.entries(element.attributes).filter(
+    ([name]) => !omittedAttributes.includes(name) && !isOwnExtension(name),
+  );
+  const children = element.children
+    .filter(
+      child =>
+        !isElement(child) ||
+        !(source.consumedElements.has(child) || isOwnExtension(child.name)),
+    )
+    .map(child => (isElement(child) ? extractRemainder(source, child) : child))
+    .filter(
+      child => child.name !== 'extensionElements' || child.children.length > 0,
+    );
+  return createXmlElement(
+    element.name,
+    Object.fromEntries(attributes),
+    children,
+  );
+}
+
+function buildObjectSourceData(source, node, plan) {
+  const { element, process, scope, isListedInLane, calledProcessId } = node;
+  return {
+    element: extractRemainder(source, element, DERIVED_ATTRIBUTES),
+    ...(process && { process: extractRemainder(source, process) }),
+    ...(scope === plan.process && { isPoolless: true }),
+    ...(isListedInLane && { isListedInLane }),
+    ...(calledProcessId && { calledProcessId }),
+  };
+}
+
+/**
+ * Returns the Set of root elements that `elements` need, directly or through another.
+ * Any value equal to an id counts, because extensions refer to messages and errors too.
+ */
+function collectUsedRoots(source, elements) {
+  const usedRoots = new Set();
+  const pendingNodes = [...elements];
+  while (pendingNodes.length > 0) {
+    const node = pendingNodes.pop();
+    if (isElement(node)) {
+      [...Object.values(node.attributes), ...node.children].forEach(child =>
+        pendingNodes.push(child),
+      );
+      continue;
+    }
+    const root = source.rootsById.get(node);
+    if (root && !source.consumedElements.has(root) && !usedRoots.has(root)) {
+      usedRoots.add(root);
+      pendingNodes.push(root);
+    }
+  }
+  return usedRoots;
+}
+
+/** Each diagram keeps the root elements that it uses. The first also keeps those that none uses. */
+function distributeRoots(source, contents) {
+  const roots = source.definitions.children.filter(
+    root => !source.consumedElements.has(root),
+  );
+  const rootIndices = new Map(roots.map((root, index) => [root, index]));
+  const sharedRoots = roots.filter(({ name }) =>
+    SHARED_ROOT_NAMES.includes(name),
+  );
+  const rootLists = contents.map(content => [
+    ...sharedRoots,
+    ...collectUsedRoots(source, content.roots),
+  ]);
+  const usedRoots = new Set(rootLists.flat());
+  const unusedRoots = roots.filter(root => !usedRoots.has(root));
+  rootLists[0] = [
+    ...rootLists[0],
+    ...unusedRoots,
+    ...collectUsedRoots(source, unusedRoots),
+  ];
+  const remainders = roots.map(root => extractRemainder(source, root));
+  return rootLists.map(rootList =>
+    [...new Set(rootList)]
+      .filter(root => rootIndices.has(root))
+      .map(root => rootIndices.get(root))
+      .sort((a, b) => a - b)
+      .map(index => remainders[index]),
+  );
+}
+
+/** Sets `sourceData` on the diagram, objects and edges of each of `contents`. */
+export function assignSourceData(source, contents) {
+  const rootLists = distributeRoots(source, contents);
+  const definitions = extractRemainder(source, {
+    ...source.definitions,
+    children: [],
+  });
+  contents.forEach(({ plan, diagram, nodes, connections }, index) => {
+    diagram.sourceData = {
+      namespaces: source.namespaces,
+      definitions: { ...definitions, children: rootLists[index] },
+      ...(plan.collaboration && {
+        collaboration: extractRemainder(source, plan.collaboration),
+      }),
+      ...(plan.process && { process: extractRemainder(source, plan.process) }),
+    };
+    for (const node of nodes) {
+      node.object.sourceData = buildObjectSourceData(source, node, plan);
+    }
+    for (const { edge, element } of connections) {
+      edge.sourceData = {
+        element: extractRemainder(source, element, DERIVED_ATTRIBUTES),
+        ...(edge.builtIn.flowType === 'default' && { isDefault: true }),
+      };
+    }
+  });
+}

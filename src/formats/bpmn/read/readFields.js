@@ -1,0 +1,143 @@
+import { EVENT_DEFINITION_NAME_KEYS } from '../../../diagram/notations/bpmn/eventDefinitions';
+import { findChild } from '../../xml/xmlTree';
+import {
+  normalizeText,
+  readBoolean,
+  readDocumentation,
+  readText,
+} from '../elements';
+import {
+  OBJECT_FIELDS_BY_NAME,
+  readEventDefinition,
+  readLoopType,
+} from '../elementTypes';
+import {
+  findExtensions,
+  readAttributeValues,
+  readColor,
+  readLocalizedText,
+} from './readExtensions';
+import { describeSkipped } from './repairDocument';
+
+function readLabelText({ elementsById }, element) {
+  const { name, categoryValueRef, dataObjectRef, dataStoreRef } =
+    element.attributes;
+  if (element.name === 'textAnnotation') {
+    return readText(findChild(element, 'text'));
+  }
+  if (element.name === 'group') {
+    return elementsById.get(categoryValueRef)?.attributes.value;
+  }
+  return (
+    name ?? elementsById.get(dataObjectRef ?? dataStoreRef)?.attributes.name
+  );
+}
+
+/** Returns the fields that objects and edges share. */
+export function readCommonFields(source, element) {
+  const labelText = readLabelText(source, element);
+  const documentation = readDocumentation(element);
+  if (
+    !source.isOwnExport &&
+    `${labelText}${documentation}`.includes('\ufffd')
+  ) {
+    source.skipped.push(
+      describeSkipped(element, 'exchange.skipped.undecodableText'),
+    );
+  }
+  return {
+    label: readLocalizedText(
+      source,
+      labelText,
+      findExtensions(element, 'laneway:label'),
+    ),
+    description: readLocalizedText(
+      source,
+      documentation,
+      findExtensions(element, 'laneway:description'),
+    ),
+    color: readColor(source, element),
+  };
+}
+
+function readActivityFields(source, element) {
+  return {
+    loopType: readLoopType(element),
+    isForCompensation: readBoolean(element, 'isForCompensation'),
+  };
+}
+
+function isDrawnExpanded({ drawing: { figuresById } }, element) {
+  const content = element.children.filter(({ name }) =>
+    OBJECT_FIELDS_BY_NAME.has(name),
+  );
+  const figure = figuresById.get(element.attributes.id);
+  const isContentOnSamePlane = content.some(
+    ({ attributes }) => figuresById.get(attributes.id)?.plane === figure?.plane,
+  );
+  return readBoolean(figure?.element, 'isExpanded', isContentOnSamePlane);
+}
+
+function readEventFields({ elementsById }, element) {
+  const eventDefinition = readEventDefinition(element, elementsById);
+  return {
+    eventDefinition: Object.keys(EVENT_DEFINITION_NAME_KEYS).includes(
+      eventDefinition,
+    )
+      ? eventDefinition
+      : 'none',
+  };
+}
+
+function readDataState(source, element) {
+  return {
+    state: normalizeText(findChild(element, 'dataState')?.attributes.name),
+  };
+}
+
+const BUILT_IN_READERS = {
+  bpmnPool: (source, element) => ({
+    isBlackBox: !element.attributes.processRef,
+    isMultiInstance:
+      Number(
+        findChild(element, 'participantMultiplicity')?.attributes.maximum,
+      ) > 1,
+  }),
+  bpmnTask: readActivityFields,
+  bpmnCallActivity: readActivityFields,
+  bpmnSubprocess: (source, element) => ({
+    ...readActivityFields(source, element),
+    ...(readBoolean(element, 'triggeredByEvent') && {
+      subprocessType: 'event',
+    }),
+    isCollapsed: !isDrawnExpanded(source, element),
+  }),
+  bpmnStartEvent: (source, element) => ({
+    ...readEventFields(source, element),
+    isInterrupting: readBoolean(element, 'isInterrupting', true),
+  }),
+  bpmnBoundaryEvent: (source, element) => ({
+    ...readEventFields(source, element),
+    isInterrupting: readBoolean(element, 'cancelActivity', true),
+  }),
+  bpmnIntermediateEvent: readEventFields,
+  bpmnEndEvent: readEventFields,
+  bpmnDataObject: (source, element) => ({
+    ...readDataState(source, element),
+    isCollection: readBoolean(
+      source.elementsById.get(element.attributes.dataObjectRef) ?? element,
+      'isCollection',
+    ),
+  }),
+  bpmnDataStore: readDataState,
+};
+
+export function readObjectFields(source, element) {
+  const { objectType, builtIn } = OBJECT_FIELDS_BY_NAME.get(element.name);
+  return {
+    ...readCommonFields(source, element),
+    objectType,
+    builtIn: { ...BUILT_IN_READERS[objectType]?.(source, element), ...builtIn },
+    attributes: readAttributeValues(source, element),
+  };
+}

@@ -1,0 +1,141 @@
+// Brings a normalized document to the state that the readers assume: supported content only,
+// ids that are valid and unique, and references that are bare ids of existing elements.
+import { splitName } from '../../xml/xmlNames';
+import { findChild, findChildren } from '../../xml/xmlTree';
+import { conformElement } from '../contentModels';
+import { createIdAllocator, isValidId } from '../createIdAllocator';
+import { listBpmnElements, readText, removeChildren } from '../elements';
+import {
+  EDGE_TYPES_BY_NAME,
+  OBJECT_ELEMENT_NAMES,
+  OBJECT_FIELDS_BY_NAME,
+} from '../elementTypes';
+import { mapReferences } from '../references';
+
+const DERIVED_NAMES = ['incoming', 'outgoing'];
+const CONTAINER_NAMES = ['process', 'collaboration'];
+
+/** Returns a row of the import summary. */
+export function describeSkipped(element, reasonKey) {
+  const { name, id } = element.attributes;
+  return {
+    name: name?.trim() || readText(findChild(element, 'text')) || id || '',
+    elementType: splitName(element.name).localName,
+    reasonKey,
+  };
+}
+
+function removeUnsupportedContent(element, skipped) {
+  const removed = conformElement(element);
+  for (const child of removed.children) {
+    skipped.push(describeSkipped(child, 'exchange.skipped.unsupported'));
+  }
+  for (const name of removed.attributeNames) {
+    skipped.push({
+      name,
+      elementType: element.name,
+      reasonKey: 'exchange.skipped.invalidAttribute',
+    });
+  }
+  removeChildren(element, child => DERIVED_NAMES.includes(child.name));
+  return removed.children;
+}
+
+function removeUnsupportedElements(definitions, skipped) {
+  const removedElements = new Set();
+  for (const element of listBpmnElements([definitions])) {
+    if (!removedElements.has(element)) {
+      listBpmnElements(removeUnsupportedContent(element, skipped)).forEach(
+        removed => removedElements.add(removed),
+      );
+    }
+  }
+}
+
+function isDrawable({ name }) {
+  return OBJECT_ELEMENT_NAMES.includes(name) || EDGE_TYPES_BY_NAME.has(name);
+}
+
+function listModelElements(definitions) {
+  return listBpmnElements([definitions]).filter(
+    ({ name }) => !name.includes(':'),
+  );
+}
+
+/** Of the objects and edges that share an id, the first stays. */
+function removeDuplicates(definitions, skipped) {
+  const elements = listModelElements(definitions);
+  const ids = new Set();
+  const duplicates = new Set();
+  for (const element of elements.filter(isDrawable)) {
+    const id = element.attributes.id?.trim();
+    if (id && ids.has(id)) {
+      duplicates.add(element);
+      skipped.push(describeSkipped(element, 'exchange.skipped.duplicateId'));
+    }
+    ids.add(id);
+  }
+  if (duplicates.size > 0) {
+    elements.forEach(element =>
+      removeChildren(element, child => duplicates.has(child)),
+    );
+  }
+}
+
+function needsId({ name }) {
+  return (
+    OBJECT_FIELDS_BY_NAME.has(name) ||
+    EDGE_TYPES_BY_NAME.has(name) ||
+    CONTAINER_NAMES.includes(name)
+  );
+}
+
+function repairIds(definitions) {
+  const elements = listModelElements(definitions);
+  const getId = element => element.attributes.id?.trim() ?? '';
+  const allocateId = createIdAllocator(elements.map(getId));
+  const newIds = new Map();
+  // An object or edge keeps its id when another kind of element repeats it.
+  for (const element of [
+    ...elements.filter(isDrawable),
+    ...elements.filter(other => !isDrawable(other)).reverse(),
+  ]) {
+    const id = getId(element);
+    if (id) {
+      element.attributes.id =
+        isValidId(id) && !newIds.has(id) ? id : allocateId(id);
+      newIds.set(id, newIds.get(id) ?? element.attributes.id);
+    } else if (needsId(element)) {
+      element.attributes.id = allocateId(element.name);
+    } else {
+      delete element.attributes.id;
+    }
+  }
+  mapReferences(
+    [definitions],
+    reference =>
+      newIds.get(reference) ??
+      newIds.get(splitName(reference).localName) ??
+      reference,
+  );
+}
+
+/** Merges repeated <extensionElements>, of which the schema allows one. */
+function mergeExtensions(element) {
+  const [first, ...others] = findChildren(element, 'extensionElements');
+  if (others.length > 0) {
+    first.children = [first, ...others].flatMap(({ children }) => children);
+    removeChildren(
+      element,
+      child => child.name === first.name && child !== first,
+    );
+  }
+}
+
+/** Changes `definitions` in place, and appends a row to `skipped` for all that it removes. */
+export function repairDocument(definitions, skipped) {
+  removeUnsupportedElements(definitions, skipped);
+  removeDuplicates(definitions, skipped);
+  repairIds(definitions);
+  listModelElements(definitions).forEach(mergeExtensions);
+}

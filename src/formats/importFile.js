@@ -1,0 +1,31 @@
+import { OBJECT_ELEMENT_NAMES } from './bpmn/elementTypes';
+import { importBpmn, isBpmnRoot } from './bpmn/importBpmn';
+import { ImportError } from './ImportError';
+import { parseXml } from './xml/parseXml';
+
+const READERS = [
+  {
+    isRoot: isBpmnRoot,
+    objectTagNames: OBJECT_ELEMENT_NAMES,
+    readRoot: importBpmn,
+  },
+];
+
+/**
+ * Reads a file of any supported format, recognized by its root element, or throws ImportError.
+ * Returns { folders, bundles, skipped } with new ids; `skipped` is [{ name, elementType, reasonKey }].
+ * `fileName` names a project, and `language` applies to text, where the file does not say.
+ */
+export function importFile(bytes, { fileName, language }) {
+  const root = parseXml(bytes, {
+    objectTagNames: READERS.flatMap(reader => reader.objectTagNames),
+  });
+  const reader = READERS.find(({ isRoot }) => isRoot(root));
+  if (!reader) {
+    throw new ImportError(
+      'exchange.errors.unknownFormat',
+      `unsupported root element {${root.namespace}}${root.localName}`,
+    );
+  }
+  return reader.readRoot(root, { fileName, language });
+}

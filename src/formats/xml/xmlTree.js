@@ -1,0 +1,22 @@
+// Read access to the elements of parseXml and createXmlElement.
+
+export function isElement(node) {
+  return typeof node !== 'string';
+}
+
+export function listChildElements(element) {
+  return element.children.filter(isElement);
+}
+
+export function findChildren(element, name) {
+  return element.children.filter(child => child.name === name);
+}
+
+export function findChild(element, name) {
+  return element.children.find(child => child.name === name);
+}
+
+/** Returns the text of `node` and all its descendants; '' when `node` is undefined. */
+export function getTextContent(node = '') {
+  return isElement(node) ? node.children.map(getTextContent).join('') : node;
+}
