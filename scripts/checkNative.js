@@ -89,7 +89,6 @@ function checkBundle(platform, outputDirectory) {
     ...['--minify', 'false'],
     ...['--bundle-output', bundlePath],
     ...['--sourcemap-output', `${bundlePath}.map`],
-    ...['--sourcemap-sources-root', PROJECT_ROOT],
   ]);
 
   const sourceMap = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));

@@ -1,8 +1,9 @@
 // Writes the app icons and launch screen logos into android/ and ios/.
-// Usage: [CHROMIUM_PATH=...] node scripts/generateAppIcons.js
+// Usage: node scripts/generateAppIcons.js
 const fs = require('node:fs');
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
+const { findChromium } = require('./findChromium');
 
 const ANDROID_RESOURCES = path.join(__dirname, '../android/app/src/main/res');
 const IOS_ASSETS = path.join(__dirname, '../ios/Laneway/Images.xcassets');
@@ -103,7 +104,7 @@ async function generateAppIcons() {
   );
 
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH,
+    executablePath: findChromium(),
   });
   const page = await browser.newPage();
   for (const image of [...listIosImages(), ...listAndroidImages()]) {
