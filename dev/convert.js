@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { createInstance } from 'i18next';
 import { getLanguageOrder } from '../src/diagram/model/localizedText';
 import { computeScene } from '../src/diagram/scene/computeScene';
+import { exportBpmn } from '../src/formats/bpmn/exportBpmn';
 import { ImportError } from '../src/formats/ImportError';
 import { importFile } from '../src/formats/importFile';
 import { serializeSvg } from '../src/formats/svg/serializeSvg';
@@ -14,6 +15,7 @@ const LANGUAGE = 'en';
 
 /** Each writer resolves to the contents of the files for one project. */
 const WRITERS = {
+  bpmn: async (bundle, options) => [await exportBpmn(bundle, options)],
   svg: ({ models }, { languageOrder }) =>
     Promise.all(
       models.map(async model =>

@@ -104,7 +104,7 @@ const CONTENT_MODELS = new Map(
   Object.entries({
     definitions: extendModel(
       empty,
-      'id name targetNamespace expressionLanguage typeLanguage exporter exporterVersion',
+      'xmlns id name targetNamespace expressionLanguage typeLanguage exporter exporterVersion',
       'import extension rootElement bpmndi:BPMNDiagram relationship',
     ),
     collaboration: extendModel(

@@ -112,3 +112,9 @@ export function readLoopType(element) {
     ? 'standard'
     : 'none';
 }
+
+/** Modelers that only draw the marker, such as bpmn-js, write the element without a `maximum`. */
+export function isMultiInstanceParticipant(element) {
+  const multiplicity = findChild(element, 'participantMultiplicity');
+  return Boolean(multiplicity) && multiplicity.attributes.maximum !== '1';
+}

@@ -7,6 +7,7 @@ import {
   readText,
 } from '../elements';
 import {
+  isMultiInstanceParticipant,
   OBJECT_FIELDS_BY_NAME,
   readEventDefinition,
   readLoopType,
@@ -98,10 +99,7 @@ function readDataState(source, element) {
 const BUILT_IN_READERS = {
   bpmnPool: (source, element) => ({
     isBlackBox: !element.attributes.processRef,
-    isMultiInstance:
-      Number(
-        findChild(element, 'participantMultiplicity')?.attributes.maximum,
-      ) > 1,
+    isMultiInstance: isMultiInstanceParticipant(element),
   }),
   bpmnTask: readActivityFields,
   bpmnCallActivity: readActivityFields,

@@ -1,0 +1,128 @@
+// Builds the diagram interchange (BPMNDI) part from the same scenes that the canvas draws.
+import { getBoundingBox, getCenter } from '../../../diagram/geometry';
+import { getText } from '../../../diagram/model/localizedText';
+import {
+  isSubprocess,
+  isSwimlane,
+} from '../../../diagram/notations/bpmn/predicates';
+import { computeScene } from '../../../diagram/scene/computeScene';
+import { getSwatchName, PAINTS } from '../../../diagram/shapes/paints';
+import { createXmlElement } from '../../xml/serializeXml';
+import { splitIntoPlanes } from './splitIntoPlanes';
+
+// Keeps the diagram clear of the palette that desktop modelers lay over the top left corner.
+const ORIGIN = { x: 160, y: 80 };
+
+function toCoordinates({ x, y }) {
+  return { x: Math.round(x + ORIGIN.x), y: Math.round(y + ORIGIN.y) };
+}
+
+function buildBounds(frame) {
+  return createXmlElement('dc:Bounds', {
+    ...toCoordinates(frame),
+    width: Math.round(frame.width),
+    height: Math.round(frame.height),
+  });
+}
+
+function buildLabels({ labelFrame }) {
+  return labelFrame
+    ? [createXmlElement('bpmndi:BPMNLabel', {}, [buildBounds(labelFrame)])]
+    : [];
+}
+
+function getFigureAttributes({ color }, { attributes: { id } }, allocateId) {
+  return {
+    id: allocateId(`${id}_di`),
+    bpmnElement: id,
+    'color:border-color':
+      color && PAINTS.light[`${getSwatchName(color)}.stroke`],
+  };
+}
+
+function buildShape(target, item, allocateId) {
+  const object = target.model.objects[item.id];
+  const element = target.getElement(item.id);
+  const attributes = {
+    ...getFigureAttributes(object, element, allocateId),
+    'color:background-color': object.color,
+    isHorizontal: isSwimlane(object)
+      ? String(target.model.diagram.layoutDirection === 'right')
+      : null,
+    isExpanded: isSubprocess(object)
+      ? String(!object.builtIn.isCollapsed)
+      : null,
+    isMarkerVisible: element.name === 'exclusiveGateway' ? 'true' : null,
+  };
+  return createXmlElement('bpmndi:BPMNShape', attributes, [
+    buildBounds(item.frame),
+    ...buildLabels(item),
+  ]);
+}
+
+/** An association with a flow runs straight to the middle of that flow's first segment. */
+function listWaypoints(target, scene, { id, points }) {
+  const { attributeName, flow } = target.parts.get(id).annotatedFlow ?? {};
+  const flowItem = scene.itemsById.get(flow?.id);
+  if (!flowItem) {
+    return points;
+  }
+  const anchor = getCenter(getBoundingBox(flowItem.points.slice(0, 2)));
+  return attributeName === 'sourceRef'
+    ? [anchor, points[points.length - 1]]
+    : [points[0], anchor];
+}
+
+function buildEdge(target, scene, item, allocateId) {
+  return createXmlElement(
+    'bpmndi:BPMNEdge',
+    getFigureAttributes(
+      target.model.edges[item.id],
+      target.getElement(item.id),
+      allocateId,
+    ),
+    [
+      ...listWaypoints(target, scene, item).map(point =>
+        createXmlElement('di:waypoint', toCoordinates(point)),
+      ),
+      ...buildLabels(item),
+    ],
+  );
+}
+
+/** Resolves to one <BPMNDiagram> for the diagram, and one for each collapsed subprocess with content. */
+export async function buildDrawings(target, planeRoot, allocateId) {
+  const { model, languageOrder } = target;
+  const drawings = [];
+  for (const [subprocessId, planeModel] of splitIntoPlanes(model)) {
+    const scene = await computeScene(planeModel, languageOrder);
+    const rootId = subprocessId
+      ? target.getElementId(subprocessId)
+      : planeRoot.attributes.id;
+    const name = getText(
+      model.objects[subprocessId]?.label ?? model.diagram.name,
+      languageOrder,
+    );
+    const figures = [
+      ...scene.items
+        .filter(({ kind }) => kind === 'object')
+        .map(item => buildShape(target, item, allocateId)),
+      ...scene.items
+        .filter(({ kind }) => kind === 'edge')
+        .map(item => buildEdge(target, scene, item, allocateId)),
+    ];
+    const plane = createXmlElement(
+      'bpmndi:BPMNPlane',
+      { id: allocateId(`${rootId}_plane`), bpmnElement: rootId },
+      figures,
+    );
+    drawings.push(
+      createXmlElement(
+        'bpmndi:BPMNDiagram',
+        { id: allocateId(`${rootId}_diagram`), name: name || null },
+        [plane],
+      ),
+    );
+  }
+  return drawings;
+}
