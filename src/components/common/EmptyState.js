@@ -1,15 +1,20 @@
 import { ScrollView, View } from 'react-native';
 import { RADII } from '../../constants/dimensions';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** Fills its parent with `picture` or `icon`, an explanation, and the buttons in `children`. */
 export function EmptyState({ picture, icon, title, message, children }) {
   const styles = useStyles();
+  const { isLandscape, isTablet } = useWindowClass();
   return (
     <ScrollView
-      contentContainerStyle={styles.page}
+      contentContainerStyle={[
+        styles.page,
+        isLandscape && !isTablet && styles.lowPage,
+      ]}
       keyboardShouldPersistTaps="handled"
     >
       {picture ?? (
@@ -38,11 +43,12 @@ const useStyles = createThemedStyles(colors => ({
     gap: 20,
     padding: 24,
   },
+  lowPage: { flexDirection: 'row', gap: 40 },
   iconDisc: {
     padding: 26,
     borderRadius: RADII.pill,
     backgroundColor: colors.controlTint,
   },
-  column: { width: '100%', maxWidth: 340, gap: 8 },
+  column: { width: '100%', maxWidth: 340, flexShrink: 1, gap: 8 },
   actions: { gap: 12, paddingTop: 16 },
 }));

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { MAX_FORM_WIDTH, PAGE_MARGIN } from '../../constants/dimensions';
+import { FORM_COLUMN_STYLE } from '../../constants/dimensions';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useContentInsets } from '../../hooks/useContentInsets';
 
@@ -38,10 +38,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceBackground,
   },
   footerContent: {
-    width: '100%',
-    maxWidth: MAX_FORM_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: PAGE_MARGIN,
+    ...FORM_COLUMN_STYLE,
     paddingVertical: 12,
   },
 }));

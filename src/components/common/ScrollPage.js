@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { MAX_FORM_WIDTH, PAGE_MARGIN } from '../../constants/dimensions';
+import { FORM_COLUMN_STYLE } from '../../constants/dimensions';
 
 /** Scrolling content with page margins, centered on wide windows. */
 export function ScrollPage({ contentStyle, ...props }) {
@@ -14,10 +14,7 @@ export function ScrollPage({ contentStyle, ...props }) {
 
 const styles = StyleSheet.create({
   content: {
-    width: '100%',
-    maxWidth: MAX_FORM_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: PAGE_MARGIN,
+    ...FORM_COLUMN_STYLE,
     paddingBottom: 24,
   },
 });

@@ -15,6 +15,7 @@ function defineObjectType({
     isContainer: CONTAINER_ROLES.includes(role),
     isCollapsible: false,
     fields: [],
+    getNameKey: () => definition.nameKey,
     getShape: () => shape,
     getColor: () => color,
     ...definition,

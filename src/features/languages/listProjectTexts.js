@@ -1,0 +1,35 @@
+import { listEdges, listObjects } from '../../diagram/model/queries';
+
+/**
+ * Returns every non-empty LocalizedText of a project as { key, diagram, table, entity, field, text }.
+ * `diagram` is null for the name of an attribute.
+ */
+export function listProjectTexts({ models, attributeDefinitions }) {
+  const listTexts = (diagram, table, entities, fields) =>
+    entities.flatMap(entity =>
+      fields
+        .filter(field => Object.keys(entity[field]).length > 0)
+        .map(field => ({
+          key: `${entity.id}/${field}`,
+          diagram,
+          table,
+          entity,
+          field,
+          text: entity[field],
+        })),
+    );
+  return [
+    ...models.flatMap(model => [
+      ...listTexts(model.diagram, 'diagrams', [model.diagram], ['name']),
+      ...listTexts(model.diagram, 'objects', listObjects(model), [
+        'label',
+        'description',
+      ]),
+      ...listTexts(model.diagram, 'edges', listEdges(model), [
+        'label',
+        'description',
+      ]),
+    ]),
+    ...listTexts(null, 'attributeDefinitions', attributeDefinitions, ['name']),
+  ];
+}

@@ -1,0 +1,110 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SectionedList } from '../../components/cards/SectionedList';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Header } from '../../components/common/Header';
+import { PendingState } from '../../components/common/PendingState';
+import { Screen } from '../../components/common/Screen';
+import { SearchField } from '../../components/common/SearchField';
+import { Text } from '../../components/common/Text';
+import { FORM_COLUMN_STYLE } from '../../constants/dimensions';
+import { useLanguageOrder } from '../../features/languages/useLanguageOrder';
+import {
+  buildSearchIndex,
+  searchEntries,
+} from '../../features/search/searchIndex';
+import { useBundle } from '../../features/storage/useBundle';
+import { ResultRow } from './components/ResultRow';
+
+function SearchResults({ bundle, query, onOpen }) {
+  const { t } = useTranslation();
+  const languageOrder = useLanguageOrder(bundle.project.id);
+  const index = useMemo(
+    () => buildSearchIndex(bundle, languageOrder),
+    [bundle, languageOrder],
+  );
+  const results = useMemo(() => searchEntries(index, query), [index, query]);
+  if (query === '') {
+    return (
+      <EmptyState
+        icon="search"
+        title={t('search.idleTitle')}
+        message={t('search.idleMessage')}
+      />
+    );
+  }
+  if (results.length === 0) {
+    return (
+      <EmptyState
+        icon="search-off"
+        title={t('search.noMatchTitle')}
+        message={t('search.noMatchMessage', { query })}
+      />
+    );
+  }
+  const summary = t('search.summary', {
+    results: t('search.resultCount', { count: results.length }),
+    count: new Set(results.map(({ section }) => section)).size,
+  });
+  return (
+    <SectionedList
+      rows={results}
+      renderRow={entry => (
+        <ResultRow entry={entry} query={query} onPress={() => onOpen(entry)} />
+      )}
+      ListHeaderComponent={
+        <Text
+          aria-live="polite"
+          variant="secondary"
+          color="textMuted"
+          style={styles.summary}
+        >
+          {summary}
+        </Text>
+      }
+    />
+  );
+}
+
+export function SearchScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { bundle, error, reloadBundle } = useBundle(route.params.projectId);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query.trim());
+  const openResult = ({ diagram, element }) =>
+    navigation.navigate('Editor', {
+      diagramId: diagram.id,
+      focusObjectId: element.id,
+    });
+  return (
+    <Screen
+      header={
+        <Header onBack={navigation.goBack}>
+          <SearchField
+            label={t('search.field')}
+            value={query}
+            onChangeText={setQuery}
+            autoFocus
+            style={styles.field}
+          />
+        </Header>
+      }
+    >
+      {bundle ? (
+        <SearchResults
+          bundle={bundle}
+          query={deferredQuery}
+          onOpen={openResult}
+        />
+      ) : (
+        <PendingState error={error} onRetry={reloadBundle} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginRight: 8, marginVertical: 8 },
+  summary: { ...FORM_COLUMN_STYLE, paddingTop: 16, marginBottom: -6 },
+});
