@@ -6,28 +6,18 @@ function addNamedFile(fileSystem, path, { name, content }) {
   return { ...fileSystem.addFile(path, content), name };
 }
 
-export function createFakeDocumentPicker(fileSystem) {
-  const savedFiles = [];
-  let nextFile = null;
+function createFakeSheet(fileSystem) {
+  const files = [];
   let isCancelled = false;
 
   return {
-    async pickFile() {
-      const file = nextFile;
-      nextFile = null;
-      return file && addNamedFile(fileSystem, '/cache/picked/file', file);
-    },
-    async saveFile(file) {
+    files,
+    async sendFile(file) {
       if (isCancelled) {
         return false;
       }
-      savedFiles.push(await attachBytes(fileSystem, file));
+      files.push(await attachBytes(fileSystem, file));
       return true;
-    },
-
-    savedFiles,
-    setNextFile(file) {
-      nextFile = file;
     },
     setCancelled(value) {
       isCancelled = value;
@@ -35,20 +25,33 @@ export function createFakeDocumentPicker(fileSystem) {
   };
 }
 
+export function createFakeDocumentPicker(fileSystem) {
+  const saveSheet = createFakeSheet(fileSystem);
+  let nextFile = null;
+
+  return {
+    async pickFile() {
+      const file = nextFile;
+      nextFile = null;
+      return file && addNamedFile(fileSystem, '/cache/picked/file', file);
+    },
+    saveFile: saveSheet.sendFile,
+
+    savedFiles: saveSheet.files,
+    setCancelled: saveSheet.setCancelled,
+    setNextFile(file) {
+      nextFile = file;
+    },
+  };
+}
+
 export function createFakeShare(fileSystem) {
-  const sharedFiles = [];
+  const shareSheet = createFakeSheet(fileSystem);
   const mailedFiles = [];
-  let isCancelled = false;
   let isMailRefused = false;
 
   return {
-    async shareFile(file) {
-      if (isCancelled) {
-        return false;
-      }
-      sharedFiles.push(await attachBytes(fileSystem, file));
-      return true;
-    },
+    shareFile: shareSheet.sendFile,
     async mailFile(file) {
       if (isMailRefused) {
         throw new Error('Mail services are not available.');
@@ -56,11 +59,9 @@ export function createFakeShare(fileSystem) {
       mailedFiles.push(await attachBytes(fileSystem, file));
     },
 
-    sharedFiles,
+    sharedFiles: shareSheet.files,
     mailedFiles,
-    setCancelled(value) {
-      isCancelled = value;
-    },
+    setCancelled: shareSheet.setCancelled,
     setMailRefused(value) {
       isMailRefused = value;
     },

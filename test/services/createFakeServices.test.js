@@ -57,3 +57,12 @@ describe('fake cloudFileService', () => {
     await expect(startUpload(mode).upload).rejects.toMatchObject({ code });
   });
 });
+
+it('records a shared file unless the fake sheet is cancelled', async () => {
+  const { fileSystem, share } = createFakeServices();
+  const { path } = fileSystem.addFile('/cache/1', 'exported');
+  await share.shareFile({ path, name: 'Shared.pdf' });
+  share.setCancelled(true);
+  await share.shareFile({ path, name: 'Cancelled.pdf' });
+  expect(share.sharedFiles).toMatchObject([{ name: 'Shared.pdf' }]);
+});
