@@ -48,7 +48,7 @@ export function orientGraph(graph) {
   };
 }
 
-function getLayoutBounds({ nodes, edges }) {
+export function getLayoutBounds({ nodes, edges }) {
   const parts = [];
   nodes.forEach(frame => parts.push(frame, frame.label));
   edges.forEach(({ points, label, sourceLabel, targetLabel }) =>
@@ -57,27 +57,15 @@ function getLayoutBounds({ nodes, edges }) {
   return getBoundingBox(parts);
 }
 
-/** Turns left-to-right { nodes, edges } at any origin into the result of a layout in `direction`. */
-export function normalizeLayout(layout, direction) {
-  const bounds = getLayoutBounds(layout);
-  const xKey = direction === 'right' ? 'x' : 'y';
-  const yKey = CROSS_AXES[xKey];
-  const widthKey = SIZE_KEYS[xKey];
-  const heightKey = SIZE_KEYS[yKey];
-  const mapPoint = point => ({
-    x: point[xKey] - bounds[xKey],
-    y: point[yKey] - bounds[yKey],
-  });
-  const mapFrame = frame =>
-    frame
-      ? {
-          x: frame[xKey] - bounds[xKey],
-          y: frame[yKey] - bounds[yKey],
-          width: frame[widthKey],
-          height: frame[heightKey],
-        }
-      : null;
-
+function mapLayout(layout, mapPoint, mapSize) {
+  const mapFrame = frame => {
+    if (!frame) {
+      return null;
+    }
+    const { x, y } = mapPoint(frame);
+    const { width, height } = mapSize(frame);
+    return { x, y, width, height };
+  };
   const nodes = new Map();
   layout.nodes.forEach((frame, nodeId) =>
     nodes.set(nodeId, { ...mapFrame(frame), label: mapFrame(frame.label) }),
@@ -91,5 +79,27 @@ export function normalizeLayout(layout, direction) {
       targetLabel: mapFrame(route.targetLabel),
     }),
   );
-  return { width: bounds[widthKey], height: bounds[heightKey], nodes, edges };
+  return { nodes, edges };
+}
+
+export function translateLayout(layout, offset) {
+  return mapLayout(
+    layout,
+    ({ x, y }) => ({ x: x + offset.x, y: y + offset.y }),
+    size => size,
+  );
+}
+
+/** Turns left-to-right { nodes, edges } at any origin into the result of a layout in `direction`. */
+export function normalizeLayout(layout, direction) {
+  const { x, y, width, height } = getLayoutBounds(layout);
+  if (direction === 'right') {
+    return { width, height, ...translateLayout(layout, { x: -x, y: -y }) };
+  }
+  const mapPoint = point => ({ x: point.y - y, y: point.x - x });
+  return {
+    width: height,
+    height: width,
+    ...mapLayout(layout, mapPoint, transposeSize),
+  };
 }

@@ -65,6 +65,7 @@ export const mindMap = defineNotation({
   addInitialContent(draft) {
     addObject(draft, { objectType: 'mindNode', label: draft.diagram.name });
   },
+  getDefaultParent: model => listChildren(model, null)[0] ?? null,
   getConnectorStyle: (topic, model) => ({
     stroke: `${getTopicColor(topic, model)}.stroke`,
     strokeWidth: getClampedItem(

@@ -87,6 +87,7 @@ export const orgChart = defineNotation({
   objectTypes,
   palette,
   getSuccessorItem,
+  getConnectorStyle: () => ({ cornerRadius: 0 }),
   validateConnection: validateTreeConnection,
   validateParent,
   listWarnings: listTreeWarnings,

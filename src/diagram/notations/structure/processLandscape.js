@@ -73,6 +73,17 @@ function getSuccessorItem(model, object) {
   return findPaletteItem(palette, previous?.objectType ?? defaultType);
 }
 
+/** A chevron belongs among the core processes, and a box among the others. */
+function getDefaultParent(model, fields) {
+  const groups = isGroup(fields)
+    ? []
+    : listChildren(model, null).filter(isGroup);
+  const isChevron = fields.objectType === 'landscapeChevron';
+  return (
+    groups.find(group => (getCategory(group) === 'core') === isChevron) ?? null
+  );
+}
+
 function addInitialContent(draft, localizeKey) {
   for (const { value, nameKey } of CATEGORIES) {
     addObject(draft, {
@@ -117,6 +128,7 @@ export const processLandscape = defineNotation({
   },
   palette,
   getSuccessorItem,
+  getDefaultParent,
   addInitialContent,
   validateConnection: validateGridConnection,
   validateParent: (model, object, parent) =>

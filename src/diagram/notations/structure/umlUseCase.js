@@ -149,7 +149,7 @@ export const umlUseCase = defineNotation({
   purposeKey: 'structures.umlUseCase.purpose',
   drawPicture: drawUseCasePicture,
   layoutKind: 'layered',
-  layoutOptions: { hasStraightEdges: true, layerSpacing: 96 },
+  layoutOptions: { hasStraightEdges: true, layerSpacing: 64 },
   defaultDirection: 'right',
   objectTypes,
   edgeTypes,
@@ -159,6 +159,8 @@ export const umlUseCase = defineNotation({
     'umlUseCaseNote',
     validateRelation,
   ),
+  getDefaultParent: (model, fields) =>
+    (isUseCase(fields) ? listObjects(model).find(isSystem) : null) ?? null,
   validateParent,
   listWarnings,
 });

@@ -1,46 +1,30 @@
-import { indexById, mapValues } from '../../../collections';
+import { groupItems } from '../../../collections';
 import { SPACING } from '../../spacing';
-import { formatPadding } from '../runElk';
-import { getTitleSize } from './obstacles';
-import { findBackwardEdges } from './orientEdges';
-import { createPort, fitPorts } from './ports';
+import { createPort, fitPorts, positionPort } from './ports';
 
-const ROOT_OPTIONS = {
+const LAYOUT_OPTIONS = {
   'elk.algorithm': 'layered',
   'elk.direction': 'RIGHT',
   'elk.json.shapeCoords': 'ROOT',
-  'elk.json.edgeCoords': 'ROOT',
-  'elk.layered.thoroughness': 3,
-};
-
-const FLAT_GRAPH_OPTIONS = {
   'elk.separateConnectedComponents': false,
+  'elk.layered.thoroughness': 3,
   'elk.layered.considerModelOrder.strategy': 'PREFER_EDGES',
+  'elk.layered.nodePlacement.bk.fixedAlignment': 'BALANCED',
+  'elk.spacing.nodeNode': SPACING.node,
+  'elk.spacing.edgeEdge': SPACING.edge,
+  'elk.spacing.edgeNode': SPACING.edgeToNode,
+  'elk.spacing.edgeLabel': SPACING.label,
+  'elk.spacing.labelNode': SPACING.label,
+  'elk.spacing.nodeSelfLoop': SPACING.node,
+  'elk.spacing.portPort': 0,
+  'elk.layered.spacing.edgeEdgeBetweenLayers': SPACING.edge,
+  // Leaves a straight segment for the longest marker.
+  'elk.layered.spacing.edgeNodeBetweenLayers': SPACING.edgeToNode + 4,
 };
-
-const NESTED_GRAPH_OPTIONS = { 'elk.hierarchyHandling': 'INCLUDE_CHILDREN' };
-
-/** elkjs does not pass these options from a graph on to its containers. */
-function getLevelOptions(layerSpacing) {
-  return {
-    'elk.spacing.nodeNode': SPACING.node,
-    'elk.spacing.edgeEdge': SPACING.edge,
-    'elk.spacing.edgeNode': SPACING.edgeToNode,
-    'elk.spacing.edgeLabel': SPACING.label,
-    'elk.spacing.labelNode': SPACING.label,
-    'elk.spacing.nodeSelfLoop': SPACING.node,
-    'elk.spacing.portPort': 0,
-    'elk.layered.spacing.nodeNodeBetweenLayers': layerSpacing,
-    'elk.layered.spacing.edgeEdgeBetweenLayers': SPACING.edge,
-    // Leaves a straight segment for the longest marker.
-    'elk.layered.spacing.edgeNodeBetweenLayers': SPACING.edgeToNode + 4,
-    'elk.layered.nodePlacement.bk.fixedAlignment': 'BALANCED',
-  };
-}
 
 /** elkjs ignores a label without text. */
-function createLabels(size) {
-  return size ? [{ ...size, text: 'label' }] : [];
+function createLabels(ownerId, size) {
+  return size ? [{ ...size, id: `${ownerId}.label`, text: 'label' }] : [];
 }
 
 function createElkNode(node, index) {
@@ -48,98 +32,101 @@ function createElkNode(node, index) {
     id: `n${index}`,
     width: node.width,
     height: node.height,
-    labels: createLabels(node.label),
+    labels: createLabels(`n${index}`, node.label),
     ports: [],
-    children: [],
     layoutOptions: {
-      'elk.portConstraints': 'FIXED_SIDE',
-      'elk.nodeLabels.placement': 'OUTSIDE V_BOTTOM H_CENTER',
+      'elk.portConstraints': node.portOffsets ? 'FIXED_POS' : 'FIXED_SIDE',
+      ...(node.label && {
+        'elk.nodeLabels.placement': 'OUTSIDE V_BOTTOM H_CENTER',
+      }),
+      ...(node.layerConstraint && {
+        'elk.layered.layering.layerConstraint': node.layerConstraint,
+      }),
     },
   };
 }
 
-function getContainerOptions(node, { width, height }, isIndented) {
-  const padding = mapValues(
-    node.padding,
-    size => size + SPACING.containerMargin,
-  );
-  if (isIndented) {
-    padding.top = getTitleSize(node).height + SPACING.label;
+/** An edge that ends on `container` itself takes the middle of the widest gap between its other ports. */
+function reservePortOffset({ portOffsets, height }, edgeId) {
+  if (!portOffsets.has(edgeId)) {
+    const offsets = [0, ...portOffsets.values(), height].sort((a, b) => a - b);
+    const gaps = offsets
+      .slice(1)
+      .map((offset, index) => offset - offsets[index]);
+    const index = gaps.indexOf(Math.max(...gaps));
+    portOffsets.set(edgeId, offsets[index] + gaps[index] / 2);
   }
-  return {
-    ...getLevelOptions(SPACING.layer),
-    'elk.padding': formatPadding(padding),
-    'elk.nodeSize.constraints': 'MINIMUM_SIZE',
-    'elk.nodeSize.minimum': `(${width},${height})`,
-  };
+  return portOffsets.get(edgeId);
 }
 
-function createElkEdge(edge, index, isBackward, elkNodes) {
-  const isLoop = edge.sourceId === edge.targetId;
+/** Returns the side of each self loop by edge id. A node's loops take turns, unless its label is below it. */
+function assignLoopSides(nodes, edges) {
+  return new Map(
+    nodes.flatMap(({ id, label }) =>
+      edges
+        .filter(edge => edge.sourceId === id && edge.targetId === id)
+        .map((edge, index) => [
+          edge.id,
+          index % 2 === 0 || label ? 'NORTH' : 'SOUTH',
+        ]),
+    ),
+  );
+}
+
+/** Loops on one side enclose each other, so their labels all go outside the last. */
+function moveLoopLabels(edges, elkEdges, loopSides) {
+  const loopIndices = [...edges.keys()].filter(index =>
+    loopSides.has(edges[index].id),
+  );
+  const getSideKey = index =>
+    edges[index].sourceId + loopSides.get(edges[index].id);
+  for (const indices of groupItems(loopIndices, getSideKey).values()) {
+    const labels = indices.flatMap(index => elkEdges[index].labels.splice(0));
+    elkEdges[indices[indices.length - 1]].labels = labels;
+  }
+}
+
+function createElkEdge(edge, index, { nodes, elkNodes, loopSides }) {
+  const { sourceId, targetId, isBackward } = edge;
   const addPort = (portId, nodeId, label, isFirst) => {
-    const flowSide = isFirst ? 'EAST' : 'WEST';
-    const port = createPort(portId, isLoop ? 'NORTH' : flowSide, label);
-    elkNodes.get(nodeId).ports.push(port);
+    const side = loopSides.get(edge.id) ?? (isFirst ? 'EAST' : 'WEST');
+    const port = createPort(portId, side, label);
+    const nodeIndex = nodes.findIndex(({ id }) => id === nodeId);
+    const node = nodes[nodeIndex];
+    if (node.portOffsets) {
+      positionPort(port, node, reservePortOffset(node, edge.id));
+    }
+    elkNodes[nodeIndex].ports.push(port);
     return [portId];
   };
-  const sources = addPort(
-    `s${index}`,
-    edge.sourceId,
-    edge.sourceLabel,
-    !isBackward,
-  );
-  const targets = addPort(
-    `t${index}`,
-    edge.targetId,
-    edge.targetLabel,
-    isBackward,
-  );
+  const sources = addPort(`s${index}`, sourceId, edge.sourceLabel, !isBackward);
+  const targets = addPort(`t${index}`, targetId, edge.targetLabel, isBackward);
   return {
     id: `e${index}`,
     sources: isBackward ? targets : sources,
     targets: isBackward ? sources : targets,
-    labels: createLabels(edge.label),
+    labels: createLabels(`e${index}`, edge.label),
   };
 }
 
-/**
- * Returns the elkjs input for `graph`. Ids are indices: `n0` a node, `e0` an edge, `s0` and `t0` its
- * ports. The content of the containers in `indentedIds` starts past their title.
- */
-export function buildElkGraph(graph, indentedIds) {
-  const { nodes, edges, options } = graph;
-  const elkNodes = new Map(
-    nodes.map((node, index) => [node.id, createElkNode(node, index)]),
+/** Returns the elkjs input for one level. Ids are indices: `n0` a node, `e0` an edge, `s0` and `t0` its ports. */
+export function buildElkGraph({ nodes, edges, options }) {
+  const elkNodes = nodes.map(createElkNode);
+  const loopSides = assignLoopSides(nodes, edges);
+  const elkEdges = edges.map((edge, index) =>
+    createElkEdge(edge, index, { nodes, elkNodes, loopSides }),
   );
-  const backwardEdges = findBackwardEdges(indexById(nodes), edges);
-  const isNested = nodes.some(node => node.parentId);
-  const root = {
+  moveLoopLabels(edges, elkEdges, loopSides);
+  // An outline would lose its proportions, so the edges of such a node move closer together instead.
+  elkNodes.filter((_, index) => !nodes[index].outline).forEach(fitPorts);
+  return {
     id: 'root',
     layoutOptions: {
-      ...ROOT_OPTIONS,
-      ...(isNested ? NESTED_GRAPH_OPTIONS : FLAT_GRAPH_OPTIONS),
-      ...getLevelOptions(options?.layerSpacing ?? SPACING.layer),
+      ...LAYOUT_OPTIONS,
+      'elk.layered.spacing.nodeNodeBetweenLayers':
+        options?.layerSpacing ?? SPACING.layer,
     },
-    children: [],
-    edges: edges.map((edge, index) =>
-      createElkEdge(edge, index, backwardEdges.has(edge), elkNodes),
-    ),
+    children: elkNodes,
+    edges: elkEdges,
   };
-  for (const node of nodes) {
-    (elkNodes.get(node.parentId) ?? root).children.push(elkNodes.get(node.id));
-  }
-  for (const node of nodes) {
-    const elkNode = elkNodes.get(node.id);
-    // Other outlines would lose their proportions, so their edges move closer together instead.
-    if (!node.outline || node.padding) {
-      fitPorts(elkNode);
-    }
-    if (elkNode.children.length > 0) {
-      Object.assign(
-        elkNode.layoutOptions,
-        getContainerOptions(node, elkNode, indentedIds.has(node.id)),
-      );
-    }
-  }
-  return root;
 }

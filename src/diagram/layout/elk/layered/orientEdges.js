@@ -8,7 +8,7 @@ export function listPathIds(nodesById, nodeId) {
 }
 
 /** Returns the two siblings that are or contain the ends; one is undefined if an end contains the other. */
-export function findSiblingIds(nodesById, { sourceId, targetId }) {
+function findSiblingIds(nodesById, { sourceId, targetId }) {
   const sourcePath = listPathIds(nodesById, sourceId);
   const targetPath = listPathIds(nodesById, targetId);
   const depth = sourcePath.filter(

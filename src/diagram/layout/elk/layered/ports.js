@@ -5,16 +5,20 @@ import { SPACING } from '../../spacing';
 const MARKER_CLEARANCE = 9;
 const PORT_SPACING = 20;
 
-/** On side `NORTH` the label lies before the edge; on `EAST` and `WEST`, above it. */
+const getSide = port => port.layoutOptions['elk.port.side'];
+const isFlowSide = side => side === 'EAST' || side === 'WEST';
+
+/** The label lies above a horizontal edge, and to the left of a vertical one. */
 export function createPort(id, side, label) {
   const layoutOptions = { 'elk.port.side': side };
   if (!label) {
     return { id, width: 0, height: 0, layoutOptions };
   }
-  const isNorth = side === 'NORTH';
-  const width = label.width + (isNorth ? MARKER_CLEARANCE : SPACING.label);
-  const height = label.height + (isNorth ? SPACING.label : MARKER_CLEARANCE);
-  const anchor = `(${side === 'WEST' ? 0 : width},${isNorth ? 0 : height})`;
+  const width =
+    label.width + (isFlowSide(side) ? SPACING.label : MARKER_CLEARANCE);
+  const height =
+    label.height + (isFlowSide(side) ? MARKER_CLEARANCE : SPACING.label);
+  const anchor = `(${side === 'WEST' ? 0 : width},${side === 'NORTH' ? 0 : height})`;
   return {
     id,
     width,
@@ -23,34 +27,36 @@ export function createPort(id, side, label) {
   };
 }
 
-const getSide = port => port.layoutOptions['elk.port.side'];
-
 /** Enlarges `elkNode` until its ports fit side by side. */
 export function fitPorts(elkNode) {
-  const measureSide = (side, sizeKey) =>
-    elkNode.ports
+  for (const side of new Set(elkNode.ports.map(getSide))) {
+    const sizeKey = isFlowSide(side) ? 'height' : 'width';
+    const sideLength = elkNode.ports
       .filter(port => getSide(port) === side)
       .reduce(
         (length, port) => length + port[sizeKey] + PORT_SPACING,
         PORT_SPACING,
       );
-  elkNode.width = Math.max(elkNode.width, measureSide('NORTH', 'width'));
-  elkNode.height = Math.max(
-    elkNode.height,
-    measureSide('EAST', 'height'),
-    measureSide('WEST', 'height'),
-  );
+    elkNode[sizeKey] = Math.max(elkNode[sizeKey], sideLength);
+  }
+}
+
+/** Puts `port` on the east or west side of `node`, with its edge at `y`. */
+export function positionPort(port, node, y) {
+  port.x = getSide(port) === 'WEST' ? -port.width : node.width;
+  port.y = y - port.height;
 }
 
 /** Moves an edge's `end` from the outer side of `port` to the border of the node at `frame`. */
 export function getBorderPoint(end, port, frame) {
   const side = getSide(port);
-  return side === 'NORTH'
-    ? { x: end.x, y: frame.y }
-    : { x: side === 'WEST' ? frame.x : frame.x + frame.width, y: end.y };
+  return isFlowSide(side)
+    ? { x: frame.x + (side === 'EAST' ? frame.width : 0), y: end.y }
+    : { x: end.x, y: frame.y + (side === 'SOUTH' ? frame.height : 0) };
 }
 
 export function getEndLabelFrame(port, label) {
   const x = port.x + (getSide(port) === 'EAST' ? SPACING.label : 0);
-  return label && { ...label, x, y: port.y };
+  const y = port.y + (getSide(port) === 'SOUTH' ? SPACING.label : 0);
+  return label && { ...label, x, y };
 }

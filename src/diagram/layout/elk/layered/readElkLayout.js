@@ -1,18 +1,18 @@
 import { getBorderPoint, getEndLabelFrame } from './ports';
 
-/** Returns every node, port and edge of `elkGraph` by id. */
-function indexElements(elkGraph) {
-  const elements = new Map([[elkGraph.id, elkGraph]]);
-  for (const { children = [], ports = [], edges = [] } of elements.values()) {
-    for (const element of [...children, ...ports, ...edges]) {
-      elements.set(element.id, element);
-    }
-  }
-  return elements;
+/** Returns every node, port, edge and edge label of `elkGraph` by id. */
+function indexElements({ children, edges }) {
+  const elements = [
+    ...children,
+    ...children.flatMap(node => node.ports),
+    ...edges,
+    ...edges.flatMap(edge => edge.labels),
+  ];
+  return new Map(elements.map(element => [element.id, element]));
 }
 
 function readRoute(edge, index, elements, frames) {
-  const { sections, sources, labels } = elements.get(`e${index}`);
+  const { sections, sources } = elements.get(`e${index}`);
   const sourcePort = elements.get(`s${index}`);
   const targetPort = elements.get(`t${index}`);
   const [{ startPoint, bendPoints = [], endPoint }] = sections;
@@ -30,7 +30,7 @@ function readRoute(edge, index, elements, frames) {
         frames.get(edge.targetId),
       ),
     ],
-    label: labels[0],
+    label: elements.get(`e${index}.label`),
     sourceLabel: getEndLabelFrame(sourcePort, edge.sourceLabel),
     targetLabel: getEndLabelFrame(targetPort, edge.targetLabel),
   };

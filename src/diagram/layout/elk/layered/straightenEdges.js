@@ -9,6 +9,8 @@ import {
 import { listPathIds } from './orientEdges';
 
 const CLEARANCE = 3;
+// At this distance from other edges, a label plainly belongs to its own.
+const PREFERRED_LABEL_CLEARANCE = 14;
 // Where a label may sit, as fractions of its edge's length.
 const LABEL_RATIOS = [0.5, 0.35, 0.65];
 
@@ -44,11 +46,11 @@ function listCandidateLines(source, target) {
     x: sourceCenter.x,
     y: targetCenter.y,
   });
-  return [
-    [getExitPoint(source, targetSide), targetSide],
-    [sourceSide, getExitPoint(target, sourceSide)],
-    centerLine,
-  ];
+  const sideLine =
+    source.width <= target.width
+      ? [getExitPoint(source, targetSide), targetSide]
+      : [sourceSide, getExitPoint(target, sourceSide)];
+  return [sideLine, centerLine, [sourceSide, targetSide]];
 }
 
 /** Lists frames on both sides of the line whose nearest corner keeps SPACING.label from it. */
@@ -117,14 +119,17 @@ function crossesBorder(label, frame) {
 }
 
 function findStraightRoute(edge, ends, { shapes, routes, borders }) {
-  const isLabelFree = label => {
-    const area = inflateRectangle(label, CLEARANCE);
+  const isLabelFree = (label, clearance) => {
+    const area = inflateRectangle(label, clearance);
     return (
       !shapes.concat(ends).some(shape => intersectsRectangle(area, shape)) &&
       !routes.some(route => intersectsPolyline(area, route.points)) &&
       !borders.some(frame => crossesBorder(area, frame))
     );
   };
+  const findLabel = frames =>
+    frames.find(frame => isLabelFree(frame, PREFERRED_LABEL_CLEARANCE)) ??
+    frames.find(frame => isLabelFree(frame, CLEARANCE));
   for (const points of listCandidateLines(...ends)) {
     const isLineFree =
       !shapes.some(shape => intersectsPolyline(shape, points)) &&
@@ -132,7 +137,7 @@ function findStraightRoute(edge, ends, { shapes, routes, borders }) {
     const label =
       isLineFree &&
       edge.label &&
-      listLabelFrames(points, edge.label).find(isLabelFree);
+      findLabel(listLabelFrames(points, edge.label));
     if (isLineFree && (label || !edge.label)) {
       return { points, label };
     }

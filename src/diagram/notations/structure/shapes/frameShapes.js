@@ -21,18 +21,18 @@ function measureFrame(content, { minWidth, paddingY }) {
   };
 }
 
-function drawTitle({ title, padding }, fill) {
+function drawTitle({ title, padding }) {
   return drawTextBlock(
     title,
     { x: TITLE_PADDING_X, width: title.width, height: padding.top },
-    { anchor: 'start', fill },
+    { anchor: 'start' },
   );
 }
 
 export const groupShape = {
   symbolSize: SYMBOL_SIZE,
   measure: content => measureFrame(content, { minWidth: 144, paddingY: 9 }),
-  draw(size, metrics, { fill, stroke }) {
+  draw(size, metrics, { fill }) {
     const d = buildRectanglePath(size, GROUP_RADIUS);
     return [
       drawPath(d, { fill: 'surface' }),
@@ -40,7 +40,7 @@ export const groupShape = {
         fill,
       }),
       drawPath(d, { stroke: 'divider' }),
-      ...drawTitle(metrics, stroke),
+      ...drawTitle(metrics),
     ];
   },
   drawSymbol: (size, { fill, stroke }) => [
@@ -54,7 +54,7 @@ export const systemBoundaryShape = {
   measure: content => measureFrame(content, { minWidth: 144, paddingY: 9 }),
   draw: (size, metrics, { fill, stroke }) => [
     drawPath(buildRectanglePath(size), { fill, stroke }),
-    ...drawTitle(metrics, 'text'),
+    ...drawTitle(metrics),
   ],
   drawSymbol: (size, { fill, stroke }) => [
     drawPath(buildRectanglePath(size), { fill, stroke }),
@@ -95,7 +95,7 @@ export const packageShape = {
   },
   draw: (size, metrics, content) => [
     ...drawPackage(size, metrics.tab, content),
-    ...drawTitle(metrics, 'text'),
+    ...drawTitle(metrics),
   ],
   drawSymbol: (size, content) =>
     drawPackage(size, { width: 18, height: 8 }, content),
