@@ -1,0 +1,46 @@
+import { removeEdge } from '../model/draft';
+import { changeEdgeEnds } from './changeEdgeEnds';
+import { RefusalError } from './refusal';
+import { listIncomingFlows, listOutgoingFlows } from './roles';
+
+function hasText({ label, description }) {
+  return Object.keys({ ...label, ...description }).length > 0;
+}
+
+function removeEdgeWithoutText(draft, edge) {
+  if (hasText(edge)) {
+    throw new RefusalError('editor.refusals.losesLabeledEdge');
+  }
+  removeEdge(draft, edge.id);
+}
+
+function redirectFlow(draft, flow, targetId) {
+  const isDuplicate =
+    !hasText(flow) &&
+    listOutgoingFlows(draft, flow.sourceId).some(
+      other => other.targetId === targetId,
+    );
+  if (isDuplicate || flow.sourceId === targetId) {
+    removeEdgeWithoutText(draft, flow);
+  } else {
+    changeEdgeEnds(draft, flow.id, { targetId });
+  }
+}
+
+/** Takes a step with at most one successor out of its flow, and joins its predecessors to that successor. */
+export function detachFromFlow(draft, objectId) {
+  const incomingFlows = listIncomingFlows(draft, objectId);
+  const [outgoingFlow] = listOutgoingFlows(draft, objectId);
+  if (!outgoingFlow || outgoingFlow.targetId === objectId) {
+    incomingFlows.forEach(flow => removeEdgeWithoutText(draft, flow));
+  } else if (hasText(outgoingFlow) && incomingFlows.length === 1) {
+    const [incomingFlow] = incomingFlows;
+    removeEdgeWithoutText(draft, incomingFlow);
+    changeEdgeEnds(draft, outgoingFlow.id, { sourceId: incomingFlow.sourceId });
+  } else {
+    removeEdgeWithoutText(draft, outgoingFlow);
+    incomingFlows.forEach(flow =>
+      redirectFlow(draft, flow, outgoingFlow.targetId),
+    );
+  }
+}

@@ -1,0 +1,58 @@
+// Joins an object that has no flows yet to an existing flow.
+import { changeEdgeEnds } from './changeEdgeEnds';
+import { canConnect, connectObjects, validateEdge } from './connect';
+import { RefusalError } from './refusal';
+import {
+  hasRole,
+  isFlowEdge,
+  listIncomingFlows,
+  listOutgoingFlows,
+} from './roles';
+
+/** `edge` becomes the first half, so a branch keeps its label and position. The second half looks the same. */
+export function splitEdge(draft, edge, objectId) {
+  if (!isFlowEdge(draft, edge)) {
+    throw new RefusalError('editor.refusals.cannotSplit');
+  }
+  const { targetId, edgeType, arrowHead, color } = edge;
+  changeEdgeEnds(draft, edge.id, { targetId: objectId });
+  if (validateEdge(draft, { sourceId: objectId, targetId, edgeType })) {
+    connectObjects(draft, objectId, targetId);
+  } else {
+    connectObjects(draft, objectId, targetId, { edgeType, arrowHead, color });
+  }
+}
+
+/** Inserts before the one successor of a step. An object that cannot lead there, such as an end, gets a branch. */
+export function linkAfter(draft, anchor, objectId) {
+  const flows = listOutgoingFlows(draft, anchor.id);
+  const isInsertion =
+    flows.length === 1 &&
+    !hasRole(draft, anchor, 'decision', 'parallel') &&
+    canConnect(draft, objectId, flows[0].targetId);
+  if (isInsertion) {
+    splitEdge(draft, flows[0], objectId);
+  } else {
+    connectObjects(draft, anchor.id, objectId);
+  }
+}
+
+/** Leads every flow that enters `anchor` through the object. */
+export function linkBefore(draft, anchor, objectId) {
+  for (const flow of listIncomingFlows(draft, anchor.id)) {
+    changeEdgeEnds(draft, flow.id, { targetId: objectId });
+  }
+  connectObjects(draft, objectId, anchor.id);
+}
+
+/** Returns `object` and the objects from which flows lead to it, nearest first. */
+export function listUpstreamObjects(model, object) {
+  const objects = new Set([object]);
+  // A Set's iterator also visits the entries that the loop adds.
+  for (const { id } of objects) {
+    for (const { sourceId } of listIncomingFlows(model, id)) {
+      objects.add(model.objects[sourceId]);
+    }
+  }
+  return [...objects];
+}

@@ -1,0 +1,75 @@
+import { updateObject } from '../model/draft';
+import { listAncestors, listDescendants, listObjects } from '../model/queries';
+import { expandAncestors } from './collapse';
+import { getInnermostLaneId, validateContainment } from './placement';
+import { keepEdgesValid } from './refitEdges';
+import { assertAllowed } from './refusal';
+import { orderAfter } from './reorder';
+import {
+  hasRole,
+  isOrderedLayout,
+  listBoundaryObjects,
+  listNeighbors,
+} from './roles';
+
+/** Judges the nesting alone. moveToParent also refuses when an edge of the object would fit no type. */
+export function validateMove(model, objectId, parentId) {
+  const object = model.objects[objectId];
+  if (hasRole(model, object, 'boundary')) {
+    return 'editor.refusals.boundaryFollowsHost';
+  }
+  const isCycle =
+    parentId !== null &&
+    (parentId === objectId ||
+      listAncestors(model, parentId).some(({ id }) => id === objectId));
+  return isCycle
+    ? 'editor.refusals.ownDescendant'
+    : validateContainment(model, object, parentId);
+}
+
+/** Returns the objects that may hold `objectId`, its current parent included. */
+export function listParentCandidates(model, objectId) {
+  return listObjects(model).filter(
+    ({ id }) => !validateMove(model, objectId, id),
+  );
+}
+
+/** Returns the notes and data that are joined to `object` and to nothing else. */
+function listOwnAttachments(model, object) {
+  return listNeighbors(model, object).filter(
+    neighbor =>
+      hasRole(model, neighbor, 'attachment') &&
+      neighbor.parentId === object.parentId &&
+      listNeighbors(model, neighbor).every(({ id }) => id === object.id),
+  );
+}
+
+/** Moves an object with its content, boundary objects and own attachments. A `parentId` of null is the top level. */
+export function moveToParent(draft, objectId, requestedParentId) {
+  const object = draft.objects[objectId];
+  const isLane = hasRole(draft, object, 'lane');
+  const parentId = isLane
+    ? requestedParentId
+    : getInnermostLaneId(draft, requestedParentId);
+  if (parentId === object.parentId) {
+    return;
+  }
+  assertAllowed(validateMove(draft, objectId, parentId));
+  const movedObjects = [
+    object,
+    ...listBoundaryObjects(draft, object),
+    ...listOwnAttachments(draft, object).filter(
+      attachment => !validateContainment(draft, attachment, parentId),
+    ),
+  ];
+  keepEdgesValid(
+    draft,
+    [...movedObjects, ...listDescendants(draft, objectId)],
+    () =>
+      movedObjects.forEach(({ id }) => updateObject(draft, id, { parentId })),
+  );
+  if (isLane || isOrderedLayout(draft)) {
+    orderAfter(draft, objectId, null);
+  }
+  expandAncestors(draft, objectId);
+}
