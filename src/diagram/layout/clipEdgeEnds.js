@@ -1,3 +1,24 @@
+const EPSILON = 1e-6;
+
+/** An enlarged shape stretches in its middle, so its corners keep their form. */
+function stretchCoordinate(value, measuredLength, length) {
+  const distance = value - measuredLength / 2;
+  if (distance < -EPSILON) {
+    return value;
+  }
+  return value + (length - measuredLength) / (distance > EPSILON ? 1 : 2);
+}
+
+/** Returns the outline of `node`, relative to `bounds`, which a layout may have enlarged. */
+export function fitOutline(node, bounds) {
+  return node.width === bounds.width && node.height === bounds.height
+    ? node.outline
+    : node.outline.map(({ x, y }) => ({
+        x: stretchCoordinate(x, node.width, bounds.width),
+        y: stretchCoordinate(y, node.height, bounds.height),
+      }));
+}
+
 /**
  * Returns the first point at which the ray from `origin` through `end` meets
  * the outline of a node at `bounds`, or `end` if the ray misses it.
@@ -5,22 +26,27 @@
 function findOutlinePoint(origin, end, outline, bounds) {
   const rayX = end.x - origin.x;
   const rayY = end.y - origin.y;
+  const originX = origin.x - bounds.x;
+  const originY = origin.y - bounds.y;
   let minRayRatio = Infinity;
+  let previous = outline[outline.length - 1];
+  // The sign of this cross product tells on which side of the ray a corner lies.
+  let previousSide =
+    (previous.x - originX) * rayY - (previous.y - originY) * rayX;
   for (let index = 0; index < outline.length; index++) {
     const corner = outline[index];
-    const nextCorner = outline[(index + 1) % outline.length];
-    const sideX = nextCorner.x - corner.x;
-    const sideY = nextCorner.y - corner.y;
-    const offsetX = bounds.x + corner.x - origin.x;
-    const offsetY = bounds.y + corner.y - origin.y;
-    const determinant = rayX * sideY - rayY * sideX;
-    const sideRatio = (offsetX * rayY - offsetY * rayX) / determinant;
-    if (sideRatio >= -1e-6 && sideRatio <= 1 + 1e-6) {
-      const rayRatio = (offsetX * sideY - offsetY * sideX) / determinant;
+    const side = (corner.x - originX) * rayY - (corner.y - originY) * rayX;
+    if (side * previousSide <= 0 && side !== previousSide) {
+      const sideRatio = previousSide / (previousSide - side);
+      const x = previous.x + (corner.x - previous.x) * sideRatio - originX;
+      const y = previous.y + (corner.y - previous.y) * sideRatio - originY;
+      const rayRatio = (x * rayX + y * rayY) / (rayX * rayX + rayY * rayY);
       if (rayRatio > 0 && rayRatio < minRayRatio) {
         minRayRatio = rayRatio;
       }
     }
+    previous = corner;
+    previousSide = side;
   }
   return minRayRatio === Infinity
     ? end
@@ -29,20 +55,21 @@ function findOutlinePoint(origin, end, outline, bounds) {
 
 /** Moves each edge end of `layout` along its segment onto the node's outline. */
 export function clipEdgeEnds(graph, layout) {
-  const outlines = new Map();
+  const outlinedNodes = new Map();
   graph.nodes.forEach(node => {
     if (node.outline) {
-      outlines.set(node.id, node.outline);
+      outlinedNodes.set(node.id, node);
     }
   });
   const clipEnd = (points, endIndex, neighborIndex, nodeId) => {
-    const outline = outlines.get(nodeId);
-    if (outline) {
+    const node = outlinedNodes.get(nodeId);
+    if (node) {
+      const bounds = layout.nodes.get(nodeId);
       points[endIndex] = findOutlinePoint(
         points[neighborIndex],
         points[endIndex],
-        outline,
-        layout.nodes.get(nodeId),
+        fitOutline(node, bounds),
+        bounds,
       );
     }
   };

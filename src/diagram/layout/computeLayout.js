@@ -1,4 +1,5 @@
 import { clipEdgeEnds } from './clipEdgeEnds';
+import { computeStructureLayout } from './elk/computeStructureLayout';
 import { computeFlowLayout } from './flow/computeFlowLayout';
 
 /**
@@ -6,7 +7,9 @@ import { computeFlowLayout } from './flow/computeFlowLayout';
  * Resolves to null if `signal` aborts the layout.
  */
 export async function computeLayout(graph, { signal } = {}) {
-  const layout = await computeFlowLayout(graph, { signal });
+  const computeEngineLayout =
+    graph.kind === 'flow' ? computeFlowLayout : computeStructureLayout;
+  const layout = await computeEngineLayout(graph, { signal });
   if (layout) {
     clipEdgeEnds(graph, layout);
   }

@@ -1,0 +1,153 @@
+import { assignOwners, listOwnedAttachments } from './assignOwners';
+import { buildConstraints, markConnectedNodes } from './buildConstraints';
+import { markBackEdges } from './markBackEdges';
+
+/** Whether `constraint` leads to a single step that only returns to an earlier node. */
+function isReworkBranch(decision, { to, edge, isBack }) {
+  const exits = to.outgoing.filter(constraint => constraint.edge);
+  return (
+    edge !== null &&
+    !isBack &&
+    to.node.role === 'step' &&
+    to.node.boundaries.length === 0 &&
+    to.flowCount === 1 &&
+    exits.length === 1 &&
+    exits[0].isBack &&
+    exits[0].to !== decision
+  );
+}
+
+/** Lets a rework step share the column of its decision, which saves two bends. */
+function shortenReworkBranch(vertex) {
+  if (vertex.node.role === 'decision' && vertex.outgoing.length > 1) {
+    const branch = vertex.outgoing.find(constraint =>
+      isReworkBranch(vertex, constraint),
+    );
+    if (branch) {
+      branch.length = 0;
+    }
+  }
+}
+
+/**
+ * Assigns longest-path columns and returns the vertices in topological order.
+ * A vertex waits for the rest of its group, so that messages run straight. If
+ * groups wait for each other, one sender goes ahead alone.
+ */
+function scheduleVertices(vertices) {
+  const order = [];
+  const waiting = new Set();
+  const scheduleVertex = vertex => {
+    vertex.isScheduled = true;
+    order.push(vertex);
+  };
+  const scheduleGroupMember = vertex => {
+    vertex.column = Math.max(...vertex.group.map(member => member.column));
+    waiting.delete(vertex);
+    scheduleVertex(vertex);
+  };
+  const releaseVertex = vertex => {
+    if (!vertex.group) {
+      scheduleVertex(vertex);
+    } else if (vertex.group.some(member => member.pendingCount > 0)) {
+      waiting.add(vertex);
+    } else {
+      vertex.group
+        .filter(member => !member.isScheduled)
+        .forEach(scheduleGroupMember);
+    }
+  };
+
+  vertices.filter(vertex => vertex.pendingCount === 0).forEach(releaseVertex);
+  for (let position = 0; position < vertices.length; position++) {
+    if (position === order.length) {
+      const candidates = Array.from(waiting);
+      scheduleGroupMember(
+        candidates.find(vertex => vertex.isSender) ?? candidates[0],
+      );
+    }
+    const { outgoing, column } = order[position];
+    for (let index = 0; index < outgoing.length; index++) {
+      const { to, length, isBack } = outgoing[index];
+      if (!isBack) {
+        to.column = Math.max(to.column, column + length);
+        if (--to.pendingCount === 0) {
+          releaseVertex(to);
+        }
+      }
+    }
+  }
+  return order;
+}
+
+/** Moves each unbranched path from a source up to the node that it leads to. */
+function tightenLeadingPaths(order) {
+  order.forEach(vertex => {
+    if (vertex.flowCount > 1 || vertex.group) {
+      vertex.isLeading = false;
+    }
+    for (let index = 0; index < vertex.outgoing.length; index++) {
+      const { to, edge, isBack } = vertex.outgoing[index];
+      if (edge && !isBack && !vertex.isLeading) {
+        to.isLeading = false;
+      }
+    }
+  });
+  order
+    .filter(vertex => vertex.isLeading && !vertex.node.isFrame)
+    .reverse()
+    .forEach(vertex => {
+      const constraints = vertex.outgoing.filter(({ isBack }) => !isBack);
+      if (constraints.some(({ edge }) => edge)) {
+        vertex.column = constraints.reduce(
+          (column, { to, length }) => Math.min(column, to.column - length),
+          Infinity,
+        );
+      }
+    });
+}
+
+function fitContainerColumns(container) {
+  container.column = Infinity;
+  container.lastColumn = 0;
+  container.children.forEach(child => {
+    if (!child.owner) {
+      container.column = Math.min(container.column, child.column);
+      container.lastColumn = Math.max(container.lastColumn, child.lastColumn);
+    }
+  });
+}
+
+/**
+ * Sets `column` and `lastColumn` of every node in the flow, `isForward` of the
+ * edges that follow the direction, and the `owner` of every attachment.
+ */
+export function assignColumns(flowGraph) {
+  const { root, containers } = flowGraph;
+  markConnectedNodes(flowGraph);
+  const attachments = listOwnedAttachments(flowGraph);
+  const vertices = buildConstraints(flowGraph);
+  markBackEdges(vertices);
+  vertices.forEach(shortenReworkBranch);
+  const order = scheduleVertices(vertices);
+  tightenLeadingPaths(order);
+
+  flowGraph.sortedNodes = [];
+  order.forEach(vertex => {
+    const { node, column, outgoing } = vertex;
+    if (vertex === node.entry) {
+      node.column = column;
+      node.lastColumn = column;
+      root.lastColumn = Math.max(root.lastColumn, column);
+      flowGraph.sortedNodes.push(node);
+    }
+    for (let index = 0; index < outgoing.length; index++) {
+      const { edge, isBack } = outgoing[index];
+      if (edge) {
+        edge.isForward = !isBack;
+      }
+    }
+  });
+  [...containers].reverse().forEach(fitContainerColumns);
+  assignOwners(attachments);
+}

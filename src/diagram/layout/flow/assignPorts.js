@@ -1,0 +1,187 @@
+import { SPACING } from '../spacing';
+
+const MAX_PORT_PITCH = 20;
+const MIN_PORT_PITCH = 4;
+const CORNER_MARGIN = 4;
+const BOUNDARY_GAP = 6;
+
+/*
+ * A side is a sequence of slots: a boundary node with its ports, or one port.
+ * A slot is { boundary, ports, label, sortKey, index, offset }.
+ */
+
+/**
+ * Returns a key that orders ports so that their edges do not cross: those that
+ * turn away first lie outermost, and a straight one has key 0.
+ */
+function getSortKey(port, side) {
+  if (port.straightSpan) {
+    return 0;
+  }
+  const { indices, spans } = port.edges[0].route;
+  const last = spans.length - 1;
+  const bendLine = spans[port.isSource ? 1 : last - 1].line;
+  const turn = indices[port.isSource ? 3 : last - 1] - side.line.index;
+  const distance = Math.abs(bendLine.order - side.crossLine.order);
+  return (turn < 0 ? -1 : 1) / distance;
+}
+
+function createPortSlot(port, side) {
+  return {
+    boundary: null,
+    ports: [port],
+    label: port.label,
+    sortKey: getSortKey(port, side),
+    index: (port.straightSpan?.edge ?? port.edges[0]).index,
+    offset: 0,
+  };
+}
+
+function compareSlots(a, b) {
+  return a.sortKey - b.sortKey || a.index - b.index;
+}
+
+function listSlots(side) {
+  const portSlots = side.ports
+    .map(port => createPortSlot(port, side))
+    .sort(compareSlots);
+  if (!side.hasBoundaries) {
+    return portSlots;
+  }
+  const boundarySlots = side.node.boundaries.map(boundary => {
+    const slots = portSlots.filter(slot => slot.ports[0].node === boundary);
+    const keySlot = slots.find(slot => slot.sortKey === 0) ?? slots[0];
+    boundary.width = Math.max(
+      boundary.width,
+      (slots.length + 1) * MIN_PORT_PITCH,
+    );
+    side.node.height = Math.max(side.node.height, boundary.height);
+    return {
+      boundary,
+      ports: slots.map(slot => slot.ports[0]),
+      label: boundary.label,
+      sortKey: keySlot?.sortKey ?? -2,
+      index: boundary.index,
+      offset: 0,
+    };
+  });
+  return portSlots
+    .filter(slot => !slot.ports[0].node.host)
+    .concat(boundarySlots)
+    .sort(compareSlots);
+}
+
+function getSideLength({ node, isHorizontal }) {
+  if (node.isFrame) {
+    return Infinity;
+  }
+  return isHorizontal ? node.height : node.width;
+}
+
+/** Returns the distance between ports at which all of `side` fit on either half of it. */
+function getPortPitch(side) {
+  const gapCount =
+    side.straightSpans.length > 0
+      ? 2 * side.ports.length - 1
+      : side.ports.length + 1;
+  const pitch = Math.floor(getSideLength(side) / gapCount / 2) * 2;
+  return Math.max(MIN_PORT_PITCH, Math.min(MAX_PORT_PITCH, pitch));
+}
+
+function getSlotRadius({ boundary }) {
+  return boundary ? boundary.width / 2 : 0;
+}
+
+/** Returns the distance between two consecutive slots, with room for the label of the first. */
+function getSlotDistance(side, slots, index) {
+  const [slot, next] = [slots[index], slots[index + 1]];
+  if (slot.sortKey === 0 && next.sortKey === 0) {
+    // Both ends of two straight edges must agree on their distance.
+    const [span] = side.straightSpans;
+    return Math.min(span.side.portPitch, span.oppositeSide.portPitch);
+  }
+  const radii = getSlotRadius(slot) + getSlotRadius(next);
+  const distance = radii > 0 ? radii + BOUNDARY_GAP : side.portPitch;
+  // The label of the first slot lies before it, where nothing limits it.
+  if (!slot.label || index === 0) {
+    return distance;
+  }
+  const labelLength = side.isHorizontal ? slot.label.height : slot.label.width;
+  return Math.max(distance, labelLength + 3 * SPACING.label);
+}
+
+function setPortOffset(port, offset) {
+  port.offset = offset;
+  if (port.span) {
+    port.span.offset = offset;
+  }
+  if (port.straightSpan) {
+    port.straightSpan.offset = offset;
+  }
+}
+
+function getPortOffset(slot, index) {
+  const { length } = slot.ports;
+  const pitch = Math.floor((2 * getSlotRadius(slot)) / (length + 1));
+  return slot.offset + (index - (length - 1) / 2) * pitch;
+}
+
+/** Returns the offset that must lie on the line: that of the straight edges, or the middle. */
+function findCenterOffset(slots) {
+  const straightOffsets = slots.flatMap(slot =>
+    slot.ports.flatMap((port, index) =>
+      port.straightSpan ? [getPortOffset(slot, index)] : [],
+    ),
+  );
+  if (straightOffsets.length > 0) {
+    return (
+      (straightOffsets[0] + straightOffsets[straightOffsets.length - 1]) / 2
+    );
+  }
+  const last = slots[slots.length - 1];
+  return (last.offset + getSlotRadius(last) - getSlotRadius(slots[0])) / 2;
+}
+
+function spreadSide(side) {
+  const { node, line, isHorizontal } = side;
+  const slots = listSlots(side);
+  for (let index = 1; index < slots.length; index++) {
+    slots[index].offset =
+      slots[index - 1].offset +
+      Math.ceil(getSlotDistance(side, slots, index - 1));
+  }
+  const centerOffset = findCenterOffset(slots);
+  slots.forEach(slot => {
+    slot.offset -= centerOffset;
+    slot.ports.forEach((port, index) =>
+      setPortOffset(port, getPortOffset(slot, index)),
+    );
+    if (slot.boundary) {
+      slot.boundary.offset = slot.offset;
+    }
+    const radius = getSlotRadius(slot);
+    line.extentBefore = Math.max(line.extentBefore, radius - slot.offset);
+    line.extentAfter = Math.max(line.extentAfter, radius + slot.offset);
+    if (!node.isFrame) {
+      const dimension = isHorizontal ? 'height' : 'width';
+      const minLength = 2 * (Math.abs(slot.offset) + radius + CORNER_MARGIN);
+      node[dimension] = Math.max(node[dimension], minLength);
+    }
+  });
+  side.firstOffset = slots.length > 1 ? slots[0].offset : null;
+}
+
+/**
+ * Spreads the ports and boundary nodes of each side along it, and enlarges a
+ * node whose side is too short for them.
+ */
+export function assignPorts(grid) {
+  const crowdedSides = [];
+  grid.sides.forEach(side => {
+    if (side.ports.length > 1 || side.hasBoundaries) {
+      side.portPitch = getPortPitch(side);
+      crowdedSides.push(side);
+    }
+  });
+  crowdedSides.forEach(spreadSide);
+}

@@ -1,0 +1,135 @@
+import { occupiesCells } from './buildFlowGraph';
+
+const MIN_ISOLATED_ROW_LENGTH = 3;
+
+function createVertex(node) {
+  return {
+    node,
+    outgoing: [],
+    pendingCount: 0,
+    flowCount: 0,
+    visitState: 0,
+    column: 0,
+    isLeading: true,
+    isSender: false,
+    isScheduled: false,
+    group: null,
+  };
+}
+
+/** Requires `to` to lie at least `length` columns after `from`. */
+function addConstraint(from, to, length, edge) {
+  from.outgoing.push({ to, length, edge, isBack: false });
+  to.pendingCount++;
+  to.flowCount += length;
+}
+
+function joinsTwoPools({ role, source, target, tail, head }) {
+  return (
+    role === 'message' &&
+    source.pool !== target.pool &&
+    occupiesCells(tail) &&
+    occupiesCells(head)
+  );
+}
+
+/** Marks the nodes whose column depends on another node. */
+export function markConnectedNodes({ edges }) {
+  edges.forEach(edge => {
+    if (edge.isOrdering || joinsTwoPools(edge)) {
+      for (let node = edge.source; node; node = node.host ?? node.scope) {
+        node.isConnected = true;
+      }
+      for (let node = edge.target; node; node = node.host ?? node.scope) {
+        node.isConnected = true;
+      }
+    }
+  });
+}
+
+/** Arranges the unconnected children of `parent` in rows instead of one column. */
+function chainIsolatedNodes(parent) {
+  const nodes = parent.children.filter(
+    node => !node.isConnected && !node.isBand && !node.owner,
+  );
+  const rowLength = Math.max(
+    MIN_ISOLATED_ROW_LENGTH,
+    Math.ceil(Math.sqrt(nodes.length)),
+  );
+  nodes.forEach((node, index) => {
+    if (index % rowLength > 0) {
+      nodes[index - 1].nextIsolated = node;
+      addConstraint(nodes[index - 1].exit, node.entry, 1, null);
+    }
+  });
+}
+
+function encloseChildren(container) {
+  const children = container.children.filter(node => !node.owner);
+  const isSource = node => node.entry.pendingCount === 0;
+  [
+    ...children.filter(isSource),
+    ...children.filter(node => !isSource(node)),
+  ].forEach(child => {
+    addConstraint(container.entry, child.entry, 0, null);
+    addConstraint(child.exit, container.exit, 0, null);
+  });
+}
+
+/** Groups the sender and the receiver, unless a pool would be in the group twice. */
+function groupMessageEnds({ source, target }) {
+  const sender = (source.host ?? source).entry;
+  const receiver = (target.host ?? target).entry;
+  const group = [
+    ...(sender.group ?? [sender]),
+    ...(receiver.group ?? [receiver]),
+  ];
+  if (new Set(group.map(vertex => vertex.node.pool)).size === group.length) {
+    sender.isSender = true;
+    group.forEach(vertex => {
+      vertex.group = group;
+    });
+  }
+}
+
+/**
+ * Builds the graph of column constraints and returns its vertices. A container
+ * has an entry and an exit vertex around its children; any other node has one
+ * vertex. Vertices of one `group` should share a column.
+ */
+export function buildConstraints({
+  root,
+  cellNodes,
+  bands,
+  containers,
+  edges,
+}) {
+  const vertices = [];
+  cellNodes.forEach(node => {
+    if (!node.owner) {
+      node.entry = createVertex(node);
+      node.exit = node.isFrame ? createVertex(node) : node.entry;
+      vertices.push(node.entry);
+    }
+  });
+  containers.forEach(container => vertices.push(container.exit));
+  edges.forEach(edge => {
+    if (edge.isOrdering) {
+      const { source, target } = edge;
+      addConstraint(
+        (source.host ?? source).exit,
+        (target.host ?? target).entry,
+        1,
+        edge,
+      );
+    }
+  });
+  [root, ...bands, ...containers].forEach(chainIsolatedNodes);
+  containers.forEach(encloseChildren);
+
+  const messages = edges.filter(joinsTwoPools);
+  const startsProcess = edge => edge.target.role === 'start';
+  messages.filter(startsProcess).forEach(groupMessageEnds);
+  messages.filter(edge => !startsProcess(edge)).forEach(groupMessageEnds);
+  return vertices;
+}

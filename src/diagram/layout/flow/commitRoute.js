@@ -1,0 +1,181 @@
+import { BLOCK_SIZE, createSpan, indexSpan, isChannel } from './gridLines';
+import { FACING, checkPortSegment, getTurn, sharesPort } from './routeCost';
+import { DOWN, RIGHT, LEFT, getEndLabel, getSideKey } from './terminals';
+
+/** Returns the side of `node` at a grid point, and creates it on first use. */
+export function getSide(grid, node, x, y, heading) {
+  const key = getSideKey(grid, x, y, heading);
+  let side = grid.sides.get(key);
+  if (!side) {
+    const isHorizontal = heading === RIGHT || heading === LEFT;
+    const sign = heading === RIGHT || heading === DOWN ? 1 : -1;
+    side = {
+      node,
+      isHorizontal,
+      sign,
+      line: isHorizontal ? grid.yLines[y] : grid.xLines[x],
+      crossLine: isHorizontal ? grid.xLines[x] : grid.yLines[y],
+      // The farthest grid index that a segment from this side reaches.
+      reach: (isHorizontal ? x : y) + sign,
+      ports: [],
+      straightSpans: [],
+      hasBoundaries: false,
+      portPitch: 0,
+      firstOffset: null,
+    };
+    grid.sides.set(key, side);
+  }
+  return side;
+}
+
+/** Attaches `edge` to the port of `terminal`. A terminal in a channel has none. */
+function attachToPort(grid, edge, terminal, isStraight) {
+  if (isChannel(terminal.lineIndex)) {
+    return;
+  }
+  const { node, x, y, heading, isSource } = terminal;
+  terminal.side ??= getSide(grid, node.host ?? node, x, y, heading);
+  if (terminal.port && !(isStraight && terminal.port.straightSpan)) {
+    terminal.port.edges.push(edge);
+    return;
+  }
+  terminal.port = {
+    node,
+    isSource,
+    edges: [edge],
+    label: getEndLabel(edge, isSource),
+    // The segment of the edges that bend, and that of the one that does not.
+    span: null,
+    straightSpan: null,
+    offset: 0,
+  };
+  terminal.side.ports.push(terminal.port);
+}
+
+/** Extends `span` to cover `min` to `max`, and counts `edge` as one of its edges. */
+function extendSpan(span, edge, min, max, crossLineCount) {
+  if (span.edgeCount === 0) {
+    span.edge = edge;
+    indexSpan(span, min, max, crossLineCount);
+  }
+  if (min < span.start) {
+    indexSpan(span, min, span.start, crossLineCount);
+    span.start = min;
+  }
+  if (max > span.end) {
+    indexSpan(span, span.end, max, crossLineCount);
+    span.end = max;
+  }
+  span.edgeCount++;
+}
+
+function createStraightSpan({ source, target }, line, min, max) {
+  const span = createSpan(line, min, max);
+  span.side = source.side;
+  span.oppositeSide = target.side;
+  source.port.straightSpan = span;
+  target.port.straightSpan = span;
+  source.side.straightSpans.push(span);
+  target.side.straightSpans.push(span);
+  return span;
+}
+
+function getPortSpan({ port, side }, line, min, max) {
+  side.reach =
+    side.sign > 0 ? Math.max(side.reach, max) : Math.min(side.reach, min);
+  port.span ??= createSpan(line, min, max);
+  port.span.side = side;
+  return port.span;
+}
+
+function findSharedSpan(
+  { source, target, spans: ownSpans },
+  { blocks },
+  min,
+  max,
+) {
+  const isShared = span =>
+    span.start <= max &&
+    span.end >= min &&
+    sharesPort(span, source, target) &&
+    !ownSpans.includes(span);
+  let span;
+  for (
+    let block = Math.floor(min / BLOCK_SIZE);
+    blocks && !span && block * BLOCK_SIZE <= max;
+    block++
+  ) {
+    span = blocks[block]?.find(isShared);
+  }
+  return span;
+}
+
+/** Returns the span of a channel segment. Edges with a common port merge into one span. */
+function getChannelSpan(route, segmentIndex, line, min, max, pin) {
+  const { source, target, indices } = route;
+  let span = pin === 0 && findSharedSpan(route, line, min, max);
+  if (span) {
+    span.sourcePort = span.sourcePort === source.port ? source.port : null;
+    span.targetPort = span.targetPort === target.port ? target.port : null;
+  } else {
+    span = createSpan(line, min, max);
+    span.sourcePort = source.port;
+    span.targetPort = target.port;
+    span.pin = pin;
+    line.tracks ??= [];
+    line.tracks.push(span);
+  }
+  if (min <= span.start) {
+    span.startTurn = getTurn(indices, segmentIndex, false);
+  }
+  if (max >= span.end) {
+    span.endTurn = getTurn(indices, segmentIndex, true);
+  }
+  return span;
+}
+
+/**
+ * Two segments that end in one channel from opposite directions would overlap
+ * if their tracks were swapped, so the later one is pinned to its own side.
+ */
+function computePin(grid, terminal, channel) {
+  return isChannel(channel) &&
+    checkPortSegment(grid, terminal, channel, null) === FACING
+    ? -terminal.sign * ++grid.pinCount
+    : 0;
+}
+
+/** Records `route` in the grid as the route of `edge`, with one span per segment. */
+export function commitRoute(grid, edge, route) {
+  const { source, target, indices } = route;
+  const lastIndex = indices.length - 3;
+  const isStraight = lastIndex === 0;
+  attachToPort(grid, edge, source, isStraight);
+  attachToPort(grid, edge, target, isStraight);
+  const sourcePin = computePin(grid, source, indices[2]);
+  const targetPin = computePin(grid, target, indices[lastIndex]);
+
+  route.spans = [];
+  let { isHorizontal } = source;
+  for (let index = 0; index <= lastIndex; index++) {
+    const line = (isHorizontal ? grid.yLines : grid.xLines)[indices[index + 1]];
+    const min = Math.min(indices[index], indices[index + 2]);
+    const max = Math.max(indices[index], indices[index + 2]);
+    let span;
+    if (isChannel(line.index)) {
+      const pin =
+        (index === 1 ? sourcePin : 0) ||
+        (index === lastIndex - 1 ? targetPin : 0);
+      span = getChannelSpan(route, index, line, min, max, pin);
+    } else if (isStraight) {
+      span = createStraightSpan(route, line, min, max);
+    } else {
+      span = getPortSpan(index === 0 ? source : target, line, min, max);
+    }
+    const crossLines = isHorizontal ? grid.xLines : grid.yLines;
+    extendSpan(span, edge, min, max, crossLines.length);
+    route.spans.push(span);
+    isHorizontal = !isHorizontal;
+  }
+  edge.route = route;
+}

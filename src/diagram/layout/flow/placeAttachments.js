@@ -1,0 +1,129 @@
+import {
+  addConnector,
+  countBlockCrossings,
+  countConnectorCrossings,
+  findOuterRow,
+  getOccupancy,
+  getSlot,
+  occupyRows,
+} from './occupancy';
+import { getRelativeRow } from './placeRun';
+
+const COLUMN_OFFSETS = [0, 1, -1, 2, -2];
+const MAX_ROW_DISTANCE = 3;
+const COST = { row: 5, column: 3, otherSide: 1, crossing: 6, branchColumn: 5 };
+
+function createCellBlock(column) {
+  const slot = getSlot(column);
+  return { firstSlot: slot, lastSlot: slot, rowsAbove: 0, rowsBelow: 0 };
+}
+
+/** Counts the crossings of the edges that join `attachment`, in `row`, to placed nodes. */
+function countLinkCrossings(attachment, occupancy, row) {
+  return attachment.edges.reduce((count, edge) => {
+    const other = edge.tail === attachment ? edge.head : edge.tail;
+    const otherRow = getRelativeRow(attachment, other);
+    return otherRow === null
+      ? count
+      : count +
+          countConnectorCrossings(
+            occupancy,
+            getSlot(other.column),
+            row,
+            otherRow,
+          );
+  }, 0);
+}
+
+/** Whether a branch that has no row yet will leave `node` toward `side`. */
+function expectsBranch(node, side) {
+  return node.isGateway || (side > 0 && node.boundaries.length > 0);
+}
+
+function selectCell(attachment, nodesByColumn, preferredSide) {
+  const { owner, scope } = attachment;
+  const occupancy = getOccupancy(attachment.parent);
+  const isBesideOwner = attachment.parent === owner.parent;
+  const anchorRow = isBesideOwner ? owner.row : 0;
+  let best = { column: owner.column, row: null, cost: Infinity };
+
+  const tryRow = (distance, side) => {
+    const ownerExtent = side > 0 ? owner.rowsBelow : owner.rowsAbove;
+    const row = isBesideOwner
+      ? anchorRow + side * (ownerExtent + distance + 1)
+      : side * distance;
+    const rowCost =
+      distance * COST.row +
+      (side === preferredSide ? 0 : COST.otherSide) +
+      countLinkCrossings(attachment, occupancy, row) * COST.crossing;
+    for (const offset of COLUMN_OFFSETS) {
+      const column = owner.column + offset;
+      let cost = rowCost + Math.abs(offset) * COST.column;
+      if (
+        cost < best.cost &&
+        column >= scope.column &&
+        column <= scope.lastColumn
+      ) {
+        const node = nodesByColumn.get(column);
+        cost +=
+          countBlockCrossings(occupancy, createCellBlock(column), row) *
+            COST.crossing +
+          (node && expectsBranch(node, side) ? COST.branchColumn : 0);
+        best = cost < best.cost ? { column, row, cost } : best;
+      }
+    }
+  };
+  for (
+    let distance = 0;
+    distance < MAX_ROW_DISTANCE && distance * COST.row < best.cost;
+    distance++
+  ) {
+    tryRow(distance, preferredSide);
+    tryRow(distance, -preferredSide);
+  }
+  best.row ??= findOuterRow(
+    occupancy,
+    [createCellBlock(best.column)],
+    anchorRow,
+    preferredSide,
+  );
+  return best;
+}
+
+function placeAttachment(attachment, nodesByColumn, preferredSide) {
+  const occupancy = getOccupancy(attachment.parent);
+  const { column, row } = selectCell(attachment, nodesByColumn, preferredSide);
+  attachment.column = column;
+  attachment.lastColumn = column;
+  attachment.row = row;
+  attachment.isPlaced = true;
+  occupyRows(occupancy, getSlot(column), getSlot(column), row, row);
+  addConnector(
+    occupancy,
+    getSlot(attachment.owner.column),
+    row,
+    getRelativeRow(attachment, attachment.owner),
+  );
+}
+
+/**
+ * Puts the attachments of the placed nodes of `path` into free cells near their
+ * owners. Owners take turns, so that each keeps the cells beside itself.
+ */
+export function placeAttachments(path, preferredSide) {
+  const queue = path
+    .filter(node => node.attachments.length > 0)
+    .map(owner => ({ owner, index: 0 }));
+  if (queue.length === 0) {
+    return;
+  }
+  const nodesByColumn = new Map(path.map(node => [node.lastColumn, node]));
+  for (let position = 0; position < queue.length; position++) {
+    const { owner, index } = queue[position];
+    if (index < owner.attachments.length) {
+      const attachment = owner.attachments[index];
+      placeAttachment(attachment, nodesByColumn, preferredSide);
+      queue.push({ owner, index: index + 1 }, { owner: attachment, index: 0 });
+    }
+  }
+}

@@ -1,0 +1,269 @@
+import { BLOCK_SIZE, getPointKey, isChannel } from './gridLines';
+import { containsGridPoint } from './terminals';
+
+/*
+ * A route is a list of grid indices that alternate between the axes: segment i
+ * lies on line indices[i + 1] and runs from indices[i] to indices[i + 2]. Only
+ * the first and the last segment may lie on a cell line.
+ */
+
+export const COST = {
+  bend: 10,
+  step: 0.5,
+  flowCrossing: 32,
+  attachmentCrossing: 12,
+  frameCrossing: 1,
+  extraTrack: 1,
+  facingPort: 3,
+  messageInsidePool: 3,
+  foreignPool: 60,
+};
+
+export const FREE = 0;
+/** The segment ends in a channel where another ends from the opposite direction. */
+export const FACING = 1;
+export const BLOCKED = 2;
+
+function isAttachedTo(span, side) {
+  return side !== null && (span.side === side || span.oppositeSide === side);
+}
+
+/**
+ * Checks the segment that leaves `terminal` along a cell line and stops at
+ * `end`. `farTerminal` is the terminal at `end` if the route is straight.
+ */
+export function checkPortSegment(grid, terminal, end, farTerminal) {
+  const { side, sign, lineIndex, isHorizontal } = terminal;
+  if (isChannel(lineIndex)) {
+    return FREE;
+  }
+  // Before its reach, the line already belongs to the side.
+  const reach = side ? side.reach : terminal.position + sign;
+  const last = farTerminal ? end - sign : end;
+  const first = (last - reach) * sign > 0 ? reach : last;
+  const min = sign > 0 ? first : last;
+  const max = sign > 0 ? last : first;
+  for (let index = isChannel(min) ? min + 1 : min; index <= max; index += 2) {
+    const key = isHorizontal
+      ? getPointKey(grid, index, lineIndex)
+      : getPointKey(grid, lineIndex, index);
+    if (grid.cells.has(key)) {
+      return BLOCKED;
+    }
+  }
+
+  const { blocks } = (isHorizontal ? grid.yLines : grid.xLines)[lineIndex];
+  const farSide = farTerminal ? farTerminal.side : null;
+  let status = FREE;
+  for (
+    let block = Math.floor(min / BLOCK_SIZE);
+    blocks !== null && block * BLOCK_SIZE <= max;
+    block++
+  ) {
+    const spans = blocks[block];
+    for (let index = 0; spans !== null && index < spans.length; index++) {
+      const span = spans[index];
+      if (
+        span.start <= max &&
+        span.end >= min &&
+        !isAttachedTo(span, side) &&
+        !isAttachedTo(span, farSide)
+      ) {
+        if (!isChannel(end) || (sign > 0 ? span.start : span.end) !== end) {
+          return BLOCKED;
+        }
+        status = FACING;
+      }
+    }
+  }
+  return status;
+}
+
+function containsTerminal(frame, { x, y, sign, isHorizontal }) {
+  return isHorizontal
+    ? containsGridPoint(frame, x + sign, y)
+    : containsGridPoint(frame, x, y + sign);
+}
+
+/** Whether a route between two terminals must go around `frame`. */
+export function isObstacle(frame, source, target) {
+  return (
+    !frame.isBand &&
+    frame.role !== 'overlay' &&
+    containsTerminal(frame, source) === containsTerminal(frame, target)
+  );
+}
+
+function getCrossingCost(edge, span) {
+  return edge.role === 'attachment' || span.edge.role === 'attachment'
+    ? COST.attachmentCrossing
+    : COST.flowCrossing;
+}
+
+/** Sums the cost of the spans that cross `lineIndex` strictly between `min` and `max`. */
+function sumCrossingCosts(search, crossLines, lineIndex, min, max, maxCost) {
+  const block = Math.floor(lineIndex / BLOCK_SIZE);
+  let cost = 0;
+  let position = min + 1;
+  for (; position < max && cost < maxCost; position++) {
+    const { blocks } = crossLines[position];
+    const spans = blocks === null ? null : blocks[block];
+    for (let index = 0; spans !== null && index < spans.length; index++) {
+      const span = spans[index];
+      if (span.start < lineIndex && span.end > lineIndex) {
+        if (span.frame === null) {
+          cost += getCrossingCost(search.edge, span);
+        } else if (isObstacle(span.frame, search.source, search.target)) {
+          cost = Infinity;
+        } else {
+          cost += COST.frameCrossing;
+        }
+      }
+    }
+  }
+  search.workCount += position - min;
+  return cost;
+}
+
+/** Whether all edges of the channel span `span` share a port with one of the terminals. */
+export function sharesPort(span, source, target) {
+  return (
+    (source.port !== null && span.sourcePort === source.port) ||
+    (target.port !== null && span.targetPort === target.port)
+  );
+}
+
+/** Returns the direction, across segment `segmentIndex`, in which the route leaves its lower or upper end. */
+export function getTurn(indices, segmentIndex, isUpperEnd) {
+  const isAscending = indices[segmentIndex] <= indices[segmentIndex + 2];
+  const index =
+    isAscending === isUpperEnd ? segmentIndex + 3 : segmentIndex - 1;
+  return index < 0 || index >= indices.length
+    ? 0
+    : Math.sign(indices[index] - indices[segmentIndex + 1]);
+}
+
+/**
+ * Whether two overlapping spans of one channel cross in either order of their
+ * tracks. An end that lies inside the other span demands the side it turns to.
+ */
+function hasForcedCrossing(span, min, max, minTurn, maxTurn) {
+  if (min === span.start || max === span.end) {
+    return false;
+  }
+  const lowerDemand = min > span.start ? minTurn : -span.startTurn;
+  const upperDemand = max < span.end ? maxTurn : -span.endTurn;
+  return lowerDemand * upperDemand < 0;
+}
+
+/** Sums the cost of sharing the channel `line` with the spans already in it. */
+function sumTrackCosts(search, { blocks }, indices, segmentIndex, min, max) {
+  const minTurn = getTurn(indices, segmentIndex, false);
+  const maxTurn = getTurn(indices, segmentIndex, true);
+  let cost = 0;
+  for (
+    let block = Math.floor(min / BLOCK_SIZE);
+    block * BLOCK_SIZE <= max;
+    block++
+  ) {
+    const spans = blocks[block];
+    const blockStart = block * BLOCK_SIZE;
+    for (let index = 0; spans !== null && index < spans.length; index++) {
+      const span = spans[index];
+      const isFirstVisit = span.start >= blockStart || min >= blockStart;
+      search.workCount++;
+      if (
+        isFirstVisit &&
+        span.start <= max &&
+        span.end >= min &&
+        !sharesPort(span, search.source, search.target)
+      ) {
+        cost += hasForcedCrossing(span, min, max, minTurn, maxTurn)
+          ? getCrossingCost(search.edge, span)
+          : COST.extraTrack;
+      }
+    }
+  }
+  return cost;
+}
+
+/** Flows keep inside their pool, and messages run along the gaps between pools. */
+function getPoolCost({ source, target }, { pool }) {
+  if (source.pool === target.pool) {
+    return pool === source.pool ? 0 : COST.foreignPool;
+  }
+  if (pool === null) {
+    return 0;
+  }
+  return pool.children.length > 0 ? COST.messageInsidePool : COST.foreignPool;
+}
+
+function getPortCost({ grid, source, target }, indices) {
+  const segmentCount = indices.length - 2;
+  if (segmentCount === 1) {
+    const status = checkPortSegment(grid, source, target.position, target);
+    return status === FREE ? 0 : Infinity;
+  }
+  const sourceStatus = checkPortSegment(grid, source, indices[2], null);
+  if (sourceStatus === BLOCKED) {
+    return Infinity;
+  }
+  const targetStatus = checkPortSegment(
+    grid,
+    target,
+    indices[segmentCount - 1],
+    null,
+  );
+  // One track cannot lie both before and after the tracks that it faces.
+  const isTrackCyclic =
+    segmentCount === 3 &&
+    sourceStatus === FACING &&
+    targetStatus === FACING &&
+    source.sign !== target.sign;
+  if (targetStatus === BLOCKED || isTrackCyclic) {
+    return Infinity;
+  }
+  return sourceStatus === FREE && targetStatus === FREE ? 0 : COST.facingPort;
+}
+
+/**
+ * Returns the cost of the route `indices` from `search.source` to
+ * `search.target`. A result of `search.cost` or more may be incomplete.
+ */
+export function computeRouteCost(search, indices) {
+  const { grid, source, target } = search;
+  const segmentCount = indices.length - 2;
+  let cost = source.cost + target.cost + (segmentCount - 1) * COST.bend;
+  for (let index = 0; index < segmentCount; index++) {
+    const length = indices[index + 2] - indices[index];
+    cost += (length < 0 ? -length : length) * COST.step;
+  }
+  if (cost < search.cost) {
+    cost += getPortCost(search, indices);
+  }
+  let { isHorizontal } = source;
+  for (let index = 0; index < segmentCount && cost < search.cost; index++) {
+    const from = indices[index];
+    const to = indices[index + 2];
+    const min = from < to ? from : to;
+    const max = from < to ? to : from;
+    const line = (isHorizontal ? grid.yLines : grid.xLines)[indices[index + 1]];
+    const crossLines = isHorizontal ? grid.xLines : grid.yLines;
+    cost += sumCrossingCosts(
+      search,
+      crossLines,
+      line.index,
+      min,
+      max,
+      search.cost - cost,
+    );
+    if (isChannel(line.index) && cost < search.cost) {
+      cost += isHorizontal ? getPoolCost(search.edge, line) : 0;
+      cost += line.blocks
+        ? sumTrackCosts(search, line, indices, index, min, max)
+        : 0;
+    }
+    isHorizontal = !isHorizontal;
+  }
+  return cost;
+}

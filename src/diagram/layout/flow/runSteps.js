@@ -1,0 +1,33 @@
+const TIME_SLICE_MS = 12;
+
+function yieldToEventLoop() {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
+/** Runs the generator `steps` to its end and returns its result. */
+export function runStepsAtOnce(steps) {
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
+
+/**
+ * Runs the generator `steps` in time slices, between which the event loop runs.
+ * Resolves to its result, or to null once `signal` is aborted.
+ */
+export async function runStepsInSlices(steps, signal) {
+  let deadline = Date.now() + TIME_SLICE_MS;
+  while (!signal?.aborted) {
+    const step = steps.next();
+    if (step.done) {
+      return step.value;
+    }
+    if (Date.now() >= deadline) {
+      await yieldToEventLoop();
+      deadline = Date.now() + TIME_SLICE_MS;
+    }
+  }
+  return null;
+}
