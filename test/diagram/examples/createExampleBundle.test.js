@@ -26,6 +26,17 @@ test('has one diagram of each type', () => {
   );
 });
 
+test('begins with a process landscape that links to every other diagram', () => {
+  const [landscape, ...otherModels] = bundle.models;
+  const linkedIds = listObjects(landscape).flatMap(
+    object => object.linkedDiagramId ?? [],
+  );
+  expect(landscape.diagram.type).toBe('processLandscape');
+  expect(new Set(linkedIds)).toEqual(
+    new Set(otherModels.map(({ diagram }) => diagram.id)),
+  );
+});
+
 test('numbers the diagrams in order', () => {
   expect(bundle.models.map(({ diagram }) => diagram.order)).toEqual([
     ...EXAMPLES.keys(),

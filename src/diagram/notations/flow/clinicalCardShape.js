@@ -84,7 +84,11 @@ function drawDetails({ width, height }, { headerHeight, rows }, cornerRadius) {
     `H${cornerRadius}${arc} ${-cornerRadius} ${-cornerRadius}Z`;
   return rows.length > 0
     ? [
-        drawPath(background, { fill: 'surface' }),
+        drawPath(background, {
+          fill: 'surface',
+          stroke: 'divider',
+          strokeWidth: 1,
+        }),
         ...rows.flatMap(drawDetailRow),
       ]
     : [];

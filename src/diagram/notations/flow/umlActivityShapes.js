@@ -93,7 +93,7 @@ export const callActionShape = createBoxShape({
   maxTextWidth: 96,
   paddingX: 24,
   drawDetails: ({ width, height }, { stroke }) => [
-    drawPath(`M${width - 14} ${height / 2 - 6}v12m-5 0v-6h10v6`, { stroke }),
+    drawPath(`M${width - 16} ${height - 18}v10m-5 0v-5h10v5`, { stroke }),
   ],
 });
 
