@@ -1,0 +1,37 @@
+import { computeLayout } from '../layout/computeLayout';
+import { buildLayoutGraph } from './buildLayoutGraph';
+import { buildScene } from './buildScene';
+import { isDeepEqual } from './isDeepEqual';
+import { measureModel } from './measureModel';
+
+/** Returns { updateScene, abortUpdate }, which compute the scenes of successive versions of a model. */
+export function createSceneUpdater() {
+  let previous = null;
+  let abortController = null;
+
+  function abortUpdate() {
+    abortController?.abort();
+  }
+
+  /**
+   * Resolves to the scene, or to null if abortUpdate or a later call superseded this one.
+   * The previous layout is reused when no size or connection changed.
+   */
+  async function updateScene(model, languageOrder) {
+    abortUpdate();
+    abortController = new AbortController();
+    const { signal } = abortController;
+    const measurements = measureModel(model, languageOrder);
+    const graph = buildLayoutGraph(measurements);
+    const layout = isDeepEqual(graph, previous?.graph)
+      ? previous.layout
+      : await computeLayout(graph, { signal });
+    if (signal.aborted) {
+      return null;
+    }
+    previous = { graph, layout };
+    return { ...buildScene(measurements, layout), direction: graph.direction };
+  }
+
+  return { updateScene, abortUpdate };
+}
