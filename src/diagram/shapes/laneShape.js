@@ -10,7 +10,7 @@ const MIN_HEADER_THICKNESS = 32;
 const HEADER_PADDING = 7;
 const MIN_BODY_LENGTH = 200;
 const MIN_BREADTHS = { right: 112, down: 172 };
-const MAX_TEXT_WIDTHS = { right: 120, down: 152 };
+const MAX_TEXT_WIDTHS = { right: 120, down: 184 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const shapeCache = new Map();
