@@ -8,15 +8,16 @@ import {
 } from './attach';
 import { expandAncestors } from './collapse';
 import { canConnect, connectObjects } from './connect';
+import { fillContainer } from './fillContainer';
 import {
   linkAfter,
   linkBefore,
   listUpstreamObjects,
   splitEdge,
 } from './linkIntoFlow';
-import { getNetworkParentId, linkIntoNetwork } from './linkIntoNetwork';
+import { linkIntoNetwork } from './linkIntoNetwork';
 import {
-  findCurrentSwimlane,
+  getDefaultParentId,
   placeObject,
   validateContainment,
 } from './placement';
@@ -115,7 +116,7 @@ export function addAfter(draft, anchor, fields) {
   if (hasLayoutKind(draft, 'flow')) {
     return addToFlow(draft, anchor, fields);
   }
-  const parentId = getNetworkParentId(draft, anchor, fields);
+  const parentId = anchor.parentId ?? getDefaultParentId(draft, fields);
   const object = placeObject(draft, fields, parentId);
   linkIntoNetwork(draft, anchor, object.id);
   return object;
@@ -135,8 +136,11 @@ function addAtElement(draft, elementId, fields) {
     return addByRole(draft, anchor, fields);
   }
   if (!anchor || hasRole(draft, anchor, 'overlay')) {
-    const swimlane = findCurrentSwimlane(draft, fields);
-    const object = placeObject(draft, fields, swimlane?.id ?? null);
+    const object = placeObject(
+      draft,
+      fields,
+      getDefaultParentId(draft, fields),
+    );
     if (anchor) {
       joinOverlay(draft, object, anchor.id);
     }
@@ -162,6 +166,9 @@ function addAtElement(draft, elementId, fields) {
  */
 export function addNext(draft, elementId, fields) {
   const { id } = addAtElement(draft, elementId, fields);
+  if (hasRole(draft, fields, 'container')) {
+    fillContainer(draft, id);
+  }
   expandAncestors(draft, id);
   return draft.objects[id];
 }

@@ -76,5 +76,7 @@ export function connectObjects(
 }
 
 export function canConnect(model, sourceId, targetId) {
-  return listFittingEdgeItems(model, sourceId, targetId).items.length > 0;
+  return Object.keys(getModelNotation(model).edgeTypes).some(
+    edgeType => !validateEdge(model, { sourceId, targetId, edgeType }),
+  );
 }

@@ -1,5 +1,4 @@
 // What Add next and Return add when the user picks no palette item.
-import { getObjectType } from '../notations/registry';
 import { addNext, addSibling, resolveAnchor } from './addNext';
 import { listUpstreamObjects } from './linkIntoFlow';
 import { findMatchingItem } from './paletteItems';
@@ -58,17 +57,4 @@ export function addContinuation(draft, objectId) {
   return anchor
     ? addNext(draft, anchor.id, getNextItem(draft, anchor.id).fields)
     : null;
-}
-
-/** Returns the unlabeled flow by which a decision leads to `objectId`, if that needs a label. */
-export function findUnlabeledBranch(model, objectId) {
-  return listIncomingFlows(model, objectId).find(({ sourceId, label }) => {
-    const source = model.objects[sourceId];
-    const { role, hasBranchLabels } = getObjectType(model, source);
-    return (
-      role === 'decision' &&
-      (hasBranchLabels?.(source) ?? true) &&
-      Object.keys(label).length === 0
-    );
-  });
 }

@@ -1,20 +1,6 @@
 // Add next in a layered diagram, where each edge type states something different.
-import { createObject } from '../model/entities';
-import { listChildren } from '../model/queries';
 import { connectObjects, validateEdge } from './connect';
-import { validateContainment } from './placement';
-import { getModelNotation, hasRole, listIncomingFlows } from './roles';
-
-/** Prefers a container that is closed to `anchor` but open to `fields`, as a system boundary is after an actor. */
-export function getNetworkParentId(model, anchor, fields) {
-  const container = listChildren(model, anchor.parentId).findLast(
-    candidate =>
-      hasRole(model, candidate, 'container') &&
-      validateContainment(model, anchor, candidate.id) &&
-      !validateContainment(model, createObject(fields), candidate.id),
-  );
-  return container?.id ?? anchor.parentId;
-}
+import { getModelNotation, listIncomingFlows } from './roles';
 
 /**
  * Joins the object to `anchor` or else to its predecessor, as a second use case joins the same actor.

@@ -42,6 +42,14 @@ export function findCurrentSwimlane(model, fields) {
   );
 }
 
+/** Returns the parent of an object that is added with nothing selected. */
+export function getDefaultParentId(model, fields) {
+  const parent =
+    getModelNotation(model).getDefaultParent?.(model, fields) ??
+    findCurrentSwimlane(model, fields);
+  return parent?.id ?? null;
+}
+
 /** Tries `preferredId`, its ancestors, the top level and then the top-level objects, or refuses. */
 export function getAcceptingParentId(model, object, preferredId) {
   const getIds = objects => objects.map(({ id }) => id);

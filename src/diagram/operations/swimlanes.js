@@ -101,7 +101,7 @@ export function canChooseLane(model, object) {
 export function findOrCreateLane(draft, { name, language, anchorId = null }) {
   const fields = getModelNotation(draft).wizard.lane;
   const anchor = draft.objects[anchorId] ?? null;
-  const foldName = text => foldText(text).trim().replace(/\s+/g, ' ');
+  const foldName = text => foldText(text).trim();
   const existingLane = listLanesAround(
     draft,
     anchor ?? findCurrentSwimlane(draft, fields),

@@ -8,7 +8,8 @@ import { applyEdit } from './editorThunks';
 
 /**
  * Returns functions for an open diagram:
- * - runEdit(operation, options): applyEdit that shows a refusal; returns { result, refusalKey }
+ * - tryEdit(operation, options): dispatches applyEdit and returns { result, refusalKey }
+ * - runEdit(operation, options): the same, and shows a refusal
  * - showRefusal(refusalKey, toastActions)
  * - getModel(): the current model, also between an edit and the next render
  */
@@ -17,17 +18,23 @@ export function useEdit(diagramId) {
   const dispatch = useDispatch();
   const store = useStore();
   const { haptics } = useServices();
-  const { showToast } = useOverlays();
+  const { showToast, hideToast } = useOverlays();
 
   function showRefusal(refusalKey, actions) {
     haptics.playFeedback('refusal');
     showToast({ message: t(refusalKey), tone: 'info', actions });
   }
 
-  function runEdit(operation, options) {
-    const outcome = catchRefusal(() =>
+  function tryEdit(operation, options) {
+    // The actions of a toast, such as Undo, apply to the model as it was when the toast appeared.
+    hideToast();
+    return catchRefusal(() =>
       dispatch(applyEdit(diagramId, operation, options)),
     );
+  }
+
+  function runEdit(operation, options) {
+    const outcome = tryEdit(operation, options);
     if (outcome.refusalKey) {
       showRefusal(outcome.refusalKey);
     }
@@ -35,6 +42,7 @@ export function useEdit(diagramId) {
   }
 
   return {
+    tryEdit,
     runEdit,
     showRefusal,
     getModel: () => selectModel(store.getState(), diagramId),
