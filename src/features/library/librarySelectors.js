@@ -10,14 +10,14 @@ export const selectProject = (state, projectId) =>
 export const selectDiagram = (state, diagramId) =>
   state.library.diagrams[diagramId];
 
-function groupByProject(entitiesById) {
+/** Returns a Map from projectId to its entities in `order`, without deleted ones. */
+export function groupByProject(entitiesById) {
   const entities = Object.values(entitiesById).filter(
     ({ deletedAt }) => !deletedAt,
   );
   return groupItems(entities.sort(compareOrder), entity => entity.projectId);
 }
 
-/** A Map from projectId to its diagrams in `order`, without deleted ones. */
 export const selectDiagramsByProject = createSelector(
   state => state.library.diagrams,
   groupByProject,
@@ -33,3 +33,10 @@ export const selectProjectDiagrams = (state, projectId) =>
 
 export const selectAttributeDefinitions = (state, projectId) =>
   selectDefinitionsByProject(state).get(projectId) ?? EMPTY_LIST;
+
+/** Returns an `order` above that of every entity of `projectId`, deleted ones included. */
+export function getNextOrder(entitiesById, projectId) {
+  return Object.values(entitiesById)
+    .filter(entity => entity.projectId === projectId)
+    .reduce((nextOrder, { order }) => Math.max(nextOrder, order + 1), 0);
+}

@@ -1,0 +1,20 @@
+const COUNT_KEYS = {
+  folderCount: 'library.folderCount',
+  projectCount: 'library.projectCount',
+  diagramCount: 'library.diagramCount',
+  objectCount: 'library.objectCount',
+  edgeCount: 'library.edgeCount',
+};
+
+/** Returns text such as "2 projects, 5 diagrams" for the entries of `counts` that are above zero. */
+export function formatCounts(t, counts) {
+  return Object.entries(COUNT_KEYS)
+    .filter(([name]) => counts[name] > 0)
+    .map(([name, key]) => t(key, { count: counts[name] }))
+    .join(', ');
+}
+
+/** Joins the non-empty `details` into one line of secondary text. */
+export function joinDetails(details) {
+  return details.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,3 @@
+export function waitForTimeout(delayMs) {
+  return new Promise(resolve => setTimeout(resolve, delayMs));
+}

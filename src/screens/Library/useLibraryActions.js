@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { useOverlays } from '../../context/OverlayContext';
+import { createExampleBundle } from '../../diagram/examples/createExampleBundle';
+import { useFileImport } from '../../features/imports/useFileImport';
+import { listUndeleted } from '../../features/library/folderTree';
+import { suggestName } from '../../features/library/itemNames';
+import {
+  addBundle,
+  addFolder,
+  addProject,
+} from '../../features/library/libraryThunks';
+import { useBusyDialog } from '../../features/library/useBusyDialog';
+import { useNewProjectLanguages } from '../../features/library/useNewProjectLanguages';
+import { useScreenActions } from '../../features/library/useScreenActions';
+
+/** Returns the actions that add something to `folderId`. */
+export function useLibraryActions(folderId) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { dispatch, getState } = useStore();
+  const { showNamePrompt } = useOverlays();
+  const { importPickedFile } = useFileImport();
+  const runWhileBusy = useBusyDialog();
+  const languages = useNewProjectLanguages();
+
+  function promptName(table, title, baseName) {
+    const names = listUndeleted(getState().library[table]).map(
+      ({ name }) => name,
+    );
+    return showNamePrompt({
+      title,
+      initialName: suggestName(baseName, names),
+      confirmLabel: t('common.create'),
+    });
+  }
+
+  return useScreenActions({
+    async promptNewFolder() {
+      const name = await promptName(
+        'folders',
+        t('library.newFolder'),
+        t('library.suggestedFolderName'),
+      );
+      if (name) {
+        await dispatch(addFolder({ name, parentId: folderId }));
+      }
+    },
+
+    async promptNewProject() {
+      const name = await promptName(
+        'projects',
+        t('library.newProjectTitle'),
+        t('library.suggestedProjectName'),
+      );
+      if (name) {
+        const { id } = await dispatch(
+          addProject({ name, folderId, languages }),
+        );
+        navigation.navigate('Project', { projectId: id });
+        navigation.navigate('DiagramTypePicker', { projectId: id });
+      }
+    },
+
+    async openExample() {
+      const { id } = await runWhileBusy(t('library.openingExample'), () => {
+        const { project, ...content } = createExampleBundle();
+        return dispatch(
+          addBundle({ ...content, project: { ...project, folderId } }),
+        );
+      });
+      navigation.navigate('Project', { projectId: id });
+    },
+
+    importIntoFolder: () => importPickedFile({ folderId }),
+  });
+}

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/cards/Card';
+import { DiagramThumbnail } from '../../../components/cards/DiagramThumbnail';
+import { Icon } from '../../../components/common/Icon';
+import { IconButton } from '../../../components/common/IconButton';
+import { Text } from '../../../components/common/Text';
+import { Touchable } from '../../../components/common/Touchable';
+import { createThemedStyles } from '../../../context/ThemeContext';
+import { resolveText } from '../../../diagram/model/localizedText';
+import { getNotation } from '../../../diagram/notations/registry';
+
+export function DiagramCard({ diagram, languageOrder, onOpen, onShowMenu }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const notation = getNotation(diagram.type);
+  const { text: name, isFallback } = resolveText(diagram.name, languageOrder);
+  return (
+    <Card style={styles.fill}>
+      <Touchable
+        aria-label={name}
+        accessibilityHint={t(notation.nameKey)}
+        onPress={() => onOpen(diagram)}
+        onLongPress={() => onShowMenu(diagram)}
+        style={styles.fill}
+      >
+        <View style={styles.preview}>
+          <View style={styles.thumbnail}>
+            <DiagramThumbnail diagram={diagram} />
+          </View>
+        </View>
+        <View style={styles.texts}>
+          <Text
+            variant="labelBold"
+            isItalic={isFallback}
+            numberOfLines={2}
+            style={styles.name}
+          >
+            {name}
+          </Text>
+          <View style={styles.type}>
+            <Icon name={notation.icon} size={14} color="textMuted" />
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              style={styles.typeName}
+            >
+              {t(notation.nameKey)}
+            </Text>
+          </View>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="more-vert"
+        size={22}
+        label={t('library.actionsFor', { name })}
+        onPress={() => onShowMenu(diagram)}
+        style={styles.menuButton}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  fill: { flexGrow: 1 },
+  preview: { aspectRatio: 1.52, backgroundColor: colors.previewBackground },
+  thumbnail: { position: 'absolute', inset: 10 },
+  texts: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: 9,
+    paddingLeft: 12,
+    paddingRight: 26,
+  },
+  name: { fontSize: 15 },
+  type: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  typeName: { flex: 1 },
+  menuButton: {
+    position: 'absolute',
+    right: 0,
+    bottom: 6,
+    alignItems: 'flex-end',
+    paddingRight: 3,
+  },
+}));

@@ -1,0 +1,43 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  PAGE_MARGIN,
+} from '../../../constants/dimensions';
+import { useWindowClass } from '../../../hooks/useWindowClass';
+import { DiagramCard } from './DiagramCard';
+
+const CELL_PADDING = 6;
+const MIN_CELL_WIDTHS = { narrow: 150, wide: 205 };
+
+/** `header` scrolls with the grid. Other props reach each DiagramCard. */
+export function DiagramGrid({ diagrams, header, ...cardProps }) {
+  const { width, fontScale, isWide } = useWindowClass();
+  const minCellWidth =
+    MIN_CELL_WIDTHS[isWide ? 'wide' : 'narrow'] * Math.max(1, fontScale);
+  return (
+    <FlashList
+      data={diagrams}
+      keyExtractor={diagram => diagram.id}
+      renderItem={({ item: diagram }) => (
+        <View style={styles.cell}>
+          <DiagramCard diagram={diagram} {...cardProps} />
+        </View>
+      )}
+      numColumns={Math.max(1, Math.floor(width / minCellWidth))}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: PAGE_MARGIN - CELL_PADDING,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+  header: { marginHorizontal: CELL_PADDING - PAGE_MARGIN },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
+});
