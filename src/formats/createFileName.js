@@ -1,0 +1,29 @@
+import { utf8fromString } from '@exodus/bytes/utf8.js';
+
+const FALLBACK_BASE_NAME = 'Laneway';
+// File systems allow 255 bytes; the rest is for the extension and a suffix such as " (2)".
+const MAX_BASE_NAME_BYTES = 200;
+// What Android, iOS or Windows forbids, lone surrogates, and direction overrides, which can disguise an extension.
+const UNSAFE_PATTERN =
+  /[<>:"/\\|?*\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069\ufffe\uffff]+/gu;
+const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
+
+function truncateToByteCount(text, maxByteCount) {
+  const characters = [...text].slice(0, maxByteCount);
+  while (utf8fromString(characters.join('')).length > maxByteCount) {
+    characters.pop();
+  }
+  return characters.join('');
+}
+
+/** Returns a name for `title` that is one visible file on every platform. */
+export function createFileName(title, extension) {
+  const safeTitle = title
+    .replace(/\s+/g, ' ')
+    .replace(UNSAFE_PATTERN, '_')
+    .normalize('NFC');
+  const baseName = truncateToByteCount(safeTitle, MAX_BASE_NAME_BYTES)
+    .replace(/^[. ]+|[. ]+$/g, '')
+    .replace(WINDOWS_DEVICE_PATTERN, '$1_');
+  return `${baseName || FALLBACK_BASE_NAME}.${extension}`;
+}
