@@ -1,11 +1,14 @@
 // Parts of a notation's picture. A box is [x, y, width, height] on the 120 × 76 grid.
+import { getIconPath } from '../icons/iconLibrary';
 import { getDiamondOutline } from '../shapes/outlines';
 import {
   buildEllipsePath,
   buildPolygonPath,
   buildRectanglePath,
 } from '../shapes/paths';
-import { drawPath } from '../shapes/primitives';
+import { drawIcon, drawPath } from '../shapes/primitives';
+
+const TILE_ICON_SIZE = 14;
 
 function toRectangle([x, y, width, height]) {
   return { x, y, width, height };
@@ -49,4 +52,18 @@ export function drawPictureHexagon([x, y, width, height], swatchName) {
     `M${x} ${y + height / 2}L${x + slant} ${y}H${x + width - slant}` +
     `l${slant} ${height / 2}l${-slant} ${height / 2}H${x + slant}Z`;
   return drawPictureShape(d, swatchName);
+}
+
+/** Returns two primitives: a box and the icon at its center. */
+export function drawPictureTile(box, swatchName, iconId) {
+  const [x, y, width, height] = box;
+  return [
+    drawPictureBox(box, swatchName, 5),
+    drawIcon(getIconPath(iconId), {
+      x: x + (width - TILE_ICON_SIZE) / 2,
+      y: y + (height - TILE_ICON_SIZE) / 2,
+      size: TILE_ICON_SIZE,
+      fill: `${swatchName}.stroke`,
+    }),
+  ];
 }

@@ -1,11 +1,10 @@
-import { getIconPath } from '../../icons/iconLibrary';
-import { drawIcon } from '../../shapes/primitives';
 import {
   drawPictureBox,
   drawPictureDiamond,
   drawPictureEllipse,
   drawPictureHexagon,
   drawPictureLine,
+  drawPictureTile,
 } from '../pictureParts';
 
 export function drawFlowChartPicture() {
@@ -60,24 +59,12 @@ export function drawUmlActivityPicture() {
   ];
 }
 
-function drawPictureCard(x, y, swatchName, iconId) {
-  return [
-    drawPictureBox([x, y, 28, 22], swatchName, 5),
-    drawIcon(getIconPath(iconId), {
-      x: x + 7,
-      y: y + 4,
-      size: 14,
-      fill: `${swatchName}.stroke`,
-    }),
-  ];
-}
-
 export function drawClinicalPathwayPicture() {
   return [
     drawPictureLine('M30 23H90M60 23V54H90'),
-    ...drawPictureCard(9, 12, 'blue', 'stethoscope'),
+    ...drawPictureTile([9, 12, 28, 22], 'blue', 'stethoscope'),
     drawPictureDiamond([50, 13, 20, 20], 'gold'),
-    ...drawPictureCard(83, 12, 'green', 'pill'),
-    ...drawPictureCard(83, 43, 'red', 'hospitalBox'),
+    ...drawPictureTile([83, 12, 28, 22], 'green', 'pill'),
+    ...drawPictureTile([83, 43, 28, 22], 'red', 'hospitalBox'),
   ];
 }
