@@ -2,16 +2,16 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { createInstance } from 'i18next';
 import { getLanguageOrder } from '../src/diagram/model/localizedText';
 import { computeScene } from '../src/diagram/scene/computeScene';
 import { exportBpmn } from '../src/formats/bpmn/exportBpmn';
 import { ImportError } from '../src/formats/ImportError';
 import { importFile } from '../src/formats/importFile';
 import { serializeSvg } from '../src/formats/svg/serializeSvg';
-import translation from '../src/i18n/locales/en';
+import { i18n } from '../src/i18n';
 
 const LANGUAGE = 'en';
+const t = i18n.getFixedT(LANGUAGE);
 
 /** Each writer resolves to the contents of the files for one project. */
 const WRITERS = {
@@ -26,7 +26,7 @@ const WRITERS = {
 
 const USAGE = `Usage: npm run convert -- --format ${Object.keys(WRITERS).join('|')} --output-directory DIRECTORY FILE...`;
 
-async function convertFile(filePath, { format, outputDirectory, t }) {
+async function convertFile(filePath, { format, outputDirectory }) {
   const { base: fileName, name } = path.parse(filePath);
   const { bundles, skipped } = importFile(await readFile(filePath), {
     fileName,
@@ -68,14 +68,9 @@ async function runCommand() {
   ) {
     throw new Error(USAGE);
   }
-  const t = await createInstance().init({
-    lng: LANGUAGE,
-    resources: { [LANGUAGE]: { translation } },
-    interpolation: { escapeValue: false },
-  });
   for (const filePath of filePaths) {
     try {
-      await convertFile(filePath, { format, outputDirectory, t });
+      await convertFile(filePath, { format, outputDirectory });
     } catch (error) {
       const message =
         error instanceof ImportError

@@ -1,22 +1,11 @@
 // Opens every diagram of each BPMN file in bpmn-js, in Chromium, and reports its import warnings.
 /* global window */
-const { existsSync } = require('node:fs');
-const path = require('node:path');
 const { chromium } = require('@playwright/test');
 const { checkBpmnFiles } = require('./checkBpmnFiles');
+const { findChromium } = require('./findChromium');
 
 const VIEWER_PATH =
   require.resolve('bpmn-js/dist/bpmn-viewer.production.min.js');
-
-/** Returns undefined when there is none, which makes Playwright use its own browser. */
-function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
-    ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
-      path.join(directory, name),
-    ),
-  );
-  return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-}
 
 /** Runs in the page. */
 async function listImportWarnings(xml) {

@@ -1,4 +1,4 @@
-import { findChildren, getTextContent, isElement } from '../xml/xmlTree';
+import { getTextContent, isElement } from '../xml/xmlTree';
 
 /** BPMN elements whose content is text, possibly with markup of any vocabulary. */
 export const MIXED_CONTENT_NAMES = ['documentation', 'text', 'script'];
@@ -47,13 +47,6 @@ export function normalizeText(text = '') {
 
 export function readText(element) {
   return normalizeText(getTextContent(element));
-}
-
-export function readDocumentation(element) {
-  return findChildren(element, 'documentation')
-    .map(readText)
-    .filter(Boolean)
-    .join('\n\n');
 }
 
 export function removeChildren(element, isRemoved) {

@@ -8,6 +8,7 @@ import { fitName } from '../../diagram/model/names';
 import { ImportError } from '../ImportError';
 import { assertObjectCount } from '../limits';
 import { findChild, findChildren } from '../xml/xmlTree';
+import { createIdAllocator } from './createIdAllocator';
 import { indexElements, removeChildren } from './elements';
 import { EXPORTER_NAME, MODEL_NAMESPACE } from './namespaces';
 import { assignSourceData } from './read/assignSourceData';
@@ -83,6 +84,7 @@ function createSource(root, fallbackLanguage) {
     namespaces,
     drawing,
     elementsById,
+    allocateId: createIdAllocator(elementsById.keys()),
     // Maps each id to the child of <definitions> that contains it.
     rootsById: new Map(
       roots.flatMap(element =>

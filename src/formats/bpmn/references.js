@@ -1,6 +1,6 @@
 // BPMN refers to an element by its id, in an attribute or in the text of a child element.
 import { splitName } from '../xml/xmlNames';
-import { findChild } from '../xml/xmlTree';
+import { findChild, findChildren } from '../xml/xmlTree';
 import {
   indexElements,
   isBpmnElement,
@@ -9,6 +9,7 @@ import {
   removeChildren,
 } from './elements';
 
+const SCHEMA_NAMESPACE = 'http://www.w3.org/2001/XMLSchema';
 const REFERENCE_ELEMENT_PATTERN =
   /Refs?$|^(?:incoming|outgoing|source|target|supports)$/;
 const REFERENCE_ATTRIBUTE_PATTERN =
@@ -85,17 +86,26 @@ function removeDanglingParts(element, isDangling, removedElements) {
   return parts;
 }
 
+/** Returns the prefixes of XML Schema's types and of the files that `definitions` imports. */
+function findExternalPrefixes(definitions, namespaces) {
+  const uris = new Set([
+    SCHEMA_NAMESPACE,
+    ...findChildren(definitions, 'import').map(
+      ({ attributes }) => attributes.namespace,
+    ),
+  ]);
+  return new Set(
+    Object.keys(namespaces).filter(prefix => uris.has(namespaces[prefix])),
+  );
+}
+
 /**
  * Removes each reference to an id that `definitions` lacks, and the elements that depend on one.
- * A reference whose prefix is in `namespaces` points into another file and stays.
+ * A reference into an imported file stays.
  * Returns the elements that held a dangling reference.
  */
 export function removeDanglingReferences(definitions, namespaces) {
-  const externalPrefixes = new Set(
-    Object.keys(namespaces).filter(
-      prefix => namespaces[prefix] !== definitions.attributes.targetNamespace,
-    ),
-  );
+  const externalPrefixes = findExternalPrefixes(definitions, namespaces);
   const owners = new Set();
   let hasRemovedId = true;
   for (let pass = 0; hasRemovedId && pass < MAX_PASS_COUNT; pass++) {

@@ -27,7 +27,11 @@ import {
 } from './shapes/activityShapes';
 import { groupShape } from './shapes/artifactShapes';
 import { getPoolShape } from './shapes/poolShapes';
-import { dataObjectShape, dataStoreShape } from './shapes/symbolShapes';
+import {
+  boundaryEventShape,
+  dataObjectShape,
+  dataStoreShape,
+} from './shapes/symbolShapes';
 import {
   annotationType,
   associationType,
@@ -178,6 +182,7 @@ export const objectTypes = {
       BOUNDARY_EVENT_NAME_KEYS,
     ),
     role: 'boundary',
+    shape: boundaryEventShape,
     fields: [eventDefinitionField, interruptingField, hostField],
   },
   bpmnEndEvent: {

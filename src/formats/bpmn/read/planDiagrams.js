@@ -40,11 +40,11 @@ function assignPoolProcesses(plans, unassignedProcesses, getPlane) {
 }
 
 /** A diagram has one process outside its pools, so each further one is given a pool. */
-function addProcess(plan, process) {
+function addProcess(plan, process, allocateId) {
   if (plan.process) {
     const { id, name = '' } = process.attributes;
     const participant = createXmlElement('participant', {
-      id: `${id}_participant`,
+      id: allocateId(`${id}_participant`),
       name,
       processRef: id,
     });
@@ -54,36 +54,31 @@ function addProcess(plan, process) {
   }
 }
 
-function assignMessagePartners(plan, unassignedProcesses, rootsById) {
+function assignMessagePartners(
+  { rootsById, allocateId },
+  plan,
+  unassignedProcesses,
+) {
   for (const { attributes } of findChildren(
     plan.collaboration,
     'messageFlow',
   )) {
     for (const id of [attributes.sourceRef, attributes.targetRef]) {
       if (unassignedProcesses.delete(rootsById.get(id))) {
-        addProcess(plan, rootsById.get(id));
+        addProcess(plan, rootsById.get(id), allocateId);
       }
     }
   }
 }
 
 /** Returns the plans, each with its `plane`, in the order of the file's diagrams; called processes last. */
-export function planDiagrams({
-  definitions,
-  elementsById,
-  rootsById,
-  drawing,
-}) {
+export function planDiagrams(source) {
+  const { definitions, drawing, callersByProcessId } = source;
   const planesByRootId = groupItems(drawing.planes, plane => plane.rootId);
   const getOwnPlane = root => planesByRootId.get(root.attributes.id)?.[0];
   const getPlane = root => getOwnPlane(root) ?? findContentPlane(root, drawing);
   const isVisible = root => hasObjects(root) || getPlane(root);
-  const calledIds = new Set(
-    [...elementsById.values()].map(
-      ({ attributes }) => attributes.calledElement,
-    ),
-  );
-  const isCalled = process => calledIds.has(process.attributes.id);
+  const isCalled = process => callersByProcessId.has(process.attributes.id);
 
   const plans = findChildren(definitions, 'collaboration')
     .filter(
@@ -103,7 +98,7 @@ export function planDiagrams({
   const unassignedProcesses = new Set(findChildren(definitions, 'process'));
   assignPoolProcesses(plans, unassignedProcesses, getPlane);
   plans.forEach(plan =>
-    assignMessagePartners(plan, unassignedProcesses, rootsById),
+    assignMessagePartners(source, plan, unassignedProcesses),
   );
 
   const plansByPlane = new Map(plans.map(plan => [plan.plane, plan]));

@@ -10,8 +10,8 @@ const FRAME_NAMES = ['participant', 'lane', 'group'];
 const boundsSchema = z.object({
   x: z.coerce.number(),
   y: z.coerce.number(),
-  width: z.coerce.number().nonnegative(),
-  height: z.coerce.number().nonnegative(),
+  width: z.coerce.number().positive(),
+  height: z.coerce.number().positive(),
 });
 
 function indexFrames(frames) {

@@ -28,8 +28,8 @@ const VALUE_SCHEMAS = {
   boolean: z.stringbool(),
   date: z.iso.date(),
 };
-// Other tools write these for every element that has no color of its own.
-const DEFAULT_COLORS = ['#FFFFFF', '#000000'];
+// Other tools write white, gray or black for every element that has no color of its own.
+const GRAY_PATTERN = /^#(..)\1\1$/;
 
 function parseOptional(schema, value) {
   return value ? schema.safeParse(value).data : undefined;
@@ -140,7 +140,7 @@ export function readColor(source, element) {
   );
   const isDrawnColorIgnored =
     !drawnColor ||
-    DEFAULT_COLORS.includes(drawnColor) ||
+    GRAY_PATTERN.test(drawnColor) ||
     (ownColor && getSwatchName(ownColor) === getSwatchName(drawnColor));
   return isDrawnColorIgnored ? (ownColor ?? null) : drawnColor;
 }

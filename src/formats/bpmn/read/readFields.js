@@ -1,11 +1,7 @@
 import { EVENT_DEFINITION_NAME_KEYS } from '../../../diagram/notations/bpmn/eventDefinitions';
 import { findChild } from '../../xml/xmlTree';
-import {
-  normalizeText,
-  readBoolean,
-  readDocumentation,
-  readText,
-} from '../elements';
+import { normalizeText, readBoolean, readText } from '../elements';
+import { readDocumentation } from '../readDocumentation';
 import {
   isMultiInstanceParticipant,
   OBJECT_FIELDS_BY_NAME,
@@ -98,7 +94,7 @@ function readDataState(source, element) {
 
 const BUILT_IN_READERS = {
   bpmnPool: (source, element) => ({
-    isBlackBox: !element.attributes.processRef,
+    isBlackBox: !source.elementsById.has(element.attributes.processRef),
     isMultiInstance: isMultiInstanceParticipant(element),
   }),
   bpmnTask: readActivityFields,

@@ -41,7 +41,7 @@ export function readNodes(source, plan, diagramId) {
   /** Some tools draw a <dataObject> itself, where BPMN draws a reference to it. */
   function addDataObject({ attributes: { id } }, scope, parentId) {
     const reference = createXmlElement('dataObjectReference', {
-      id: `${id}_reference`,
+      id: source.allocateId(`${id}_reference`),
       dataObjectRef: id,
     });
     addNode(reference, scope, parentId, id);
@@ -98,6 +98,11 @@ export function readNodes(source, plan, diagramId) {
   if (plan.collaboration) {
     source.consumedElements.add(plan.collaboration);
     addContent(plan.collaboration, null);
+  }
+  // Some tools write a boundary event inside the subprocess that it is attached to.
+  for (const node of nodes.values()) {
+    node.scope =
+      nodes.get(node.element.attributes.attachedToRef)?.scope ?? node.scope;
   }
   return nodes;
 }

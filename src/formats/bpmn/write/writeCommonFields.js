@@ -1,7 +1,8 @@
 import { getText } from '../../../diagram/model/localizedText';
 import { createXmlElement } from '../../xml/serializeXml';
 import { findChild } from '../../xml/xmlTree';
-import { readDocumentation, removeChildren } from '../elements';
+import { removeChildren } from '../elements';
+import { readDocumentation } from '../readDocumentation';
 import { addExtensions, buildEntityExtensions } from './writeExtensions';
 
 // BPMN gives these edges no name, so their label is an extension in every language.
@@ -21,7 +22,10 @@ export function writeCommonFields(target, entity) {
 
   const description = getText(entity.description, languageOrder);
   if (description !== readDocumentation(element)) {
-    const attributes = findChild(element, 'documentation')?.attributes;
+    const attributes = {
+      ...findChild(element, 'documentation')?.attributes,
+      textFormat: 'text/plain',
+    };
     removeChildren(element, child => child.name === 'documentation');
     if (description) {
       element.children.push(

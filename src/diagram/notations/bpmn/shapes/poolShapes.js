@@ -65,7 +65,8 @@ const poolShape = {
 };
 
 const blackBoxShape = {
-  symbolSize: SYMBOL_SIZE,
+  symbolSize: { width: 52, height: 22 },
+  drawSymbol: (size, content) => [drawPath(buildRectanglePath(size), content)],
   measure(content) {
     const text = wrapLabel(content, {
       maxWidth: content.direction === 'right' ? 320 : 96,

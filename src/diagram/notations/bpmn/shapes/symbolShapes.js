@@ -60,6 +60,19 @@ export const intermediateEventShape = createEventShape([
   { inset: 0, strokeWidth: 1.25 },
   { inset: 3.5, strokeWidth: 1.25 },
 ]);
+
+/** In a palette, a corner of the host tells a boundary event from the catch event of the same type. */
+export const boundaryEventShape = {
+  ...intermediateEventShape,
+  symbolSize: { width: 50, height: 2 * EVENT_RADIUS },
+  drawSymbol: (size, content) => [
+    drawPath(`M${EVENT_RADIUS} ${EVENT_RADIUS}H${size.width - 7}q7 0 7 -7V0`, {
+      stroke: 'white.stroke',
+    }),
+    ...intermediateEventShape.draw(size, null, content),
+  ],
+};
+
 export const endEventShape = createEventShape([
   { inset: 1, strokeWidth: THICK_STROKE_WIDTH },
 ]);

@@ -1,0 +1,136 @@
+import { MAX_FILE_BYTES } from '../../../src/formats/limits';
+import { parseXml } from '../../../src/formats/xml/parseXml';
+import { getTextContent } from '../../../src/formats/xml/xmlTree';
+
+const encodeText = (text, encoding) =>
+  new Uint8Array(Buffer.from(text, encoding));
+const parseText = (text, options) => parseXml(encodeText(text), options);
+const declareEncoding = encoding =>
+  `<?xml version="1.0" encoding="${encoding}"?>`;
+const matchImportError = (name, values = expect.anything()) =>
+  expect.objectContaining({ messageKey: `exchange.errors.${name}`, values });
+
+describe('text', () => {
+  test.each([
+    ['UTF-8 with a BOM', encodeText('\ufeff<a>Prüfung</a>')],
+    [
+      'UTF-16LE',
+      encodeText(`\ufeff${declareEncoding('UTF-16')}<a>Prüfung</a>`, 'utf16le'),
+    ],
+    [
+      'UTF-16BE',
+      new Uint8Array(Buffer.from('\ufeff<a>Prüfung</a>', 'utf16le').swap16()),
+    ],
+    [
+      'ISO-8859-1',
+      encodeText(`${declareEncoding('ISO-8859-1')}<a>Prüfung</a>`, 'latin1'),
+    ],
+    [
+      'a declaration after a blank line',
+      encodeText(
+        `\r\n${declareEncoding('ISO-8859-1')}<a>Prüfung</a>`,
+        'latin1',
+      ),
+    ],
+  ])('decodes %s', (description, bytes) => {
+    expect(getTextContent(parseXml(bytes))).toBe('Prüfung');
+  });
+
+  test('decodes the euro sign of windows-1252', () => {
+    const bytes = encodeText(
+      `${declareEncoding('windows-1252')}<a>\x80</a>`,
+      'latin1',
+    );
+    expect(getTextContent(parseXml(bytes))).toBe('€');
+  });
+
+  test('decodes character references once', () => {
+    expect(parseText('<a b="&#10;&#x1F600;&amp;lt;"/>').attributes.b).toBe(
+      '\n😀&lt;',
+    );
+  });
+
+  test('leaves CDATA as written', () => {
+    expect(
+      getTextContent(parseText('<a>x <![CDATA[<b>&amp;<!ENTITY]]></a>')),
+    ).toBe('x <b>&amp;<!ENTITY');
+  });
+
+  test('keeps numbers and booleans as strings', () => {
+    expect(parseText('<a b="true">007</a>')).toMatchObject({
+      attributes: { b: 'true' },
+      children: ['007'],
+    });
+  });
+});
+
+describe('namespaces', () => {
+  test('resolves a prefix to its innermost declaration', () => {
+    const root = parseText(
+      '<p:a xmlns:p="urn:outer"><p:b xmlns:p="urn:inner"/><p:c/></p:a>',
+    );
+    expect(root.children).toMatchObject([
+      { localName: 'b', namespace: 'urn:inner' },
+      { localName: 'c', namespace: 'urn:outer' },
+    ]);
+  });
+
+  test('passes the default namespace to descendants', () => {
+    expect(
+      parseText('<a xmlns="urn:default"><b/></a>').children[0].namespace,
+    ).toBe('urn:default');
+  });
+});
+
+describe('refusals', () => {
+  test.each([
+    ['white space only', ' \n', 'empty'],
+    ['a PDF', '%PDF-1.7', 'notXml'],
+    ['a document cut between tags', '<a><b/>', 'truncated'],
+    ['a document cut inside an attribute', '<a><b c="d', 'truncated'],
+    ['two root elements', '<a/><b/>', 'malformed'],
+    ['an undeclared prefix', '<p:a/>', 'undeclaredPrefix'],
+    [
+      'an unknown encoding',
+      `${declareEncoding('EBCDIC')}<a/>`,
+      'unknownEncoding',
+    ],
+    [
+      'an entity declaration',
+      '<!DOCTYPE a [<!ENTITY b "c">]><a>&b;</a>',
+      'declaresEntities',
+    ],
+    [
+      '101 levels of nesting',
+      `${'<a>'.repeat(101)}${'</a>'.repeat(101)}`,
+      'tooDeep',
+    ],
+  ])('refuses %s', (description, text, errorName) => {
+    expect(() => parseText(text)).toThrow(matchImportError(errorName));
+  });
+
+  test('names the line of a mismatched tag', () => {
+    expect(() => parseText('<a>\n<b>\n</c></a>')).toThrow(
+      matchImportError('malformedAtLine', { line: 3 }),
+    );
+  });
+
+  test('accepts 100 levels of nesting', () => {
+    expect(parseText(`${'<a>'.repeat(100)}${'</a>'.repeat(100)}`).name).toBe(
+      'a',
+    );
+  });
+
+  test('refuses a file over the size limit', () => {
+    expect(() => parseXml(new Uint8Array(MAX_FILE_BYTES + 1))).toThrow(
+      matchImportError('tooLarge', { limit: 25 }),
+    );
+  });
+
+  test('refuses 20,001 objects', () => {
+    const text = `<a xmlns:p="urn:p">${'<p:b/>'.repeat(20001)}</a>`;
+    expect(() => parseText(text, { objectTagNames: ['b'] })).toThrow(
+      matchImportError('tooManyObjects'),
+    );
+  });
+});
