@@ -4,10 +4,21 @@ import { drawPath, drawTextBlock } from '../shapes/primitives';
 
 const LINK_MARKER_SIZE = 16;
 
+/** `size` may exceed the measured size, to which `outline` refers. */
+function findBottomRightCorner(size, { width, height, outline }) {
+  const corner = (outline ?? [{ x: width, y: height }]).reduce((best, point) =>
+    point.x + 2 * point.y > best.x + 2 * best.y ? point : best,
+  );
+  return {
+    x: corner.x + size.width - width,
+    y: corner.y + size.height - height,
+  };
+}
+
 /** An arrow in a disc at the bottom right corner marks an object that links to another diagram. */
-function drawLinkMarker({ width, height }, stroke) {
-  const x = width - LINK_MARKER_SIZE * 0.75;
-  const y = height - LINK_MARKER_SIZE * 0.75;
+function drawLinkMarker(corner, stroke) {
+  const x = corner.x - LINK_MARKER_SIZE * 0.75;
+  const y = corner.y - LINK_MARKER_SIZE * 0.75;
   const disc = buildEllipsePath({
     x,
     y,
@@ -31,7 +42,7 @@ function drawObjectItem({ frame, labelFrame, measurement }) {
       })
     : [];
   const linkMarker = object.linkedDiagramId
-    ? drawLinkMarker(size, content.stroke)
+    ? drawLinkMarker(findBottomRightCorner(size, metrics), content.stroke)
     : [];
   return {
     x: frame.x,

@@ -14,14 +14,14 @@ function formatPointToward(corner, neighbor, distance) {
 }
 
 /** Joins `points` with straight segments and rounded corners. */
-function buildRoundedPath(points) {
+function buildRoundedPath(points, cornerRadius = CORNER_RADIUS) {
   let d = `M${formatPoint(points[0].x, points[0].y)}`;
   for (let index = 1; index < points.length - 1; index++) {
     const previous = points[index - 1];
     const corner = points[index];
     const next = points[index + 1];
     const radius = Math.min(
-      CORNER_RADIUS,
+      cornerRadius,
       Math.hypot(corner.x - previous.x, corner.y - previous.y) / 2,
       Math.hypot(next.x - corner.x, next.y - corner.y) / 2,
     );
@@ -55,7 +55,7 @@ export function drawEdge(points, style) {
   } = style;
   const d = style.curveAxis
     ? buildCurvedPath(points, style.curveAxis)
-    : buildRoundedPath(points);
+    : buildRoundedPath(points, style.cornerRadius);
   const lines = style.isDouble
     ? [
         drawPath(d, { stroke, strokeWidth: 5 }),
