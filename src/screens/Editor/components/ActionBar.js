@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../../components/common/Icon';
+import { Text } from '../../../components/common/Text';
+import { Touchable } from '../../../components/common/Touchable';
+import { SHADOWS } from '../../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../../constants/fonts';
+import { createThemedStyles } from '../../../context/ThemeContext';
+import { Pill } from './Pill';
+
+/** Shows the result of listActions. Contextual actions are pills, so that the others keep their positions. */
+export function ActionBar({ name, actions }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const barActions = actions.filter(({ isContextual }) => !isContextual);
+  const pillActions = actions.filter(({ isContextual }) => isContextual);
+  return (
+    <View
+      role="toolbar"
+      aria-label={t('editor.actions.bar', { name })}
+      style={styles.rows}
+    >
+      <View style={styles.bar}>
+        {barActions.map(({ icon, label, isPrimary, onPress }) => (
+          <Touchable
+            key={label}
+            aria-label={label}
+            onPress={onPress}
+            style={styles.action}
+          >
+            <Icon
+              name={icon}
+              size={22}
+              color={isPrimary ? 'accentBright' : 'headerForeground'}
+            />
+            <Text
+              variant="caption"
+              color="headerForeground"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      {pillActions.length > 0 && (
+        <View style={styles.rows}>
+          {pillActions.map(({ icon, label, onPress }) => (
+            <Pill key={label} icon={icon} label={label} onPress={onPress} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  rows: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: 380,
+    flexDirection: 'row',
+    paddingHorizontal: 4,
+    borderRadius: 16,
+    backgroundColor: colors.toolbarBackground,
+    boxShadow: SHADOWS.floating,
+  },
+  action: {
+    minWidth: 44,
+    minHeight: 54,
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+  },
+}));

@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ObjectSymbol } from '../../../components/canvas/ObjectSymbol';
+import { Icon } from '../../../components/common/Icon';
+import { Text } from '../../../components/common/Text';
+import { Touchable } from '../../../components/common/Touchable';
+import { MAX_FONT_SCALE } from '../../../constants/fonts';
+import { createThemedStyles } from '../../../context/ThemeContext';
+
+function DockButton({ caption, isVertical, children, ...props }) {
+  const styles = useStyles();
+  return (
+    <Touchable style={styles.button} {...props}>
+      <View style={styles.symbol}>{children}</View>
+      <Text
+        variant="caption"
+        align="center"
+        numberOfLines={isVertical ? 2 : 1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+      >
+        {caption}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The common palette items, along the bottom edge or, when `isVertical`, the left one. */
+export function Dock({ editor, isVertical, onShowAll }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { model, notation } = editor;
+  const items = notation.listPaletteItems(model);
+  const commonItems = items.filter(({ isCommon }) => isCommon);
+  return (
+    <View
+      role="toolbar"
+      aria-label={t('editor.palette.dock')}
+      style={
+        isVertical
+          ? [
+              styles.vertical,
+              { paddingLeft: insets.left, paddingBottom: insets.bottom },
+            ]
+          : styles.horizontal
+      }
+    >
+      <ScrollView
+        horizontal={!isVertical}
+        showsHorizontalScrollIndicator={false}
+        showsVerticalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        style={styles.scroller}
+        contentContainerStyle={styles.items}
+      >
+        {commonItems.map(item => (
+          <DockButton
+            key={item.id}
+            aria-label={t('editor.palette.add', { name: t(item.nameKey) })}
+            caption={t(item.nameKey)}
+            isVertical={isVertical}
+            onPress={() => editor.addItem(item)}
+          >
+            <ObjectSymbol diagramType={notation.type} fields={item.fields} />
+          </DockButton>
+        ))}
+      </ScrollView>
+      {items.length > commonItems.length && (
+        <View
+          style={[styles.all, isVertical ? styles.allBelow : styles.allBeside]}
+        >
+          <DockButton
+            aria-label={t('editor.palette.allElements')}
+            caption={t('editor.palette.all')}
+            onPress={onShowAll}
+          >
+            <Icon name="apps" size={26} color="controlFill" />
+          </DockButton>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  horizontal: { flexDirection: 'row', justifyContent: 'center' },
+  vertical: {
+    borderRightWidth: 1,
+    borderColor: colors.dividerStroke,
+    backgroundColor: colors.surfaceBackground,
+  },
+  scroller: { flexGrow: 0 },
+  items: { padding: 4 },
+  all: { margin: 4, borderColor: colors.dividerStroke },
+  allBeside: { marginLeft: 0, borderLeftWidth: 1 },
+  allBelow: { marginVertical: 0, borderTopWidth: 1 },
+  button: {
+    minWidth: 60,
+    maxWidth: 116,
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 6,
+    paddingVertical: 7,
+  },
+  symbol: { height: 34, justifyContent: 'center' },
+}));

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { useOverlays } from '../../../context/OverlayContext';
+import { languageActivated } from '../../../features/languages/languagesSlice';
+import { selectProject } from '../../../features/library/librarySelectors';
+import { getLanguageName } from '../../../i18n/modelLanguages';
+import { Pill } from './Pill';
+
+/** Switches the model language. With only one, it leads to the screen that adds more. */
+export function LanguagePill({ projectId, activeLanguage }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { showMenu } = useOverlays();
+  const languages = useSelector(
+    state => selectProject(state, projectId).languages,
+  );
+
+  function openLanguages() {
+    navigation.navigate('Languages', { projectId });
+  }
+
+  function showLanguages() {
+    showMenu({
+      title: t('editor.language.title'),
+      items: [
+        ...languages.map(language => ({
+          icon: 'translate',
+          label: getLanguageName(language),
+          isSelected: language === activeLanguage,
+          onPress: () => dispatch(languageActivated({ projectId, language })),
+        })),
+        {
+          icon: 'settings',
+          label: t('editor.language.manage'),
+          onPress: openLanguages,
+        },
+      ],
+    });
+  }
+
+  return (
+    <Pill
+      aria-label={t('editor.language.switch', {
+        language: getLanguageName(activeLanguage),
+      })}
+      icon="translate"
+      label={activeLanguage.toUpperCase()}
+      trailingIcon="arrow-drop-down"
+      onPress={languages.length > 1 ? showLanguages : openLanguages}
+    />
+  );
+}
