@@ -7,7 +7,9 @@ import { computeScene } from '../src/diagram/scene/computeScene';
 import { exportBpmn } from '../src/formats/bpmn/exportBpmn';
 import { ImportError } from '../src/formats/ImportError';
 import { importFile } from '../src/formats/importFile';
+import { exportLaneway } from '../src/formats/laneway/exportLaneway';
 import { serializeSvg } from '../src/formats/svg/serializeSvg';
+import { exportXhtml } from '../src/formats/xhtml/exportXhtml';
 import { i18n } from '../src/i18n';
 
 const LANGUAGE = 'en';
@@ -22,6 +24,8 @@ const WRITERS = {
         serializeSvg(await computeScene(model, languageOrder)),
       ),
     ),
+  xhtml: (bundle, options) => [exportXhtml(bundle, options)],
+  laneway: bundle => [exportLaneway({ bundles: [bundle] })],
 };
 
 const USAGE = `Usage: npm run convert -- --format ${Object.keys(WRITERS).join('|')} --output-directory DIRECTORY FILE...`;
@@ -41,7 +45,9 @@ async function convertFile(filePath, { format, outputDirectory }) {
     bundles.map(bundle =>
       WRITERS[format](bundle, {
         languageOrder: getLanguageOrder(bundle.project),
+        locale: LANGUAGE,
         t,
+        date: new Date(),
       }),
     ),
   );

@@ -30,7 +30,7 @@ export function createFakeCloudFileService(fileSystem, network) {
       };
     },
     async disconnect() {},
-    async upload(path, name, { onSheetOpen } = {}) {
+    async upload(path, name, { signal, onSheetOpen } = {}) {
       await assertAvailable();
       const bytes = await fileSystem.readFile(path);
       if (mode === 'cancelSheet' || mode === 'slowSheet') {
@@ -41,6 +41,9 @@ export function createFakeCloudFileService(fileSystem, network) {
       }
       if (mode === 'slow' || mode === 'slowSheet') {
         await new Promise(resolve => setTimeout(resolve, delayMs));
+      }
+      if (signal?.aborted) {
+        return false;
       }
       fileSystem.addFile(`/tmp/cloud/${name}`, bytes);
       uploads.push({ name, bytes });

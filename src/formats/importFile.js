@@ -1,6 +1,7 @@
 import { OBJECT_ELEMENT_NAMES } from './bpmn/elementTypes';
 import { importBpmn, isBpmnRoot } from './bpmn/importBpmn';
 import { ImportError } from './ImportError';
+import { importLaneway, isLanewayRoot } from './laneway/importLaneway';
 import { parseXml } from './xml/parseXml';
 
 const READERS = [
@@ -9,11 +10,17 @@ const READERS = [
     objectTagNames: OBJECT_ELEMENT_NAMES,
     readRoot: importBpmn,
   },
+  {
+    isRoot: isLanewayRoot,
+    objectTagNames: ['object'],
+    readRoot: importLaneway,
+  },
 ];
 
 /**
  * Reads a file of any supported format, recognized by its root element, or throws ImportError.
  * Returns { folders, bundles, skipped } with new ids; `skipped` is [{ name, elementType, reasonKey }].
+ * The result of a Laneway file also has `format: 'laneway'`.
  * `fileName` names a project, and `language` applies to text, where the file does not say.
  */
 export function importFile(bytes, { fileName, language }) {

@@ -1,1 +1,3 @@
-export const EXPORT_ROUTES = [];
+import { ExportScreen } from '../screens/Export/ExportScreen';
+
+export const EXPORT_ROUTES = [{ name: 'Export', component: ExportScreen }];

@@ -16,9 +16,12 @@ const openSaveSheet =
 export const cloudFileService = {
   connect: async ({ provider, accountLabel }) => ({ provider, accountLabel }),
   async disconnect() {},
-  async upload(path, name, { mimeType, onSheetOpen } = {}) {
+  async upload(path, name, { mimeType, signal, onSheetOpen } = {}) {
     if (!(await network.isOnline())) {
       throw createServiceError('network', `No connection to upload "${name}"`);
+    }
+    if (signal?.aborted) {
+      return false;
     }
     onSheetOpen?.();
     return openSaveSheet({ path, name, mimeType });

@@ -18,6 +18,14 @@ describe.each(PLATFORMS)('cloudFileService on %s', platform => {
     expect(onSheetOpen).not.toHaveBeenCalled();
   });
 
+  it('opens no sheet once signal is aborted', async () => {
+    const { cloudFileService, disk, sheets } = loadServices(platform);
+    await cloudFileService.upload(addExport(disk).path, 'Order.pdf', {
+      signal: AbortSignal.abort(),
+    });
+    expect(sheets.deliveredFiles).toEqual([]);
+  });
+
   it('calls onSheetOpen before the sheet takes the file', async () => {
     const { cloudFileService, disk, sheets } = loadServices(platform);
     const onSheetOpen = jest.fn(() => sheets.deliveredFiles.length);

@@ -32,13 +32,32 @@ describe('printer', () => {
     async platform => {
       const { expo, printer } = loadPrinter(platform);
       await printer.printToPdf(PRINT_JOB);
-      expect(expo.printToFileAsync).toHaveBeenCalledWith({
-        html: '<p>Order</p>',
-        width: 596,
-        height: 842,
-      });
+      expect(expo.printToFileAsync).toHaveBeenCalledWith(
+        expect.objectContaining({
+          html: '<p>Order</p>',
+          width: 596,
+          height: 842,
+        }),
+      );
     },
   );
+
+  it('on ios passes the margin as an option', async () => {
+    const { expo, printer } = loadPrinter('ios');
+    await printer.printToPdf({ ...PRINT_JOB, margin: 36 });
+    expect(expo.printToFileAsync.mock.lastCall[0].margins).toEqual({
+      top: 36,
+      right: 36,
+      bottom: 36,
+      left: 36,
+    });
+  });
+
+  it('on android ignores the system text size', async () => {
+    const { expo, printer } = loadPrinter('android');
+    await printer.printToPdf(PRINT_JOB);
+    expect(expo.printToFileAsync.mock.lastCall[0].textZoom).toBe(100);
+  });
 
   it.each(PLATFORMS)('on %s rejects with diskFull', async platform => {
     const { disk, expo, printer } = loadPrinter(platform);

@@ -55,6 +55,10 @@ const localizedTextSchema = createListSchema(
     ),
   );
 
+const localizedNameSchema = localizedTextSchema
+  .pipe(z.record(z.string(), nameSchema))
+  .refine(name => Object.keys(name).length > 0);
+
 const jsonElementSchema = z
   .array(
     z
@@ -115,7 +119,7 @@ const diagramSchema = z.strictObject({
   layoutDirection: z.enum(['down', 'right']),
   order: numberSchema,
   ...timestampFields,
-  name: localizedTextSchema,
+  name: localizedNameSchema,
   builtIn: builtInSchema,
   sourceData: sourceDataSchema,
   object: createListSchema(objectSchema),
@@ -128,7 +132,7 @@ const definitionSchema = z.strictObject({
   dataType: z.enum(Object.keys(ATTRIBUTE_VALUE_SCHEMAS)),
   required: z.stringbool(),
   order: numberSchema,
-  name: localizedTextSchema,
+  name: localizedNameSchema,
   option: createListSchema(z.strictObject({ text: z.string() })),
 });
 

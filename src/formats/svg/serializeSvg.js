@@ -1,29 +1,25 @@
 import { drawItem } from '../../diagram/scene/drawItem';
 import { PAINTS } from '../../diagram/shapes/paints';
 import { roundCoordinate } from '../../diagram/shapes/paths';
+import { buildFontStyle, FONT_FACES, TEXT_FONT_STACK } from '../embedFonts';
 import { createXmlElement, serializeXmlDocument } from '../xml/serializeXml';
 
 export const SVG_MARGIN = 24;
-const FONT_ATTRIBUTES = {
-  regular: { 'font-weight': 400 },
-  semiBold: { 'font-weight': 600 },
-  bold: { 'font-weight': 700 },
-  italic: { 'font-weight': 600, 'font-style': 'italic' },
-};
 
 function buildPrimitiveElement(primitive, paints) {
-  const { fill, transform } = primitive;
+  const { fill, font, transform } = primitive;
   if (primitive.kind === 'text') {
     const attributes = {
       x: roundCoordinate(primitive.x),
       y: roundCoordinate(primitive.y),
       'font-size': primitive.fontSize,
-      ...FONT_ATTRIBUTES[primitive.font],
+      'font-weight': FONT_FACES[font].weight,
+      'font-style': FONT_FACES[font].style,
       'text-anchor': primitive.anchor,
       fill: paints[fill],
       transform,
     };
-    return createXmlElement('text', attributes, [primitive.text]);
+    return { ...createXmlElement('text', attributes, [primitive.text]), font };
   }
   return createXmlElement('path', {
     d: primitive.d,
@@ -44,35 +40,42 @@ function buildItemElement(item, paints) {
   );
 }
 
-/** Returns the <svg> element of `scene`, in the light theme on white. */
+/** Returns the rectangle that an exported picture of `scene` covers, and its `viewBox`. */
+export function getPictureFrame(scene) {
+  const x = -SVG_MARGIN;
+  const y = -SVG_MARGIN;
+  const width = Math.ceil(scene.width) + 2 * SVG_MARGIN;
+  const height = Math.ceil(scene.height) + 2 * SVG_MARGIN;
+  return { x, y, width, height, viewBox: `${x} ${y} ${width} ${height}` };
+}
+
+/** Returns the <svg> element of `scene`, in the light theme on white, without font data. */
 export function buildSvgElement(scene) {
   const paints = PAINTS.light;
-  const width = scene.width + 2 * SVG_MARGIN;
-  const height = scene.height + 2 * SVG_MARGIN;
+  const { viewBox, ...frame } = getPictureFrame(scene);
   return createXmlElement(
     'svg',
     {
       xmlns: 'http://www.w3.org/2000/svg',
-      width,
-      height,
-      viewBox: `${-SVG_MARGIN} ${-SVG_MARGIN} ${width} ${height}`,
-      'font-family': "'Nunito Sans', Helvetica, Arial, sans-serif",
+      width: frame.width,
+      height: frame.height,
+      viewBox,
+      'font-family': TEXT_FONT_STACK,
       'stroke-linecap': 'round',
       'stroke-linejoin': 'round',
+      // Keeps glyph advances as measured at any scale.
+      'text-rendering': 'geometricPrecision',
     },
     [
-      createXmlElement('rect', {
-        x: -SVG_MARGIN,
-        y: -SVG_MARGIN,
-        width,
-        height,
-        fill: paints.surface,
-      }),
+      createXmlElement('rect', { ...frame, fill: paints.surface }),
       ...scene.items.map(item => buildItemElement(item, paints)),
     ],
   );
 }
 
+/** Returns a standalone SVG document with its fonts embedded. */
 export function serializeSvg(scene) {
-  return serializeXmlDocument(buildSvgElement(scene));
+  const svg = buildSvgElement(scene);
+  const style = createXmlElement('style', {}, [buildFontStyle(svg)]);
+  return serializeXmlDocument({ ...svg, children: [style, ...svg.children] });
 }

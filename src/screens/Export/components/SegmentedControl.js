@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import { Text } from '../../../components/common/Text';
+import { Touchable } from '../../../components/common/Touchable';
+import {
+  RADII,
+  SHADOWS,
+  TOUCH_TARGET_SIZE,
+} from '../../../constants/dimensions';
+import { createThemedStyles } from '../../../context/ThemeContext';
+
+/** `options` is [{ value, label }]; `label` names the group. */
+export function SegmentedControl({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const isChecked = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isChecked}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isChecked && styles.checked]}>
+              <Text
+                variant="labelBold"
+                color={isChecked ? 'controlFill' : 'edgeStroke'}
+                align="center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: RADII.button,
+    backgroundColor: colors.dividerStroke,
+  },
+  target: { flex: 1, minHeight: TOUCH_TARGET_SIZE, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: 4,
+    borderRadius: RADII.input,
+  },
+  checked: {
+    backgroundColor: colors.surfaceBackground,
+    boxShadow: SHADOWS.card,
+  },
+}));
