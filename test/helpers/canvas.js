@@ -58,8 +58,11 @@ export function pinchCanvas(
   ]);
 }
 
-function touchPoint(gestureName, { x, y }) {
-  return fireGesture(gestureName, [
+/** As on a device, the pan handler also sees the finger go down. */
+async function touchPoint(gestureName, { x, y }) {
+  await flushPromises();
+  await act(async () => getGesture('pan').handlers.onBegin({ x, y }));
+  await fireGesture(gestureName, [
     { state: State.BEGAN, x, y },
     { state: State.ACTIVE, x, y },
   ]);

@@ -11,8 +11,8 @@ import { getEdgeMidpoint, listSegments } from './itemGeometry';
 
 const CORNER_RADII = { node: 9, container: 4 };
 const BADGE_RADIUS = 9;
-// Bounds the length of a sharp corner, as a miter limit does.
-const MIN_MITER_DIVISOR = 0.25;
+// Bounds the length of a sharp corner, as a miter limit of 4 does.
+const MIN_MITER_DIVISOR = 0.125;
 
 /** Returns the outline in scene coordinates, or null if there is none or the layout resized the shape. */
 function getSceneOutline({ frame, measurement: { metrics } }) {

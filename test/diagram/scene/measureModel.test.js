@@ -1,0 +1,100 @@
+import { createDraft, updateObject } from '../../../src/diagram/model/draft';
+import { measureModel } from '../../../src/diagram/scene/measureModel';
+import { createStepChain, createTestModel } from '../../helpers/bundles';
+
+function measureStep(label, languageOrder = ['en']) {
+  const objects = [{ id: 'a', objectType: 'flowStep', label }];
+  return measureModel(createTestModel({ objects }), languageOrder).objects[0];
+}
+
+function listEnds({ edges }) {
+  return edges.map(({ sourceId, targetId }) => `${sourceId}>${targetId}`);
+}
+
+it.each([
+  ['a long sentence', 'Inspect the returned item for damage '.repeat(6)],
+  ['a long word', 'Kraftfahrzeughaftpflichtversicherung'],
+  ['Chinese', '检查退回的商品是否损坏并记录结果'.repeat(4)],
+  ['Arabic', 'فحص البضاعة المرتجعة وتسجيل النتيجة في النظام'],
+  ['emoji', '📦'.repeat(40)],
+])('grows a shape around %s', (_, label) => {
+  const { width, height, text } = measureStep(label).metrics;
+  expect(text.lines.join('').replace(/ /g, '')).toBe(label.replace(/ /g, ''));
+  expect(width).toBeGreaterThan(text.width);
+  expect(height).toBeGreaterThan(text.height);
+});
+
+it('uses the italic font for a missing translation', () => {
+  expect(
+    measureStep({ de: 'Prüfen' }, ['en', 'de']).metrics.text,
+  ).toMatchObject({
+    lines: ['Prüfen'],
+    font: 'italic',
+  });
+});
+
+it('measures only the edited object again', () => {
+  const model = createTestModel(createStepChain(['A', 'B']));
+  const before = measureModel(model, ['en']).objects;
+  const draft = createDraft(model);
+  updateObject(draft, 'B', { label: { en: 'Pack' } });
+  const after = measureModel(draft, ['en']).objects;
+  expect(after[0]).toBe(before[0]);
+  expect(after[1].content.text).toBe('Pack');
+});
+
+it('derives the connectors of a tree from parentId', () => {
+  const model = createTestModel({
+    type: 'mindMap',
+    objects: [
+      { id: 'root', objectType: 'mindNode' },
+      { id: 'topic', objectType: 'mindNode', parentId: 'root' },
+    ],
+  });
+  expect(measureModel(model, ['en']).edges).toMatchObject([
+    { kind: 'connector', sourceId: 'root', targetId: 'topic' },
+  ]);
+});
+
+describe('a collapsed container', () => {
+  const builtIn = { isCollapsed: true };
+  const measureCollapsed = (...ends) =>
+    measureModel(
+      createTestModel({
+        type: 'bpmnCollaboration',
+        objects: [
+          { id: 'task', objectType: 'bpmnTask' },
+          { id: 'outer', objectType: 'bpmnSubprocess', builtIn },
+          {
+            id: 'inner',
+            objectType: 'bpmnSubprocess',
+            parentId: 'outer',
+            builtIn,
+          },
+          { id: 'first', objectType: 'bpmnTask', parentId: 'inner' },
+          { id: 'second', objectType: 'bpmnTask', parentId: 'inner' },
+        ],
+        edges: ends.map(([sourceId, targetId]) => ({
+          edgeType: 'sequence',
+          sourceId,
+          targetId,
+        })),
+      }),
+      ['en'],
+    );
+
+  it('hides all its descendants', () => {
+    const { objects } = measureCollapsed();
+    expect(objects.map(({ object }) => object.id)).toEqual(['task', 'outer']);
+  });
+
+  it('takes over an edge to a hidden object', () => {
+    expect(listEnds(measureCollapsed(['task', 'first']))).toEqual([
+      'task>outer',
+    ]);
+  });
+
+  it('omits an edge between two hidden objects', () => {
+    expect(listEnds(measureCollapsed(['first', 'second']))).toEqual([]);
+  });
+});
