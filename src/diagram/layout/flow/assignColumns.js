@@ -80,16 +80,21 @@ function scheduleVertices(vertices) {
   return order;
 }
 
+function isForwardEdge({ edge, isBack }) {
+  return edge !== null && !isBack;
+}
+
 /** Moves each unbranched path from a source up to the node that it leads to. */
 function tightenLeadingPaths(order) {
   order.forEach(vertex => {
     if (vertex.flowCount > 1 || vertex.group) {
       vertex.isLeading = false;
     }
+    const continuesPath =
+      vertex.isLeading && vertex.outgoing.filter(isForwardEdge).length === 1;
     for (let index = 0; index < vertex.outgoing.length; index++) {
-      const { to, edge, isBack } = vertex.outgoing[index];
-      if (edge && !isBack && !vertex.isLeading) {
-        to.isLeading = false;
+      if (!continuesPath && isForwardEdge(vertex.outgoing[index])) {
+        vertex.outgoing[index].to.isLeading = false;
       }
     }
   });
@@ -98,7 +103,7 @@ function tightenLeadingPaths(order) {
     .reverse()
     .forEach(vertex => {
       const constraints = vertex.outgoing.filter(({ isBack }) => !isBack);
-      if (constraints.some(({ edge }) => edge)) {
+      if (constraints.some(isForwardEdge)) {
         vertex.column = constraints.reduce(
           (column, { to, length }) => Math.min(column, to.column - length),
           Infinity,

@@ -1,9 +1,13 @@
-import { SPACING } from '../spacing';
+import { SEGMENT_LABEL_GAP } from './labelAnchors';
 
 const MAX_PORT_PITCH = 20;
 const MIN_PORT_PITCH = 4;
 const CORNER_MARGIN = 4;
 const BOUNDARY_GAP = 6;
+/** Added to the height of a host, so that boundary nodes do not cover its text. */
+const HOST_GROWTH = 24;
+/** The room in the middle of a host's bottom side that its markers take. */
+const MARKER_WIDTH = 40;
 
 /*
  * A side is a sequence of slots: a boundary node with its ports, or one port.
@@ -55,7 +59,7 @@ function listSlots(side) {
       boundary.width,
       (slots.length + 1) * MIN_PORT_PITCH,
     );
-    side.node.height = Math.max(side.node.height, boundary.height);
+
     return {
       boundary,
       ports: slots.map(slot => slot.ports[0]),
@@ -80,10 +84,7 @@ function getSideLength({ node, isHorizontal }) {
 
 /** Returns the distance between ports at which all of `side` fit on either half of it. */
 function getPortPitch(side) {
-  const gapCount =
-    side.straightSpans.length > 0
-      ? 2 * side.ports.length - 1
-      : side.ports.length + 1;
+  const gapCount = Math.max(1, 2 * side.ports.length - 1);
   const pitch = Math.floor(getSideLength(side) / gapCount / 2) * 2;
   return Math.max(MIN_PORT_PITCH, Math.min(MAX_PORT_PITCH, pitch));
 }
@@ -107,7 +108,7 @@ function getSlotDistance(side, slots, index) {
     return distance;
   }
   const labelLength = side.isHorizontal ? slot.label.height : slot.label.width;
-  return Math.max(distance, labelLength + 3 * SPACING.label);
+  return Math.max(distance, labelLength + 2 * SEGMENT_LABEL_GAP);
 }
 
 function setPortOffset(port, offset) {
@@ -126,7 +127,7 @@ function getPortOffset(slot, index) {
   return slot.offset + (index - (length - 1) / 2) * pitch;
 }
 
-/** Returns the offset that must lie on the line: that of the straight edges, or the middle. */
+/** Returns the offset that must lie on the line: of the straight edges, the only flow, or the middle. */
 function findCenterOffset(slots) {
   const straightOffsets = slots.flatMap(slot =>
     slot.ports.flatMap((port, index) =>
@@ -138,11 +139,40 @@ function findCenterOffset(slots) {
       (straightOffsets[0] + straightOffsets[straightOffsets.length - 1]) / 2
     );
   }
+  const flowSlots = slots.filter(
+    ({ boundary, ports }) => !boundary && ports[0].edges[0].role === 'flow',
+  );
+  if (flowSlots.length === 1) {
+    return flowSlots[0].offset;
+  }
   const last = slots[slots.length - 1];
   return (last.offset + getSlotRadius(last) - getSlotRadius(slots[0])) / 2;
 }
 
-function spreadSide(side) {
+/** Moves the slots apart until no boundary node covers the middle of the side. */
+function uncoverMarkers(slots) {
+  const straightIndex = slots.findIndex(slot => slot.sortKey === 0);
+  const middleIndex =
+    straightIndex < 0 ? Math.floor(slots.length / 2) : straightIndex;
+  [-1, 1].forEach(sign => {
+    const half = slots.filter(
+      (slot, index) => slot.sortKey !== 0 && index < middleIndex === sign < 0,
+    );
+    const shift = half.reduce(
+      (max, slot) =>
+        Math.max(
+          max,
+          MARKER_WIDTH / 2 + getSlotRadius(slot) - sign * slot.offset,
+        ),
+      0,
+    );
+    half.forEach(slot => {
+      slot.offset += sign * shift;
+    });
+  });
+}
+
+function spreadSide(side, isTransposed) {
   const { node, line, isHorizontal } = side;
   const slots = listSlots(side);
   for (let index = 1; index < slots.length; index++) {
@@ -153,6 +183,17 @@ function spreadSide(side) {
   const centerOffset = findCenterOffset(slots);
   slots.forEach(slot => {
     slot.offset -= centerOffset;
+  });
+  if (side.hasBoundaries && !node.isFrame) {
+    node.height = Math.max(
+      node.height + HOST_GROWTH,
+      ...node.boundaries.map(boundary => boundary.height),
+    );
+    if (!isTransposed) {
+      uncoverMarkers(slots);
+    }
+  }
+  slots.forEach(slot => {
     slot.ports.forEach((port, index) =>
       setPortOffset(port, getPortOffset(slot, index)),
     );
@@ -175,7 +216,7 @@ function spreadSide(side) {
  * Spreads the ports and boundary nodes of each side along it, and enlarges a
  * node whose side is too short for them.
  */
-export function assignPorts(grid) {
+export function assignPorts({ isTransposed }, grid) {
   const crowdedSides = [];
   grid.sides.forEach(side => {
     if (side.ports.length > 1 || side.hasBoundaries) {
@@ -183,5 +224,5 @@ export function assignPorts(grid) {
       crowdedSides.push(side);
     }
   });
-  crowdedSides.forEach(spreadSide);
+  crowdedSides.forEach(side => spreadSide(side, isTransposed));
 }

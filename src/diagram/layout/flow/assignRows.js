@@ -86,7 +86,7 @@ function listBranches(node, exits, mainExit, pathSide) {
  * Claims and places the path that begins at `first`, one run per band, and
  * returns its branches.
  */
-function placePath(first, entryEdge, side, attachmentSide) {
+function placePath(first, entryEdge, side) {
   const path = [];
   const branches = [];
   let run = [];
@@ -114,18 +114,18 @@ function placePath(first, entryEdge, side, attachmentSide) {
     }
     node = next?.isClaimed ? null : next;
   }
-  placeAttachments(path, attachmentSide);
+  placeAttachments(path, entryEdge ? side : ABOVE);
   return branches;
 }
 
 /** Places everything reachable from `first`. A branch that begins later lies closer in. */
-function* placeComponent(first, attachmentSide) {
+function* placeComponent(first) {
   const stack = [{ edge: null, side: BELOW }];
   while (stack.length > 0) {
     const { edge, side } = stack.pop();
     const node = edge ? edge.head : first;
     if (!node.isClaimed) {
-      placePath(node, edge, side, attachmentSide)
+      placePath(node, edge, side)
         .map((branch, index) => ({ branch, index }))
         .sort(
           (a, b) =>
@@ -183,7 +183,7 @@ function isSource(node) {
  * Sets the `row` of every node inside its band or container, innermost
  * container first. Yields after each path.
  */
-export function* assignRows({ root, containers, sortedNodes, isTransposed }) {
+export function* assignRows({ root, containers, sortedNodes }) {
   rankNodes(sortedNodes);
   const scopes = [root, ...containers].reverse();
   const membersByScope = new Map(scopes.map(scope => [scope, []]));
@@ -199,7 +199,7 @@ export function* assignRows({ root, containers, sortedNodes, isTransposed }) {
     // Containers that edges join in both directions may have no source.
     for (const node of sources.concat(members)) {
       if (!node.isClaimed) {
-        yield* placeComponent(node, isTransposed ? BELOW : ABOVE);
+        yield* placeComponent(node);
       }
     }
     members.filter(node => node.isBar).forEach(stretchBar);

@@ -22,7 +22,7 @@ function* layOutFlow(graph) {
   yield* routeEdges(flowGraph, grid);
   grid.finalXLines = assignTracks(grid.xLines, grid.yLines.length);
   grid.finalYLines = assignTracks(grid.yLines, grid.xLines.length);
-  assignPorts(grid);
+  assignPorts(flowGraph, grid);
   yield;
   placeLabels(flowGraph, grid);
   yield;

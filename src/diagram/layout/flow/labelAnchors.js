@@ -10,6 +10,8 @@ import { DOWN, LEFT, RIGHT, UP, getSideKey } from './terminals';
  */
 
 const MIN_CLEARANCE = 2;
+/** Between a label and its segment, wide enough for the segment's markers. */
+export const SEGMENT_LABEL_GAP = 7;
 /** Moving a label away from its segment is worse than moving it along. */
 const SIDEWAYS_SHIFT_WEIGHT = 10;
 
@@ -131,8 +133,10 @@ export function slideLabel(
   let along = distance;
   let across = flank * offset;
   for (;;) {
-    const nearX = (isHorizontal ? along : across) + SPACING.label;
-    const nearY = (isHorizontal ? across : along) + SPACING.label;
+    const nearAlong = along + SPACING.label;
+    const nearAcross = across + SEGMENT_LABEL_GAP;
+    const nearX = isHorizontal ? nearAlong : nearAcross;
+    const nearY = isHorizontal ? nearAcross : nearAlong;
     const label = createLabelBox(
       anchor,
       signX > 0 ? nearX : -nearX - size.width,

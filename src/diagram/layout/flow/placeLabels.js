@@ -123,7 +123,11 @@ function placeEdgeLabel(grid, edge, isTransposed) {
   const ray = findLabelRay(grid, edge);
   // On screen, above a horizontal segment and right of a vertical one.
   const flank = ray.isHorizontal === isTransposed ? 1 : -1;
-  return placeBesideRay(grid, ray, edge.label, flank);
+  const wouldWidenDiagram =
+    !ray.isHorizontal &&
+    ray.anchor.xLine.index ===
+      grid.columnIndices[grid.columnIndices.length - 1];
+  return placeBesideRay(grid, ray, edge.label, wouldWidenDiagram ? -1 : flank);
 }
 
 /** assignPorts leaves room before the first slot of a side, and after the others. */

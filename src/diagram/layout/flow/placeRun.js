@@ -42,6 +42,24 @@ export function getRelativeRow(node, other) {
   return other.isPlaced ? other.row : null;
 }
 
+/** Lists the cells below `host` that must stay free for the handlers of its boundary nodes. */
+function listHandlerBlocks(host) {
+  return host.edges
+    .filter(
+      ({ source, head, isForward }) =>
+        source.host === host &&
+        isForward &&
+        !head.isClaimed &&
+        head.parent === host.parent,
+    )
+    .map(({ head }, index) => ({
+      firstSlot: getSlot(host.lastColumn),
+      lastSlot: getSlot(head.lastColumn),
+      rowsAbove: -(host.rowsBelow + index + 1),
+      rowsBelow: host.rowsBelow + index + 1,
+    }));
+}
+
 /** Lists the cells that `run` needs and the connectors that join it to other nodes. */
 function describeRun(run) {
   const first = run[0];
@@ -53,6 +71,7 @@ function describeRun(run) {
     rowsBelow: 0,
   };
   const blocks = [line];
+  const handlerBlocks = [];
   const connectors = [];
   run.forEach(node => {
     if (node.isFrame) {
@@ -62,6 +81,9 @@ function describeRun(run) {
         rowsAbove: node.rowsAbove,
         rowsBelow: node.rowsBelow,
       });
+    }
+    if (node.boundaries.length > 0) {
+      handlerBlocks.push(...listHandlerBlocks(node));
     }
     for (let index = 0; index < node.edges.length; index++) {
       const edge = node.edges[index];
@@ -89,7 +111,11 @@ function describeRun(run) {
       }
     }
   });
-  return { blocks, connectors };
+  return {
+    ownBlocks: blocks,
+    blocks: blocks.concat(handlerBlocks),
+    connectors,
+  };
 }
 
 function countCrossings(occupancy, { blocks, connectors }, row) {
@@ -151,12 +177,18 @@ export function placeRun(run, entryEdge, side) {
   if (!entryEdge && anchorRow === undefined) {
     row = findOuterRow(occupancy, shape.blocks, 0, 1);
   } else if (hasLocalEntry && entryEdge.source.host) {
-    row = selectRow(occupancy, shape, anchorRow, [1], false);
+    row = selectRow(
+      occupancy,
+      shape,
+      anchorRow + entryEdge.tail.rowsBelow,
+      [1],
+      false,
+    );
   } else {
     row = selectRow(occupancy, shape, anchorRow ?? 0, [side, -side], true);
   }
 
-  shape.blocks.forEach(({ firstSlot, lastSlot, rowsAbove, rowsBelow }) =>
+  shape.ownBlocks.forEach(({ firstSlot, lastSlot, rowsAbove, rowsBelow }) =>
     occupyRows(
       occupancy,
       firstSlot,

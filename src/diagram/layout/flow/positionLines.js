@@ -1,7 +1,7 @@
 import { SPACING } from '../spacing';
 
 /** The least distance between a label and content at another anchor. */
-export const LABEL_CLEARANCE = 8;
+export const LABEL_CLEARANCE = 12;
 
 /**
  * Registers content that reaches `before` and `after` its line, and covers the

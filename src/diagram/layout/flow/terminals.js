@@ -26,7 +26,7 @@ const HEADING_COSTS = {
   message: [18, 0, 18, 0],
   attachment: [2, 0, 2, 0],
 };
-const SHARED_PORT_COST = { gateway: 2, step: 4, labeled: 8 };
+const SHARED_PORT_COST = { gateway: 2, step: 4, labeled: 8, mainPath: 14 };
 const EXTRA_PORT_COST = { gateway: 45, outline: 22, rectangle: 7 };
 
 /** The length of a side that each port takes before distinct edges begin to share. */
@@ -65,8 +65,10 @@ export function getEndLabel(edge, isSource) {
  */
 function findSharedPort({ edge, isProcess }, node, isSource, side) {
   const sideLength = side.isHorizontal ? node.height : node.width;
+  // The flows that leave a task may carry different markers, too.
+  const isJunction = !node.isBar && (!isSource || node.hasOutline);
   const mayShare =
-    (isProcess && edge.role === 'flow' && !node.isBar) ||
+    (isProcess && edge.role === 'flow' && isJunction) ||
     (edge.role === 'attachment' && node.owner !== null) ||
     (side.ports.length + 2) * MIN_DISTINCT_PORT_PITCH > sideLength;
   if (!mayShare || edge.isDuplicate || getEndLabel(edge, isSource)) {
@@ -89,6 +91,9 @@ function findSharedPort({ edge, isProcess }, node, isSource, side) {
 
 function getOccupiedSideCost(edge, { node, port, isSource }) {
   if (port) {
+    if (node.isGateway && port.straightSpan) {
+      return SHARED_PORT_COST.mainPath;
+    }
     if (edge.label && !isSource) {
       return SHARED_PORT_COST.labeled;
     }
