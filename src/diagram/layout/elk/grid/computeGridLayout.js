@@ -28,9 +28,9 @@ function centerRow(row, { frames, offsets, occupancy }) {
   const [{ section, y }] = row;
   if (!occupancy.hasRoute(section.x.first, section.x.last, y.first)) {
     const rowFrames = row.map(tile => frames.get(tile.node.id));
-    const shift =
-      getCenter(getFrame(section, offsets)).x -
-      getCenter(getBoundingBox(rowFrames)).x;
+    const centerX =
+      (offsets.x[section.x.first + 2] + offsets.x[section.x.last - 1]) / 2;
+    const shift = centerX - getCenter(getBoundingBox(rowFrames)).x;
     for (const frame of rowFrames) {
       frame.x += shift;
     }

@@ -2,6 +2,9 @@ import { groupItems } from '../../../collections';
 import { SPACING } from '../../spacing';
 import { createPort, fitPorts, positionPort } from './ports';
 
+// Two arrow heads do not fit side by side on a symbol of this size, so its incoming edges merge.
+const MAX_SHARED_PORT_NODE_SIZE = 32;
+
 const LAYOUT_OPTIONS = {
   'elk.algorithm': 'layered',
   'elk.direction': 'RIGHT',
@@ -86,21 +89,45 @@ function moveLoopLabels(edges, elkEdges, loopSides) {
   }
 }
 
-function createElkEdge(edge, index, { nodes, elkNodes, loopSides }) {
-  const { sourceId, targetId, isBackward } = edge;
-  const addPort = (portId, nodeId, label, isFirst) => {
-    const side = loopSides.get(edge.id) ?? (isFirst ? 'EAST' : 'WEST');
-    const port = createPort(portId, side, label);
-    const nodeIndex = nodes.findIndex(({ id }) => id === nodeId);
-    const node = nodes[nodeIndex];
-    if (node.portOffsets) {
-      positionPort(port, node, reservePortOffset(node, edge.id));
-    }
-    elkNodes[nodeIndex].ports.push(port);
-    return [portId];
-  };
-  const sources = addPort(`s${index}`, sourceId, edge.sourceLabel, !isBackward);
-  const targets = addPort(`t${index}`, targetId, edge.targetLabel, isBackward);
+/** Adds `port` to the node at `nodeIndex`, unless another edge has added it. Returns its id. */
+function addPort({ nodes, elkNodes }, nodeIndex, port, edgeId) {
+  const node = nodes[nodeIndex];
+  const { ports } = elkNodes[nodeIndex];
+  if (node.portOffsets) {
+    positionPort(port, node, reservePortOffset(node, edgeId));
+  }
+  if (!ports.some(({ id }) => id === port.id)) {
+    ports.push(port);
+  }
+  return port.id;
+}
+
+function createElkEdge(edge, index, context) {
+  const { nodes, loopSides } = context;
+  const { isBackward } = edge;
+  const getSide = isFirst =>
+    loopSides.get(edge.id) ?? (isFirst ? 'EAST' : 'WEST');
+  const sourceIndex = nodes.findIndex(({ id }) => id === edge.sourceId);
+  const targetIndex = nodes.findIndex(({ id }) => id === edge.targetId);
+  const { outline, height } = nodes[targetIndex];
+  const targetSide = getSide(isBackward);
+  const isPortShared =
+    outline &&
+    height <= MAX_SHARED_PORT_NODE_SIZE &&
+    targetSide === 'WEST' &&
+    !edge.targetLabel;
+  const sourcePort = createPort(
+    `s${index}`,
+    getSide(!isBackward),
+    edge.sourceLabel,
+  );
+  const targetPort = createPort(
+    isPortShared ? `n${targetIndex}.in` : `t${index}`,
+    targetSide,
+    edge.targetLabel,
+  );
+  const sources = [addPort(context, sourceIndex, sourcePort, edge.id)];
+  const targets = [addPort(context, targetIndex, targetPort, edge.id)];
   return {
     id: `e${index}`,
     sources: isBackward ? targets : sources,

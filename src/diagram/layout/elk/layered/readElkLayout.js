@@ -12,12 +12,13 @@ function indexElements({ children, edges }) {
 }
 
 function readRoute(edge, index, elements, frames) {
-  const { sections, sources } = elements.get(`e${index}`);
+  const { sections, sources, targets } = elements.get(`e${index}`);
   const sourcePort = elements.get(`s${index}`);
-  const targetPort = elements.get(`t${index}`);
+  const isBackward = targets[0] === sourcePort.id;
+  const targetPort = elements.get(isBackward ? sources[0] : targets[0]);
   const [{ startPoint, bendPoints = [], endPoint }] = sections;
   const points = [startPoint, ...bendPoints, endPoint];
-  if (sources[0] === targetPort.id) {
+  if (isBackward) {
     points.reverse();
   }
   return {

@@ -50,7 +50,7 @@ function listCandidateLines(source, target) {
     source.width <= target.width
       ? [getExitPoint(source, targetSide), targetSide]
       : [sourceSide, getExitPoint(target, sourceSide)];
-  return [sideLine, centerLine, [sourceSide, targetSide]];
+  return [sideLine, centerLine];
 }
 
 /** Lists frames on both sides of the line whose nearest corner keeps SPACING.label from it. */

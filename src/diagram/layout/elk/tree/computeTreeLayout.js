@@ -57,6 +57,7 @@ function buildSlots(graph) {
       const isStacked =
         graph.direction === 'down' &&
         edge !== null &&
+        members.length === children.length &&
         members.length >= MIN_STACK_SIZE &&
         members.every(isLeaf);
       if (isStacked) {
