@@ -1,0 +1,22 @@
+import { SelectField } from './SelectField';
+import { useOptionPicker } from './useOptionPicker';
+
+/** One of `options` (see useOptionPicker). When it `isClearable`, the user can return it to null. */
+export function ChoiceField({
+  value,
+  options,
+  isClearable,
+  onChange,
+  ...props
+}) {
+  const pickOption = useOptionPicker();
+  const title = props.label ?? props['aria-label'];
+  return (
+    <SelectField
+      text={options.find(option => option.value === value)?.label}
+      onPress={() => pickOption({ title, options, value, onChange })}
+      onClear={isClearable ? () => onChange(null) : undefined}
+      {...props}
+    />
+  );
+}

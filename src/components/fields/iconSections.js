@@ -1,0 +1,72 @@
+import { getIconPath, ICON_CATEGORIES } from '../../diagram/icons/iconLibrary';
+import { foldText } from '../../diagram/text/foldText';
+import { filterByQuery } from './filterByQuery';
+
+function getNameAndSynonyms(t, iconId) {
+  return t(`icons.names.${iconId}`);
+}
+
+export function getIconName(t, iconId) {
+  return getNameAndSynonyms(t, iconId).split(',')[0];
+}
+
+export function getCategoryName(t, categoryId) {
+  return t(`icons.categories.${categoryId}`);
+}
+
+/** Searches names, synonyms and categories. Icons whose name starts with `query` come first. */
+function searchIcons(t, query) {
+  const matchingIds = ICON_CATEGORIES.flatMap(({ id, iconIds }) => {
+    const categoryName = getCategoryName(t, id);
+    return filterByQuery(
+      iconIds,
+      query,
+      iconId => `${getNameAndSynonyms(t, iconId)} ${categoryName}`,
+    );
+  });
+  const prefix = foldText(query.trim());
+  const bestIds = matchingIds.filter(iconId =>
+    foldText(getIconName(t, iconId)).startsWith(prefix),
+  );
+  return [...new Set([...bestIds, ...matchingIds])];
+}
+
+/** Returns the non-empty sections, [{ id, title, iconIds }]. A `query` searches every category. */
+export function listIconSections(t, { query, categoryId, recentIconIds }) {
+  if (query.trim()) {
+    const iconIds = searchIcons(t, query);
+    const title = t('inspector.icon.results', { count: iconIds.length });
+    return iconIds.length > 0 ? [{ id: 'results', title, iconIds }] : [];
+  }
+  return [
+    {
+      id: 'recent',
+      title: t('inspector.icon.recent'),
+      iconIds: recentIconIds.filter(getIconPath),
+    },
+    ...ICON_CATEGORIES.map(category => ({
+      ...category,
+      title: getCategoryName(t, category.id),
+    })),
+  ].filter(
+    ({ id, iconIds }) =>
+      iconIds.length > 0 && (!categoryId || id === categoryId),
+  );
+}
+
+/** Flattens `sections` into list rows: { key, title } for a heading, { key, iconIds } for icons. */
+export function listIconRows(sections, columnCount) {
+  return sections.flatMap(({ id, title, iconIds }) => [
+    { key: id, title },
+    ...Array.from(
+      { length: Math.ceil(iconIds.length / columnCount) },
+      (_, rowIndex) => ({
+        key: `${id}-${rowIndex}`,
+        iconIds: iconIds.slice(
+          rowIndex * columnCount,
+          (rowIndex + 1) * columnCount,
+        ),
+      }),
+    ),
+  ]);
+}

@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useOverlays } from '../../context/OverlayContext';
+import { Icon } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
+import { SearchField } from '../common/SearchField';
+import { MenuSheet } from '../modals/MenuSheet';
+import { Sheet, SHEET_PADDING } from '../modals/Sheet';
+import { filterByQuery } from './filterByQuery';
+import { NoMatchState } from './NoMatchState';
+
+const MAX_MENU_LENGTH = 12;
+const SCROLL_ANCHORING = { disabled: true };
+
+function getFullName({ label, subtitle }) {
+  return subtitle ? `${label}, ${subtitle}` : label;
+}
+
+function SearchableMenuSheet({ title, items, onClose }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const matchingItems = filterByQuery(items, query, getFullName);
+  return (
+    <Sheet title={title} hasOwnList onClose={onClose}>
+      <SearchField
+        label={t('inspector.fields.search')}
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      {matchingItems.length === 0 ? (
+        <NoMatchState />
+      ) : (
+        <FlashList
+          data={matchingItems}
+          keyExtractor={item => String(item.value)}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          renderItem={({ item }) => (
+            <ListRow
+              aria-label={getFullName(item)}
+              aria-selected={item.isSelected}
+              leading={item.leading}
+              title={item.label}
+              subtitle={item.subtitle}
+              trailing={item.isSelected && <Icon name="check" />}
+              onPress={() => onClose(item)}
+              style={styles.row}
+            />
+          )}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+/**
+ * Returns pickOption({ title, options, value, onChange }), which offers `options`, [{ value, label,
+ * subtitle, leading }], in a sheet and calls `onChange` with a different value. A long list is searchable.
+ */
+export function useOptionPicker() {
+  const { showOverlay } = useOverlays();
+  return async function pickOption({ title, options, value, onChange }) {
+    const items = options.map(option => ({
+      ...option,
+      isSelected: option.value === value,
+    }));
+    const Menu =
+      items.length > MAX_MENU_LENGTH ? SearchableMenuSheet : MenuSheet;
+    const item = await showOverlay(close => (
+      <Menu title={title} items={items} onClose={close} />
+    ));
+    if (item && !item.isSelected) {
+      onChange(item.value);
+    }
+  };
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SHEET_PADDING, marginBottom: 8 },
+  row: { paddingHorizontal: SHEET_PADDING, paddingVertical: 8 },
+});

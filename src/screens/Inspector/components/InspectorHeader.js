@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SymbolTile } from '../../../components/canvas/ObjectSymbol';
+import { Chip } from '../../../components/common/Chip';
+import { IconButton } from '../../../components/common/IconButton';
+import { IconTile } from '../../../components/common/IconTile';
+import { Text } from '../../../components/common/Text';
+import { MAX_FONT_SCALE } from '../../../constants/fonts';
+import { getText } from '../../../diagram/model/localizedText';
+import { EdgeSymbol } from '../../../features/editor/EdgeSymbol';
+import { useWindowClass } from '../../../hooks/useWindowClass';
+import { getElementType } from '../bindings';
+
+const MIN_WIDTH_WITH_CHIP = 360;
+
+/** Shows the type of `element` and, with `onChangeType`, the button that changes it. */
+export function InspectorHeader({
+  model,
+  element,
+  languageOrder,
+  onChangeType,
+}) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowClass();
+  const { nameKey, getNameKey } = getElementType(model, element);
+  const TypeButton =
+    width / fontScale >= MIN_WIDTH_WITH_CHIP ? Chip : IconButton;
+  return (
+    <View style={styles.header}>
+      {element.objectType ? (
+        <SymbolTile diagramType={model.diagram.type} fields={element} />
+      ) : (
+        <IconTile>
+          <View style={styles.edge}>
+            <EdgeSymbol model={model} fields={element} />
+          </View>
+        </IconTile>
+      )}
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        >
+          {t(getNameKey?.(element) ?? nameKey)}
+        </Text>
+        <Text
+          variant="secondary"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        >
+          {getText(model.diagram.name, languageOrder)}
+        </Text>
+      </View>
+      {onChangeType && (
+        <TypeButton
+          icon="swap-horiz"
+          label={t('inspector.changeType')}
+          onPress={onChangeType}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingBottom: 8,
+  },
+  titles: { flex: 1 },
+  edge: { transform: [{ rotate: '-45deg' }, { scale: 0.75 }] },
+});

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { RowCard } from '../../../components/cards/RowCard';
+import { ListRow } from '../../../components/common/ListRow';
+import { SectionHeading } from '../../../components/common/SectionHeading';
+import { Text } from '../../../components/common/Text';
+import { createThemedStyles } from '../../../context/ThemeContext';
+import {
+  listSiblings,
+  moveAmongSiblings,
+} from '../../../diagram/operations/reorder';
+import { useStructureActions } from '../useStructureActions';
+import { PositionRow } from './PositionRow';
+
+export function StructureActions({ model, element, elementForm, onClose }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const actions = useStructureActions(model, element, elementForm, onClose);
+  const siblings = listSiblings(model, element.id);
+
+  function moveElement(offset) {
+    elementForm.runStructureEdit(draft =>
+      moveAmongSiblings(draft, element.id, offset),
+    );
+  }
+
+  if (actions.length === 0 && siblings.length === 1) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeading title={t('inspector.structure.heading')} />
+      <RowCard style={styles.card}>
+        {siblings.length > 1 && (
+          <PositionRow
+            index={siblings.indexOf(element)}
+            siblingCount={siblings.length}
+            onMove={moveElement}
+          />
+        )}
+        {actions.map(action => (
+          <ListRow
+            key={action.icon}
+            aria-label={action.title}
+            accessibilityHint={action.subtitle}
+            {...action}
+          />
+        ))}
+      </RowCard>
+      <Text variant="secondary" color="textMuted" style={styles.hint}>
+        {t('inspector.structure.hint')}
+      </Text>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: { borderWidth: 1, borderColor: colors.dividerStroke, boxShadow: [] },
+  hint: { paddingTop: 8, paddingHorizontal: 2 },
+}));

@@ -1,0 +1,46 @@
+import { updateEdge } from '../../diagram/model/draft';
+import { getEdgeType } from '../../diagram/notations/registry';
+import { listFittingEdgeItems } from '../../diagram/operations/connect';
+import { omitEdge } from '../../diagram/operations/refitEdges';
+
+/** Returns the edge items that may join the two ends of `edge` in its stead. */
+export function listEdgeReplacements(model, edge) {
+  return listFittingEdgeItems(
+    omitEdge(model, edge.id),
+    edge.sourceId,
+    edge.targetId,
+  ).items;
+}
+
+/** Returns the built-in keys by which palette or edge `items` differ. */
+export function listVariantKeys(items) {
+  return items.flatMap(({ fields }) => Object.keys(fields.builtIn ?? {}));
+}
+
+/** Returns the first of `items` that describes `edge`, or undefined. */
+export function findEdgeItem(items, edge) {
+  const variantKeys = listVariantKeys(items);
+  return items.find(
+    ({ fields: { builtIn = {}, ...properties } }) =>
+      Object.keys(properties).every(key => properties[key] === edge[key]) &&
+      variantKeys.every(
+        key => (builtIn[key] || null) === (edge.builtIn[key] || null),
+      ),
+  );
+}
+
+/** Gives an edge the `fields` of one of listEdgeReplacements. It keeps the built-in values that the new type also has. */
+export function changeEdgeType(draft, edgeId, fields) {
+  const edge = draft.edges[edgeId];
+  const variantKeys = listVariantKeys(listEdgeReplacements(draft, edge));
+  const keptEntries = getEdgeType(draft, fields)
+    .fields.filter(
+      ({ key }) => key in edge.builtIn && !variantKeys.includes(key),
+    )
+    .map(({ key }) => [key, edge.builtIn[key]]);
+  updateEdge(draft, edgeId, {
+    ...fields,
+    builtIn: { ...Object.fromEntries(keptEntries), ...fields.builtIn },
+    sourceData: fields.edgeType === edge.edgeType ? edge.sourceData : null,
+  });
+}
