@@ -24,5 +24,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // React Navigation's stack triggers a deprecation notice in every test file.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 
+// Tests run with the system's reduced motion setting on, so that no animation outlives its step.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(() => true),
+}));
+
 setUpTests();
 configure({ asyncUtilTimeout: 10000 });
