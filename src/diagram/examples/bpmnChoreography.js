@@ -70,7 +70,7 @@ export const bpmnChoreographyExample = {
     {
       id: 'validity',
       objectType: 'choreographyAnnotation',
-      label: 'A quote holds for 14 days',
+      label: 'Within 14 days',
     },
   ],
   edges: [

@@ -89,6 +89,20 @@ describe('document', () => {
     );
   });
 
+  test('expands a collapsed subprocess to draw a message flow to its content', async () => {
+    const objects = [
+      { id: 'pool', objectType: 'bpmnPool' },
+      { id: 'a', objectType: 'bpmnSubprocess', builtIn: { isCollapsed: true } },
+      createTask('b', { parentId: 'a' }),
+    ];
+    const edges = [
+      { id: 'c', edgeType: 'message', sourceId: 'pool', targetId: 'b' },
+    ];
+    const { findElement } = await exportXml(createBundle({ objects, edges }));
+    expect(findElement('SubProcess_a_di').attributes.isExpanded).toBe('true');
+    expect(findElement('MessageFlow_c_di').name).toBe('bpmndi:BPMNEdge');
+  });
+
   test('leaves out diagrams of other types', async () => {
     const { root } = await exportXml(
       createTestBundle({ diagrams: [{ id: 'chart' }, { type }] }),

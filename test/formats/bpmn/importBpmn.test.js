@@ -86,6 +86,19 @@ describe('elements', () => {
     expect(result.findEntity('a').label).toEqual({ de: '007' });
   });
 
+  test('tells the call of a global task from the call of a process', () => {
+    const result = importXml(
+      wrapDefinitions(
+        '<globalTask id="a"/><process><callActivity id="b" calledElement="a"/></process>',
+      ),
+    );
+    expect(
+      [result.findEntity('b'), findEntity('callPayout')].map(
+        ({ builtIn }) => builtIn.callsGlobalTask,
+      ),
+    ).toEqual([true, false]);
+  });
+
   test('shows HTML documentation as plain text', () => {
     const html =
       '<![CDATA[<p style="x">Fish&nbsp;&amp; <b>chips</b></p><p>Peas</p>]]>';

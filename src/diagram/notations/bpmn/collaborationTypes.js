@@ -1,4 +1,4 @@
-import { listAncestors, listChildren, listObjects } from '../../model/queries';
+import { listChildren, listObjects } from '../../model/queries';
 import { getLaneShape } from '../../shapes/laneShape';
 import {
   canBeNonInterrupting,
@@ -15,12 +15,7 @@ import {
   loopTypeField,
   multiInstanceField,
 } from './fields';
-import {
-  isActivity,
-  isGroup,
-  isProcessParameter,
-  isSubprocess,
-} from './predicates';
+import { isActivity, isGroup, isProcessParameter } from './predicates';
 import {
   activityShape,
   expandedSubprocessShape,
@@ -97,8 +92,7 @@ const dataKindField = {
   }),
   isVisible: (object, model) =>
     isProcessParameter(object) ||
-    !model.objects[object.id] ||
-    !listAncestors(model, object.id).some(isSubprocess),
+    model.objects[object.parentId]?.objectType !== 'bpmnSubprocess',
 };
 
 /** Returns the `nameKey` and `getNameKey` of a type whose variants `builtIn[key]` selects. */

@@ -73,6 +73,7 @@ export const gatewayType = {
   nameKey: 'bpmn.types.gateway',
   getNameKey: object => GATEWAY_NAME_KEYS[getGatewayType(object)],
   role: 'decision',
+  hasBranchLabels: isDataBasedGateway,
   shape: gatewayShape,
   color: 'gold',
   fields: [

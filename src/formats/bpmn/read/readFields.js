@@ -98,7 +98,14 @@ const BUILT_IN_READERS = {
     isMultiInstance: isMultiInstanceParticipant(element),
   }),
   bpmnTask: readActivityFields,
-  bpmnCallActivity: readActivityFields,
+  bpmnCallActivity: (source, element) => ({
+    ...readActivityFields(source, element),
+    callsGlobalTask: Boolean(
+      source.elementsById
+        .get(element.attributes.calledElement)
+        ?.name.startsWith('global'),
+    ),
+  }),
   bpmnSubprocess: (source, element) => ({
     ...readActivityFields(source, element),
     ...(readBoolean(element, 'triggeredByEvent') && {

@@ -41,7 +41,7 @@ function getFigureAttributes({ color }, { attributes: { id } }, allocateId) {
 }
 
 function buildShape(target, item, allocateId) {
-  const object = target.model.objects[item.id];
+  const { object } = item.measurement;
   const element = target.getElement(item.id);
   const attributes = {
     ...getFigureAttributes(object, element, allocateId),

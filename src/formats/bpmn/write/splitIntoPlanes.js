@@ -6,38 +6,56 @@ import {
   listObjects,
 } from '../../../diagram/model/queries';
 
-/**
- * Returns a Map from null to the part of `model` that is visible, and from the id of each collapsed
- * subprocess to its content. An edge between two planes is in neither, since BPMN cannot draw it.
- */
+/** An edge cannot join two planes, so a subprocess whose border one crosses is written expanded. */
+function findCollapsedIds(model) {
+  const collapsedIds = new Set(
+    listObjects(model)
+      .filter(({ builtIn }) => builtIn.isCollapsed)
+      .map(({ id }) => id),
+  );
+  for (const { sourceId, targetId } of listEdges(model)) {
+    const ancestorLists = [
+      listAncestors(model, sourceId),
+      listAncestors(model, targetId),
+    ];
+    ancestorLists
+      .flat()
+      .filter(
+        ancestor =>
+          !ancestorLists.every(ancestors => ancestors.includes(ancestor)),
+      )
+      .forEach(({ id }) => collapsedIds.delete(id));
+  }
+  return collapsedIds;
+}
+
+/** Returns a Map from null to the visible part of `model`, and from the id of each collapsed subprocess to its content. */
 export function splitIntoPlanes(model) {
+  const collapsedIds = findCollapsedIds(model);
   const planeIds = new Map(
     listObjects(model).map(({ id }) => [
       id,
-      listAncestors(model, id).find(({ builtIn }) => builtIn.isCollapsed)?.id ??
-        null,
+      listAncestors(model, id).find(ancestor => collapsedIds.has(ancestor.id))
+        ?.id ?? null,
     ]),
   );
   const objectsByPlaneId = groupItems(listObjects(model), ({ id }) =>
     planeIds.get(id),
   );
-  const edgesByPlaneId = groupItems(
-    listEdges(model).filter(
-      edge => planeIds.get(edge.sourceId) === planeIds.get(edge.targetId),
-    ),
-    edge => planeIds.get(edge.sourceId),
+  const edgesByPlaneId = groupItems(listEdges(model), edge =>
+    planeIds.get(edge.sourceId),
   );
   const isolateObject = object => {
     const keepInPlane = id =>
       planeIds.get(id) === planeIds.get(object.id) ? id : null;
-    const { hostId, groupId } = object.builtIn;
     return {
       ...object,
       parentId: keepInPlane(object.parentId),
       builtIn: {
         ...object.builtIn,
-        hostId: keepInPlane(hostId),
-        groupId: keepInPlane(groupId),
+        isCollapsed: collapsedIds.has(object.id),
+        hostId: keepInPlane(object.builtIn.hostId),
+        groupId: keepInPlane(object.builtIn.groupId),
       },
     };
   };

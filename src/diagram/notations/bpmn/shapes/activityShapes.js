@@ -35,9 +35,10 @@ function getTaskGlyph({ objectType, builtIn }) {
 }
 
 function listMarkerNames(object) {
-  const { loopType, isForCompensation, isCollapsed } = object.builtIn;
+  const { loopType, isForCompensation, isCollapsed, callsGlobalTask } =
+    object.builtIn;
   const hasHiddenContent =
-    object.objectType === 'bpmnCallActivity' ||
+    (object.objectType === 'bpmnCallActivity' && !callsGlobalTask) ||
     (isSubprocess(object) && isCollapsed);
   return [
     loopType,
