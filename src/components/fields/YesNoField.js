@@ -40,5 +40,5 @@ export function YesNoField({
 
 const styles = StyleSheet.create({
   answers: { flexDirection: 'row', gap: 8 },
-  answer: { minWidth: 72 },
+  answer: { minWidth: 62 },
 });

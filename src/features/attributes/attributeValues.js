@@ -14,7 +14,7 @@ export const DATA_TYPES = {
   choice: { nameKey: 'attributes.dataTypes.choice', icon: 'list' },
 };
 
-export function hasTextInput({ dataType }) {
+function hasTextInput({ dataType }) {
   return dataType === 'text' || dataType === 'number';
 }
 

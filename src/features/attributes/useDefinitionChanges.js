@@ -51,8 +51,7 @@ export function useDefinitionChanges(projectId) {
     );
   }
 
-  /** The second parameter is the output of definitionSchema. */
-  async function requestUpdate(definition, { optionRows, ...fields }) {
+  async function requestUpdate(definition, fields, optionRows) {
     const { dataType } = fields;
     const affectsValues =
       dataType !== definition.dataType || dataType === 'choice';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { RowCard } from '../../../components/cards/RowCard';
+import { StyleSheet } from 'react-native';
 import { ListRow } from '../../../components/common/ListRow';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { Text } from '../../../components/common/Text';
-import { createThemedStyles } from '../../../context/ThemeContext';
+import { ActionCard } from '../../../components/fields/ActionCard';
 import {
   listSiblings,
   moveAmongSiblings,
@@ -13,7 +13,6 @@ import { PositionRow } from './PositionRow';
 
 export function StructureActions({ model, element, elementForm, onClose }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const actions = useStructureActions(model, element, elementForm, onClose);
   const siblings = listSiblings(model, element.id);
 
@@ -29,7 +28,7 @@ export function StructureActions({ model, element, elementForm, onClose }) {
   return (
     <>
       <SectionHeading title={t('inspector.structure.heading')} />
-      <RowCard style={styles.card}>
+      <ActionCard>
         {siblings.length > 1 && (
           <PositionRow
             index={siblings.indexOf(element)}
@@ -45,7 +44,7 @@ export function StructureActions({ model, element, elementForm, onClose }) {
             {...action}
           />
         ))}
-      </RowCard>
+      </ActionCard>
       <Text variant="secondary" color="textMuted" style={styles.hint}>
         {t('inspector.structure.hint')}
       </Text>
@@ -53,7 +52,6 @@ export function StructureActions({ model, element, elementForm, onClose }) {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  card: { borderWidth: 1, borderColor: colors.dividerStroke, boxShadow: [] },
+const styles = StyleSheet.create({
   hint: { paddingTop: 8, paddingHorizontal: 2 },
-}));
+});
