@@ -5,20 +5,20 @@ import { drawPath, drawTextBlock } from '../shapes/primitives';
 const LINK_MARKER_SIZE = 16;
 
 /** `size` may exceed the measured size, to which `outline` refers. */
-function findBottomRightCorner(size, { width, height, outline }) {
-  const corner = (outline ?? [{ x: width, y: height }]).reduce((best, point) =>
-    point.x + 2 * point.y > best.x + 2 * best.y ? point : best,
+function findTopRightCorner(size, { width, outline }) {
+  const corner = (outline ?? [{ x: width, y: 0 }]).reduce((best, point) =>
+    point.x - 2 * point.y > best.x - 2 * best.y ? point : best,
   );
   return {
     x: corner.x + size.width - width,
-    y: corner.y + size.height - height,
+    y: corner.y,
   };
 }
 
-/** An arrow in a disc at the bottom right corner marks an object that links to another diagram. */
+/** An arrow in a disc at the top right corner marks an object that links to another diagram. */
 function drawLinkMarker(corner, stroke) {
   const x = corner.x - LINK_MARKER_SIZE * 0.75;
-  const y = corner.y - LINK_MARKER_SIZE * 0.75;
+  const y = corner.y - LINK_MARKER_SIZE * 0.25;
   const disc = buildEllipsePath({
     x,
     y,
@@ -42,7 +42,7 @@ function drawObjectItem({ frame, labelFrame, measurement }) {
       })
     : [];
   const linkMarker = object.linkedDiagramId
-    ? drawLinkMarker(findBottomRightCorner(size, metrics), content.stroke)
+    ? drawLinkMarker(findTopRightCorner(size, metrics), content.stroke)
     : [];
   return {
     x: frame.x,

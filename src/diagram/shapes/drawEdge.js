@@ -3,6 +3,7 @@ import { formatPoint } from './paths';
 import { drawPath, STROKE_WIDTH } from './primitives';
 
 const CORNER_RADIUS = 8;
+const DOUBLE_LINE_OFFSET = 2;
 
 function formatPointToward(corner, neighbor, distance) {
   const ratio =
@@ -44,6 +45,40 @@ function buildCurvedPath(points, axis) {
   return `M${formatPoint(points[0].x, points[0].y)}C${curves.join('C')}`;
 }
 
+function getNormal(start, end) {
+  const length = Math.hypot(end.x - start.x, end.y - start.y) || 1;
+  return { x: (start.y - end.y) / length, y: (end.x - start.x) / length };
+}
+
+/** Returns the polyline that runs parallel to `points` at `distance`. */
+function offsetPoints(points, distance) {
+  const normals = points
+    .slice(1)
+    .map((end, index) => getNormal(points[index], end));
+  return points.map(({ x, y }, index) => {
+    const before = normals[index - 1] ?? normals[index];
+    const after = normals[index] ?? before;
+    const scale = distance / (1 + before.x * after.x + before.y * after.y || 1);
+    return {
+      x: x + (before.x + after.x) * scale,
+      y: y + (before.y + after.y) * scale,
+    };
+  });
+}
+
+function buildLinePath(points, { curveAxis, isDouble, cornerRadius }) {
+  if (curveAxis) {
+    return buildCurvedPath(points, curveAxis);
+  }
+  if (isDouble) {
+    return (
+      buildRoundedPath(offsetPoints(points, DOUBLE_LINE_OFFSET)) +
+      buildRoundedPath(offsetPoints(points, -DOUBLE_LINE_OFFSET))
+    );
+  }
+  return buildRoundedPath(points, cornerRadius);
+}
+
 /** Returns the primitives of an edge; the first is its line. See docs/notations.md for `style`. */
 export function drawEdge(points, style) {
   const {
@@ -53,17 +88,13 @@ export function drawEdge(points, style) {
     sourceMarker = 'none',
     targetMarker = 'none',
   } = style;
-  const d = style.curveAxis
-    ? buildCurvedPath(points, style.curveAxis)
-    : buildRoundedPath(points, style.cornerRadius);
-  const lines = style.isDouble
-    ? [
-        drawPath(d, { stroke, strokeWidth: 5 }),
-        drawPath(d, { stroke: 'surface', strokeWidth: 2.5 }),
-      ]
-    : [drawPath(d, { stroke, strokeWidth, dash })];
+  const line = drawPath(buildLinePath(points, style), {
+    stroke,
+    strokeWidth,
+    dash,
+  });
   const lastIndex = points.length - 1;
-  return lines.concat(
+  return [line].concat(
     drawMarker(sourceMarker, points[1], points[0], stroke),
     drawMarker(targetMarker, points[lastIndex - 1], points[lastIndex], stroke),
   );
