@@ -203,7 +203,11 @@ function listLabelDefects(input, result) {
 
 function listNodeDefects(node, layout, nodesById) {
   const bounds = layout.nodes.get(node.id);
-  const frameIds = [listAncestorIds(nodesById, node.id)[0], node.overlayId];
+  // An overlay follows its members, wherever its own parent is.
+  const frameIds = [
+    node.role !== 'overlay' && listAncestorIds(nodesById, node.id)[0],
+    node.overlayId,
+  ].filter(id => nodesById.has(id));
   return [
     isSmaller(bounds, node) && `node ${node.id} is smaller than its input size`,
     node.hostId &&
@@ -214,7 +218,6 @@ function listNodeDefects(node, layout, nodesById) {
       `node ${node.id} is off the border of ${node.hostId}`,
     ...frameIds.map(
       id =>
-        id &&
         !containsRectangle(layout.nodes.get(id), bounds) &&
         `node ${node.id} is outside ${id}`,
     ),

@@ -117,8 +117,14 @@ function fitContainerColumns(container) {
   container.lastColumn = 0;
   container.children.forEach(child => {
     if (!child.owner) {
-      container.column = Math.min(container.column, child.column);
-      container.lastColumn = Math.max(container.lastColumn, child.lastColumn);
+      container.column = Math.min(
+        container.column,
+        child.column - child.marginColumnCount,
+      );
+      container.lastColumn = Math.max(
+        container.lastColumn,
+        child.lastColumn + child.marginColumnCount,
+      );
     }
   });
 }
@@ -143,7 +149,10 @@ export function assignColumns(flowGraph) {
     if (vertex === node.entry) {
       node.column = column;
       node.lastColumn = column;
-      root.lastColumn = Math.max(root.lastColumn, column);
+      root.lastColumn = Math.max(
+        root.lastColumn,
+        column + node.marginColumnCount,
+      );
       flowGraph.sortedNodes.push(node);
     }
     for (let index = 0; index < outgoing.length; index++) {

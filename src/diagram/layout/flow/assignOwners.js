@@ -1,3 +1,4 @@
+import { groupItems } from '../../collections';
 import { occupiesCells, setParent } from './buildFlowGraph';
 
 function isFreeAttachment(node) {
@@ -24,6 +25,19 @@ function isAncestor(ancestor, node) {
 }
 
 /**
+ * Two attachments fit beside a node. One with more of its own keeps columns
+ * free before and after itself, so that none sits beside another node.
+ */
+function reserveMarginColumns(attachments) {
+  groupItems(
+    attachments.filter(node => node.edges.length === 1 && !node.owner.isFrame),
+    node => node.owner,
+  ).forEach(({ length }, owner) => {
+    owner.marginColumnCount = Math.max(0, Math.ceil((length - 2) / 4));
+  });
+}
+
+/**
  * Lists the attachments that edges join to the flow, directly or through other
  * attachments, and gives each a provisional `owner` that precedes it.
  */
@@ -34,6 +48,7 @@ export function listOwnedAttachments({ cellNodes }) {
       listNeighbors(node).find(other => !isFreeAttachment(other)) ?? null;
   });
   const queue = attachments.filter(node => node.owner);
+  reserveMarginColumns(queue);
   for (let index = 0; index < queue.length; index++) {
     for (const neighbor of listNeighbors(queue[index])) {
       if (isFreeAttachment(neighbor) && !neighbor.owner) {

@@ -86,7 +86,10 @@ function getSideLength({ node, isHorizontal }) {
 function getPortPitch(side) {
   const gapCount = Math.max(1, 2 * side.ports.length - 1);
   const pitch = Math.floor(getSideLength(side) / gapCount / 2) * 2;
-  return Math.max(MIN_PORT_PITCH, Math.min(MAX_PORT_PITCH, pitch));
+  return Math.max(
+    MIN_PORT_PITCH,
+    side.node.isBar ? pitch : Math.min(MAX_PORT_PITCH, pitch),
+  );
 }
 
 function getSlotRadius({ boundary }) {
@@ -153,7 +156,9 @@ function findCenterOffset(slots) {
 function uncoverMarkers(slots) {
   const straightIndex = slots.findIndex(slot => slot.sortKey === 0);
   const middleIndex =
-    straightIndex < 0 ? Math.floor(slots.length / 2) : straightIndex;
+    straightIndex < 0
+      ? Math.min(Math.ceil(slots.length / 2), slots.length - 1)
+      : straightIndex;
   [-1, 1].forEach(sign => {
     const half = slots.filter(
       (slot, index) => slot.sortKey !== 0 && index < middleIndex === sign < 0,

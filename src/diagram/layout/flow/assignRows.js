@@ -1,86 +1,14 @@
+import {
+  ABOVE,
+  BELOW,
+  listBranches,
+  listOpenExits,
+  rankNodes,
+  selectMainExit,
+} from './branches';
 import { getSlot, isCellFree, occupyRows } from './occupancy';
 import { placeAttachments } from './placeAttachments';
 import { placeRun } from './placeRun';
-
-const ABOVE = -1;
-const BELOW = 1;
-
-/** How a path finishes. The branch with the highest rank stays straight. */
-const END_RANK = { loop: 0, open: 1, end: 2 };
-
-/** Sets `endRank`, and `loopColumn`: the first column that the paths from a node return to. */
-function rankNodes(sortedNodes) {
-  for (let position = sortedNodes.length - 1; position >= 0; position--) {
-    const node = sortedNodes[position];
-    let hasExit = false;
-    for (let index = 0; index < node.edges.length; index++) {
-      const { tail, head, isOrdering, isForward } = node.edges[index];
-      if (tail === node && isOrdering) {
-        hasExit = true;
-        node.endRank = Math.max(
-          node.endRank,
-          isForward ? head.endRank : END_RANK.loop,
-        );
-        node.loopColumn = Math.min(
-          node.loopColumn,
-          isForward ? head.loopColumn : head.column,
-        );
-      }
-    }
-    if (!hasExit) {
-      node.endRank = node.role === 'end' ? END_RANK.end : END_RANK.open;
-    }
-  }
-}
-
-function isOpenExit(node, edge) {
-  return edge.tail === node && edge.isForward && !edge.head.isClaimed;
-}
-
-/** Selects the exit of `node` that stays in its row: the first that reaches an end. */
-function selectMainExit(node, exits) {
-  let candidates = [];
-  for (let index = 0; index < exits.length; index++) {
-    const { source, head } = exits[index];
-    if (!source.host && head.column > node.lastColumn) {
-      if (
-        candidates.length === 0 ||
-        head.endRank > candidates[0].head.endRank
-      ) {
-        candidates = [exits[index]];
-      } else if (head.endRank === candidates[0].head.endRank) {
-        candidates.push(exits[index]);
-      }
-    }
-  }
-  if (node.role === 'parallel') {
-    // Parallel branches are equals, so they spread evenly around the fork.
-    const local = candidates.filter(edge => edge.head.parent === node.parent);
-    return local[Math.floor((local.length - 1) / 2)] ?? candidates[0];
-  }
-  return candidates[0];
-}
-
-/** Lists the exits other than `mainExit`, each with its preferred side, innermost first. */
-function listBranches(node, exits, mainExit, pathSide) {
-  const isEarlier = edge =>
-    mainExit && edge.index < mainExit.index && !edge.source.host;
-  const earlier = exits.filter(isEarlier).reverse();
-  const later = exits.filter(edge => edge !== mainExit && !isEarlier(edge));
-  // The third branch of a decision takes the corner that is still free.
-  const oppositeExit =
-    node.role === 'decision' && earlier.length === 0
-      ? later.filter(edge => edge.head.parent === node.parent)[1]
-      : null;
-  return [...earlier, ...later].map(edge => ({
-    edge,
-    side: isEarlier(edge) || edge === oppositeExit ? -pathSide : pathSide,
-    firstColumn:
-      edge.head.endRank === END_RANK.loop
-        ? Math.min(edge.head.loopColumn, node.lastColumn)
-        : node.lastColumn,
-  }));
-}
 
 /**
  * Claims and places the path that begins at `first`, one run per band, and
@@ -88,7 +16,7 @@ function listBranches(node, exits, mainExit, pathSide) {
  */
 function placePath(first, entryEdge, side) {
   const path = [];
-  const branches = [];
+  const splits = [];
   let run = [];
   let runEntryEdge = entryEdge;
   let node = first;
@@ -96,15 +24,10 @@ function placePath(first, entryEdge, side) {
     node.isClaimed = true;
     path.push(node);
     run.push(node);
-    const exits = [];
-    for (let index = 0; index < node.edges.length; index++) {
-      if (isOpenExit(node, node.edges[index])) {
-        exits.push(node.edges[index]);
-      }
-    }
+    const exits = listOpenExits(node);
     const mainExit = selectMainExit(node, exits);
     if (exits.length > (mainExit ? 1 : 0)) {
-      branches.push(...listBranches(node, exits, mainExit, side));
+      splits.push({ exits, mainExit });
     }
     const next = mainExit ? mainExit.head : node.nextIsolated;
     if (!next || next.isClaimed || next.parent !== node.parent) {
@@ -115,7 +38,9 @@ function placePath(first, entryEdge, side) {
     node = next?.isClaimed ? null : next;
   }
   placeAttachments(path, entryEdge ? side : ABOVE);
-  return branches;
+  return splits.flatMap(({ exits, mainExit }) =>
+    listBranches(exits, mainExit, side),
+  );
 }
 
 /** Places everything reachable from `first`. A branch that begins later lies closer in. */

@@ -9,7 +9,7 @@ function createVertex(node) {
     pendingCount: 0,
     flowCount: 0,
     visitState: 0,
-    column: 0,
+    column: node.marginColumnCount,
     isLeading: true,
     isSender: false,
     isScheduled: false,
@@ -17,11 +17,13 @@ function createVertex(node) {
   };
 }
 
-/** Requires `to` to lie at least `length` columns after `from`. */
-function addConstraint(from, to, length, edge) {
+/** Requires `to` to lie at least `distance` columns after `from`, margins aside. */
+function addConstraint(from, to, distance, edge) {
+  const length =
+    distance + from.node.marginColumnCount + to.node.marginColumnCount;
   from.outgoing.push({ to, length, edge, isBack: false });
   to.pendingCount++;
-  to.flowCount += length;
+  to.flowCount += edge ? 1 : 0;
 }
 
 function joinsTwoPools({ role, source, target, tail, head }) {

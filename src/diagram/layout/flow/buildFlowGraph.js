@@ -25,6 +25,8 @@ function linkNodes(inputs, nodes, nodesById, root) {
     if (overlay && !hasBandRole(node) && node.role !== 'overlay') {
       node.overlay = overlay;
       overlay.isFrame = true;
+      overlay.members ??= [];
+      overlay.members.push(node.host ?? node);
     }
   });
   nodes.forEach((node, index) => {

@@ -1,5 +1,6 @@
 import { SPACING } from '../spacing';
 import { createLine, createSpan, getPointKey, indexSpan } from './gridLines';
+import { fitOverlay } from './overlays';
 
 /*
  * A border lies in the `gap` before the column or row of that number. Inside a
@@ -50,22 +51,6 @@ function offsetRows({ containers, cellNodes }) {
   };
   containers.forEach(offsetRow);
   cellNodes.filter(node => !node.isFrame).forEach(offsetRow);
-}
-
-/** Fits each overlay around the cells of its members, just outside the outermost one. */
-function fitOverlays({ nodes, overlays }) {
-  overlays.forEach((overlay, index) => {
-    const members = nodes
-      .filter(node => node.overlay === overlay)
-      .map(node => node.host ?? node);
-    overlay.column = Math.min(...members.map(node => node.column));
-    overlay.lastColumn = Math.max(...members.map(node => node.lastColumn));
-    overlay.row = Math.min(...members.map(node => node.row - node.rowsAbove));
-    overlay.rowsBelow =
-      Math.max(...members.map(node => node.row + node.rowsBelow)) - overlay.row;
-    overlay.depth =
-      Math.min(...members.map(node => node.depth)) - 1 / (index + 2);
-  });
 }
 
 function listFrameBorders(node, startProperty, endProperty, first, last) {
@@ -173,7 +158,7 @@ export function buildGrid(flowGraph) {
   const { root, bands, containers, overlays, cellNodes } = flowGraph;
   const { rowCount, borders: yBorders } = stackBands(root);
   offsetRows(flowGraph);
-  fitOverlays(flowGraph);
+  overlays.forEach(fitOverlay);
 
   const columnCount = cellNodes.length > 0 ? root.lastColumn + 1 : 0;
   const xBorders = bands.flatMap(node => [

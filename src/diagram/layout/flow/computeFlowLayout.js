@@ -7,6 +7,7 @@ import { buildGrid } from './buildGrid';
 import { buildResult } from './buildResult';
 import { computeGeometry } from './computeGeometry';
 import { layOutForest } from './layOutForest';
+import { convertOverlaysToContainers, listIntrudedOverlays } from './overlays';
 import { placeLabels } from './placeLabels';
 import { routeEdges } from './routeEdges';
 import { runStepsAtOnce, runStepsInSlices } from './runSteps';
@@ -19,6 +20,12 @@ function* layOutFlow(graph) {
   assignColumns(flowGraph);
   yield* assignRows(flowGraph);
   const grid = buildGrid(flowGraph);
+  const intrudedOverlays = listIntrudedOverlays(flowGraph);
+  if (intrudedOverlays.length > 0) {
+    return yield* layOutFlow(
+      convertOverlaysToContainers(graph, intrudedOverlays),
+    );
+  }
   yield* routeEdges(flowGraph, grid);
   grid.finalXLines = assignTracks(grid.xLines, grid.yLines.length);
   grid.finalYLines = assignTracks(grid.yLines, grid.xLines.length);

@@ -40,6 +40,7 @@ export function createNode(input, index, isTransposed) {
     bandIndex: 0,
     host: null,
     overlay: null,
+    members: null,
     children: NO_NODES,
     boundaries: NO_NODES,
     edges: [],
@@ -47,6 +48,7 @@ export function createNode(input, index, isTransposed) {
     // Set by assignOwners.
     owner: null,
     attachments: NO_NODES,
+    marginColumnCount: 0,
 
     // Set by assignColumns.
     entry: null,

@@ -19,7 +19,7 @@ function searchDepthFirst(rootVertex) {
     if (to.visitState === ON_STACK) {
       constraint.isBack = true;
       to.pendingCount--;
-      to.flowCount -= constraint.length;
+      to.flowCount -= constraint.edge ? 1 : 0;
     } else if (to.visitState === UNVISITED) {
       to.visitState = ON_STACK;
       top++;

@@ -9,9 +9,16 @@ import {
 } from './occupancy';
 import { getRelativeRow } from './placeRun';
 
-const COLUMN_OFFSETS = [0, 1, -1, 2, -2];
+const MAX_COLUMN_DISTANCE = 2;
 const MAX_ROW_DISTANCE = 3;
-const COST = { row: 5, column: 3, otherSide: 1, crossing: 6, branchColumn: 5 };
+const COST = {
+  row: 5,
+  column: 3,
+  marginColumn: 0.75,
+  otherSide: 1,
+  crossing: 6,
+  branchColumn: 5,
+};
 
 function createCellBlock(column) {
   const slot = getSlot(column);
@@ -40,8 +47,39 @@ function expectsBranch(node, side) {
   return node.isGateway || (side > 0 && node.boundaries.length > 0);
 }
 
+/** Returns the column of the owner, or of the node inside it that `attachment` is joined to. */
+function getOwnerColumn({ owner, edges }) {
+  const edge = edges.find(({ tail, head }) => tail === owner || head === owner);
+  const node = edge.tail === owner ? edge.source : edge.target;
+  return (node.host ?? node).column;
+}
+
+/** Lists the columns around the owner as { column, cost }, nearest first. */
+function listColumns(attachment) {
+  const { marginColumnCount, scope } = attachment.owner;
+  const column = getOwnerColumn(attachment);
+  const columns = [{ column, cost: 0 }];
+  for (
+    let distance = 1;
+    distance <= marginColumnCount + MAX_COLUMN_DISTANCE;
+    distance++
+  ) {
+    const cost =
+      distance * COST.marginColumn +
+      Math.max(0, distance - marginColumnCount) * COST.column;
+    columns.push(
+      { column: column + distance, cost },
+      { column: column - distance, cost },
+    );
+  }
+  return columns.filter(
+    each => each.column >= scope.column && each.column <= scope.lastColumn,
+  );
+}
+
 function selectCell(attachment, nodesByColumn, preferredSide) {
-  const { owner, scope } = attachment;
+  const { owner } = attachment;
+  const columns = listColumns(attachment);
   const occupancy = getOccupancy(attachment.parent);
   const isBesideOwner = attachment.parent === owner.parent;
   const anchorRow = isBesideOwner ? owner.row : 0;
@@ -56,14 +94,9 @@ function selectCell(attachment, nodesByColumn, preferredSide) {
       distance * COST.row +
       (side === preferredSide ? 0 : COST.otherSide) +
       countLinkCrossings(attachment, occupancy, row) * COST.crossing;
-    for (const offset of COLUMN_OFFSETS) {
-      const column = owner.column + offset;
-      let cost = rowCost + Math.abs(offset) * COST.column;
-      if (
-        cost < best.cost &&
-        column >= scope.column &&
-        column <= scope.lastColumn
-      ) {
+    for (const { column, cost: columnCost } of columns) {
+      let cost = rowCost + columnCost;
+      if (cost < best.cost) {
         const node = nodesByColumn.get(column);
         cost +=
           countBlockCrossings(occupancy, createCellBlock(column), row) *

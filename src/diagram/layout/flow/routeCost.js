@@ -10,6 +10,8 @@ import { containsGridPoint } from './terminals';
 export const COST = {
   bend: 10,
   step: 0.5,
+  // Per grid step along the direction beyond the distance between the ends.
+  backtrackStep: 4,
   flowCrossing: 32,
   attachmentCrossing: 12,
   frameCrossing: 1,
@@ -198,6 +200,24 @@ function getPoolCost({ source, target }, { pool }) {
   return pool.children.length > 0 ? COST.messageInsidePool : COST.foreignPool;
 }
 
+function getLengthCost({ source, target }, indices) {
+  let length = 0;
+  // A route that leaves or enters at the far side of a node needs two more steps.
+  let backtrackLength = -Math.abs(source.x - target.x) - 2;
+  let { isHorizontal } = source;
+  for (let index = 2; index < indices.length; index++) {
+    const difference = indices[index] - indices[index - 2];
+    const segmentLength = difference < 0 ? -difference : difference;
+    length += segmentLength;
+    backtrackLength += isHorizontal ? segmentLength : 0;
+    isHorizontal = !isHorizontal;
+  }
+  return (
+    length * COST.step +
+    (backtrackLength > 0 ? backtrackLength * COST.backtrackStep : 0)
+  );
+}
+
 function getPortCost({ grid, source, target }, indices) {
   const segmentCount = indices.length - 2;
   if (segmentCount === 1) {
@@ -234,10 +254,7 @@ export function computeRouteCost(search, indices) {
   const { grid, source, target } = search;
   const segmentCount = indices.length - 2;
   let cost = source.cost + target.cost + (segmentCount - 1) * COST.bend;
-  for (let index = 0; index < segmentCount; index++) {
-    const length = indices[index + 2] - indices[index];
-    cost += (length < 0 ? -length : length) * COST.step;
-  }
+  cost += getLengthCost(search, indices);
   if (cost < search.cost) {
     cost += getPortCost(search, indices);
   }

@@ -24,10 +24,12 @@ const HEADING_COSTS = {
   loopEntry: [12, 0, 4, 0],
   selfLoopExit: [0, 15, 15, 15],
   message: [18, 0, 18, 0],
-  attachment: [2, 0, 2, 0],
+  attachment: [13, 0, 13, 0],
+  attachedNode: [2, 0, 2, 0],
 };
 const SHARED_PORT_COST = { gateway: 2, step: 4, labeled: 8, mainPath: 14 };
-const EXTRA_PORT_COST = { gateway: 45, outline: 22, rectangle: 7 };
+const EXTRA_PORT_COST = { gateway: 45, smallNode: 22, step: 7 };
+const MAX_SMALL_NODE_SIZE = 56;
 
 /** The length of a side that each port takes before distinct edges begin to share. */
 const MIN_DISTINCT_PORT_PITCH = 8;
@@ -37,12 +39,12 @@ function getHeadingCosts(edge, node, isSource) {
     return HEADING_COSTS.selfLoopExit;
   }
   if (edge.role !== 'flow' && !edge.isOrdering) {
-    return HEADING_COSTS[edge.role];
+    return node.owner ? HEADING_COSTS.attachedNode : HEADING_COSTS[edge.role];
   }
   if (node.isBar) {
     return isSource ? HEADING_COSTS.barExit : HEADING_COSTS.barEntry;
   }
-  if (!edge.isForward) {
+  if (!edge.isForward && edge.source.host !== edge.target) {
     return isSource ? HEADING_COSTS.loopExit : HEADING_COSTS.loopEntry;
   }
   if (node.isGateway) {
@@ -99,10 +101,12 @@ function getOccupiedSideCost(edge, { node, port, isSource }) {
     }
     return node.isGateway ? SHARED_PORT_COST.gateway : SHARED_PORT_COST.step;
   }
-  if (!node.hasOutline) {
-    return EXTRA_PORT_COST.rectangle;
+  if (node.isGateway && !node.isBar) {
+    return EXTRA_PORT_COST.gateway;
   }
-  return node.isGateway ? EXTRA_PORT_COST.gateway : EXTRA_PORT_COST.outline;
+  return Math.max(node.width, node.height) <= MAX_SMALL_NODE_SIZE
+    ? EXTRA_PORT_COST.smallNode
+    : EXTRA_PORT_COST.step;
 }
 
 function createTerminalAt(search, isSource, x, y, heading) {
