@@ -1,11 +1,10 @@
 import { updateEdge } from '../model/draft';
-import { fitEdge, omitEdges } from './refitEdges';
+import { fitEdge } from './refitEdges';
 
 /** `ends` holds `sourceId`, `targetId` or both. The edge keeps its label, and its type where that fits. */
 export function changeEdgeEnds(draft, edgeId, ends) {
-  const edge = draft.edges[edgeId];
-  const fittedEdge = fitEdge(omitEdges(draft, [edge]), { ...edge, ...ends });
-  return updateEdge(draft, edgeId, fittedEdge);
+  const edge = fitEdge(draft, { ...draft.edges[edgeId], ...ends });
+  return updateEdge(draft, edgeId, edge);
 }
 
 export function reverseEdge(draft, edgeId) {

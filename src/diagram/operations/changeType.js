@@ -83,7 +83,7 @@ export function changeObjectType(draft, objectId, fields) {
     assertAllowed(validateContainment(draft, changedObject, object.parentId));
   }
   const parentId = getAcceptingParentId(draft, changedObject, object.parentId);
-  keepEdgesValid(draft, [object], () =>
+  keepEdgesValid(draft, listIncidentEdges(draft, [object]), () =>
     updateObject(draft, objectId, { ...changedObject, parentId }),
   );
   assertKeepsDependents(draft, draft.objects[objectId]);

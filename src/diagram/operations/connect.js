@@ -57,7 +57,7 @@ export function validateEdge(model, { sourceId, targetId, edgeType }) {
 }
 
 /** Returns the `fields` of the first edge item that may join the two objects, or refuses. */
-export function getFittingEdgeFields(model, sourceId, targetId) {
+function getFittingEdgeFields(model, sourceId, targetId) {
   const { items, refusalKey } = listFittingEdgeItems(model, sourceId, targetId);
   assertAllowed(refusalKey);
   return items[0].fields;

@@ -9,6 +9,7 @@ import {
   hasRole,
   isOrderedLayout,
   listBoundaryObjects,
+  listIncidentEdges,
   listNeighbors,
 } from './roles';
 
@@ -44,6 +45,14 @@ function listOwnAttachments(model, object) {
   );
 }
 
+/** Returns the edges with exactly one end among `objects`. */
+function listCrossingEdges(model, objects) {
+  const ids = new Set(objects.map(({ id }) => id));
+  return listIncidentEdges(model, objects).filter(
+    ({ sourceId, targetId }) => ids.has(sourceId) !== ids.has(targetId),
+  );
+}
+
 /** Moves an object with its content, boundary objects and own attachments. A `parentId` of null is the top level. */
 export function moveToParent(draft, objectId, requestedParentId) {
   const object = draft.objects[objectId];
@@ -64,7 +73,10 @@ export function moveToParent(draft, objectId, requestedParentId) {
   ];
   keepEdgesValid(
     draft,
-    [...movedObjects, ...listDescendants(draft, objectId)],
+    listCrossingEdges(draft, [
+      ...movedObjects,
+      ...listDescendants(draft, objectId),
+    ]),
     () =>
       movedObjects.forEach(({ id }) => updateObject(draft, id, { parentId })),
   );

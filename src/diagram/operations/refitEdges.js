@@ -1,42 +1,58 @@
 // Follow-on effect: an edge that a change makes invalid takes a type that fits, or the change is refused.
-import { createDraft, removeEdge, updateEdge } from '../model/draft';
-import { getFittingEdgeFields, validateEdge } from './connect';
-import { listIncidentEdges } from './roles';
+import { updateEdge } from '../model/draft';
+import { listEdges } from '../model/queries';
+import { listFittingEdgeItems, validateEdge } from './connect';
+import { RefusalError } from './refusal';
 
-/** Returns a copy of `model` without `edges`, against which they can be judged as new ones. */
-export function omitEdges(model, edges) {
-  const copy = createDraft(model);
-  edges.forEach(({ id }) => removeEdge(copy, id));
-  return copy;
-}
+// Keyed by the list of edges, which every edit to an edge replaces. Reusing a record reuses its index.
+const reducedRecordCache = new WeakMap();
 
-/** Returns `edge`, or a copy of another type, so that it is valid in `model`, which must not contain it. */
-export function fitEdge(model, edge) {
-  if (!validateEdge(model, edge)) {
-    return edge;
+/** Returns a read-only `model` without `edgeId`, against which that edge can be judged as a new one. */
+export function omitEdge(model, edgeId) {
+  const edges = listEdges(model);
+  if (!reducedRecordCache.has(edges)) {
+    reducedRecordCache.set(edges, new Map());
   }
-  return {
-    ...edge,
-    builtIn: {},
-    sourceData: null,
-    ...getFittingEdgeFields(model, edge.sourceId, edge.targetId),
-  };
+  const records = reducedRecordCache.get(edges);
+  if (!records.has(edgeId)) {
+    const { [edgeId]: omittedEdge, ...otherEdges } = model.edges;
+    records.set(edgeId, otherEdges);
+  }
+  return { ...model, edges: records.get(edgeId) };
 }
 
 /**
- * Calls `changeObjects()`, then refits the edges of `objects`. An edge that was already invalid,
+ * Returns `edge`, or a copy of the one other type that fits `model`.
+ * Where several types fit, each states something else, so it refuses rather than guesses.
+ */
+export function fitEdge(model, edge) {
+  const { id, sourceId, targetId } = edge;
+  const refusalKey = validateEdge(omitEdge(model, id), edge);
+  if (!refusalKey) {
+    return edge;
+  }
+  const { items } = listFittingEdgeItems(
+    omitEdge(model, id),
+    sourceId,
+    targetId,
+  );
+  if (items.length !== 1) {
+    throw new RefusalError(refusalKey);
+  }
+  return { ...edge, builtIn: {}, sourceData: null, ...items[0].fields };
+}
+
+/**
+ * Calls `changeObjects()`, then refits `edges`. An edge that was already invalid,
  * as an imported one can be, is left alone, so that it does not block the change.
  */
-export function keepEdgesValid(draft, objects, changeObjects) {
-  const incidentEdges = listIncidentEdges(draft, objects);
-  const modelBefore = omitEdges(draft, incidentEdges);
-  const validEdges = incidentEdges.filter(
-    edge => !validateEdge(modelBefore, edge),
+export function keepEdgesValid(draft, edges, changeObjects) {
+  const validEdges = edges.filter(
+    edge => !validateEdge(omitEdge(draft, edge.id), edge),
   );
   changeObjects();
-  const modelAfter = { ...draft, edges: modelBefore.edges };
   for (const edge of validEdges) {
-    const fittedEdge = fitEdge(modelAfter, edge);
+    const fittedEdge = fitEdge(draft, edge);
     if (fittedEdge !== edge) {
       updateEdge(draft, edge.id, fittedEdge);
     }

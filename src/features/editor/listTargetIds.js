@@ -1,7 +1,7 @@
 import { listEdges, listObjects } from '../../diagram/model/queries';
 import { canConnect } from '../../diagram/operations/connect';
 import { validateMoveAfter } from '../../diagram/operations/moveAfter';
-import { omitEdges } from '../../diagram/operations/refitEdges';
+import { omitEdge } from '../../diagram/operations/refitEdges';
 import { hasLayoutKind } from '../../diagram/operations/roles';
 
 const getIds = elements => elements.map(({ id }) => id);
@@ -31,7 +31,7 @@ export function listTargetIds(model, targetMode) {
     );
   }
   const edge = model.edges[elementId];
-  const otherEdgesModel = edge ? omitEdges(model, [edge]) : model;
+  const otherEdgesModel = edge ? omitEdge(model, edge.id) : model;
   return getIds(listObjects(model)).filter(id => {
     const { sourceId, targetId } = getRequestedEnds(model, targetMode, id);
     return (

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/common/Icon';
+import { Pill } from '../../../components/common/Pill';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { SHADOWS } from '../../../constants/dimensions';
 import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { createThemedStyles } from '../../../context/ThemeContext';
-import { Pill } from './Pill';
 
 /** Shows the result of listActions. Contextual actions are pills, so that the others keep their positions. */
 export function ActionBar({ name, actions }) {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DiagramCanvas } from '../../../components/canvas/DiagramCanvas';
 import { useScene } from '../../../components/canvas/useScene';
 import { ErrorState } from '../../../components/common/ErrorState';
+import { Pill } from '../../../components/common/Pill';
 import { listObjects } from '../../../diagram/model/queries';
 import { canAddNext } from '../../../diagram/operations/continuation';
 import { getElementName } from '../../../features/editor/getElementName';
@@ -12,7 +13,6 @@ import { ActionBar } from './ActionBar';
 import { EmptyDiagram } from './EmptyDiagram';
 import { LanguagePill } from './LanguagePill';
 import { LayoutSpinner } from './LayoutSpinner';
-import { Pill } from './Pill';
 import { TargetPrompt } from './TargetPrompt';
 
 const MAX_OBJECT_COUNT_WITHOUT_SPINNER = 500;

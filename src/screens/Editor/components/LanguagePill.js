@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { Pill } from '../../../components/common/Pill';
 import { useOverlays } from '../../../context/OverlayContext';
 import { languageActivated } from '../../../features/languages/languagesSlice';
 import { selectProject } from '../../../features/library/librarySelectors';
 import { getLanguageName } from '../../../i18n/modelLanguages';
-import { Pill } from './Pill';
 
 /** Switches the model language. With only one, it leads to the screen that adds more. */
 export function LanguagePill({ projectId, activeLanguage }) {

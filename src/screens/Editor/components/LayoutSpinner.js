@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { usePillStyles } from '../../../components/common/Pill';
 import { Text } from '../../../components/common/Text';
 import { useTheme } from '../../../context/ThemeContext';
-import { usePillStyles } from './Pill';
 
 /** Floats over the previous layout, and lets touches through to it. */
 export function LayoutSpinner() {

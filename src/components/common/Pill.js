@@ -1,13 +1,9 @@
-import { Icon } from '../../../components/common/Icon';
-import { Text } from '../../../components/common/Text';
-import { Touchable } from '../../../components/common/Touchable';
-import {
-  RADII,
-  SHADOWS,
-  TOUCH_TARGET_SIZE,
-} from '../../../constants/dimensions';
-import { MAX_FONT_SCALE } from '../../../constants/fonts';
-import { createThemedStyles } from '../../../context/ThemeContext';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { RADII, SHADOWS, TOUCH_TARGET_SIZE } from '../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../constants/fonts';
+import { createThemedStyles } from '../../context/ThemeContext';
 
 /** A button that floats above the canvas. */
 export function Pill({ icon, label, trailingIcon, isWarning, ...props }) {
@@ -19,7 +15,7 @@ export function Pill({ icon, label, trailingIcon, isWarning, ...props }) {
       style={[styles.pill, isWarning && styles.warning]}
       {...props}
     >
-      <Icon name={icon} size={20} color={color} />
+      {icon && <Icon name={icon} size={20} color={color} />}
       <Text
         variant="labelBold"
         color={color}
