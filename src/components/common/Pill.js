@@ -37,6 +37,8 @@ export const usePillStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: 5,
     paddingHorizontal: 13,
+    borderWidth: 1,
+    borderColor: colors.dividerStroke,
     borderRadius: RADII.pill,
     backgroundColor: colors.surfaceBackground,
     boxShadow: SHADOWS.card,

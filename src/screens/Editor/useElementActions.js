@@ -7,6 +7,7 @@ import { canAddNext } from '../../diagram/operations/continuation';
 import { validateDeletion } from '../../diagram/operations/deleteElement';
 import { hasRole, isStepLike } from '../../diagram/operations/roles';
 import { selectProjectDiagrams } from '../../features/library/librarySelectors';
+import { useInspector } from '../Inspector/useInspector';
 
 /**
  * Returns { inspectElement, listActions }. `listActions(elementId)` gives [{ icon, label, onPress }];
@@ -16,7 +17,7 @@ export function useElementActions(editor) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { model, notation } = editor;
-  const showInspector = async () => undefined;
+  const showInspector = useInspector(editor.diagramId);
   const diagrams = useSelector(state =>
     selectProjectDiagrams(state, model.diagram.projectId),
   );
