@@ -1,11 +1,10 @@
-import { getIconPath } from '../../icons/iconLibrary';
-import { drawIcon } from '../../shapes/primitives';
 import {
   drawPictureBox,
   drawPictureEllipse,
   drawPictureHexagon,
   drawPictureLine,
   drawPictureShape,
+  drawPictureTile,
 } from '../pictureParts';
 
 export function drawLandscapePicture() {
@@ -85,14 +84,6 @@ export function drawBusinessMapPicture() {
   return tiles.flatMap(([iconId, color], index) => {
     const x = 17 + (index % 3) * 31;
     const y = 11 + Math.floor(index / 3) * 30;
-    return [
-      drawPictureBox([x, y, 24, 24], color, 5),
-      drawIcon(getIconPath(iconId), {
-        x: x + 5,
-        y: y + 5,
-        size: 14,
-        fill: `${color}.stroke`,
-      }),
-    ];
+    return drawPictureTile([x, y, 24, 24], color, iconId);
   });
 }

@@ -4,6 +4,8 @@ import { SIZE_KEYS } from '../coordinates';
 import { formatPadding, runElk } from '../runElk';
 
 export const GRID_GAP = 16;
+// Further cells add rows but no columns, which bounds the time of the elkjs call.
+const MAX_PACKED_CELL_COUNT = 200;
 const PADDING_KEYS = { x: ['left', 'right'], y: ['top', 'bottom'] };
 
 /** A section is a group with its tiles, or a run of tiles outside any group. Groups do not nest. */
@@ -43,14 +45,17 @@ async function countColumns(cellCount, aspectRatio) {
       'elk.spacing.nodeNode': 0,
       'elk.padding': formatPadding({}),
     },
-    children: Array.from({ length: cellCount }, (_, index) => ({
-      id: `n${index}`,
-      width: 1,
-      height: 1,
-    })),
+    children: Array.from(
+      { length: Math.min(cellCount, MAX_PACKED_CELL_COUNT) },
+      (_, index) => ({
+        id: `n${index}`,
+        width: 1,
+        height: 1,
+      }),
+    ),
   });
   const rowCount = new Set(children.map(child => child.y)).size;
-  return Math.ceil(cellCount / rowCount);
+  return Math.ceil(children.length / rowCount);
 }
 
 function splitIntoRows(items, columnCount) {

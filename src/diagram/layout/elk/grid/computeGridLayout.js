@@ -1,5 +1,6 @@
 import { mapValues } from '../../../collections';
 import { getBoundingBox, getCenter } from '../../../geometry';
+import { runStepsInSlices } from '../../flow/runSteps';
 import { CROSS_AXES, SIZE_KEYS } from '../coordinates';
 import { buildGrid, GRID_GAP } from './buildGrid';
 import { buildSegments } from './buildSegments';
@@ -91,20 +92,24 @@ function buildEdgeGeometry(route, { frames, offsets }) {
   };
 }
 
-/** Lays out groups of equal width with their tiles in `order`, and routes edges through the gaps. */
-export async function computeGridLayout(graph) {
-  const grid = await buildGrid(graph);
+function routeEdge(edge, items, occupancy) {
+  const source = items.get(edge.sourceId);
+  const target = items.get(edge.targetId);
+  const points = routeGridEdge(source, target, occupancy);
+  points
+    .slice(1)
+    .forEach((end, index) => occupancy.markSegment(points[index], end));
+  return { edge, ...buildSegments(points, source, target, edge.label) };
+}
+
+function* layOutGrid(graph, grid) {
   const { sections, items, lineSizes } = grid;
   const occupancy = createOccupancy(grid);
-  const routes = graph.edges.map(edge => {
-    const source = items.get(edge.sourceId);
-    const target = items.get(edge.targetId);
-    const points = routeGridEdge(source, target, occupancy);
-    points
-      .slice(1)
-      .forEach((end, index) => occupancy.markSegment(points[index], end));
-    return { edge, ...buildSegments(points, source, target, edge.label) };
-  });
+  const routes = [];
+  for (const edge of graph.edges) {
+    routes.push(routeEdge(edge, items, occupancy));
+    yield;
+  }
   const segments = routes.flatMap(route =>
     route.segments.concat(route.spacer ?? []),
   );
@@ -115,6 +120,7 @@ export async function computeGridLayout(graph) {
     );
     return accumulateSizes(sizes);
   });
+  yield;
 
   const frames = new Map();
   items.forEach((item, nodeId) => frames.set(nodeId, getFrame(item, offsets)));
@@ -129,4 +135,9 @@ export async function computeGridLayout(graph) {
     routes.map(route => [route.edge.id, buildEdgeGeometry(route, geometry)]),
   );
   return { nodes: frames, edges };
+}
+
+/** Lays out groups of equal width with their tiles in `order`, and routes edges through the gaps. */
+export async function computeGridLayout(graph, { signal }) {
+  return runStepsInSlices(layOutGrid(graph, await buildGrid(graph)), signal);
 }
