@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  Extrapolation,
+  interpolate,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import { RADII, TOUCH_TARGET_SIZE } from '../../constants/dimensions';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { Icon } from '../common/Icon';
@@ -9,9 +13,11 @@ import { Touchable } from '../common/Touchable';
 const MIN_OUTLINE_DISTANCE = 10;
 // Keeps the middle of a small or zoomed-out object free for the tap that renames it.
 const MIN_CENTER_DISTANCE = TOUCH_TARGET_SIZE / 2 + 10;
+// Between these scales the next node comes within the handle's reach, so the handle leaves the line of flow.
+const SIDE_OFFSET_SCALES = [0.6, 0.75];
 
 /** The gold button on the selection. `anchor` comes from getHandleAnchor. Its size ignores the zoom. */
-export function AddHandle({ anchor, origin, liveCamera, onPress }) {
+export function AddHandle({ anchor, isOnNode, origin, liveCamera, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { normalX, normalY, depth } = anchor;
@@ -20,14 +26,22 @@ export function AddHandle({ anchor, origin, liveCamera, onPress }) {
 
   const positionStyle = useAnimatedStyle(() => {
     const { x, y, scale } = liveCamera.get();
-    const distance = Math.max(
-      MIN_OUTLINE_DISTANCE,
-      MIN_CENTER_DISTANCE - depth * scale,
+    const sideOffset = interpolate(
+      scale,
+      SIDE_OFFSET_SCALES,
+      [isOnNode ? MIN_CENTER_DISTANCE : 0, 0],
+      Extrapolation.CLAMP,
     );
+    const distance = Math.max(
+      MIN_OUTLINE_DISTANCE * Math.min(1, scale),
+      MIN_CENTER_DISTANCE - sideOffset - depth * scale,
+    );
+    const offsetX = normalX * distance + Math.abs(normalY) * sideOffset;
+    const offsetY = normalY * distance + Math.abs(normalX) * sideOffset;
     return {
       transform: [
-        { translateX: x + anchorX * scale + normalX * distance },
-        { translateY: y + anchorY * scale + normalY * distance },
+        { translateX: x + anchorX * scale + offsetX },
+        { translateY: y + anchorY * scale + offsetY },
       ],
     };
   });

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 
 const SPACING = 14;
-const DOT_SIZE = 1.4;
+const DOT_SIZE = 1.6;
 // A dash this short with round caps is a dot.
 const DASH_PATTERN = [0.01, SPACING - 0.01];
 const MAGNIFICATION_AT_FULL_SIZE = 1.5;

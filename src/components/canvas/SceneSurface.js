@@ -7,6 +7,10 @@ import { ItemLayer } from './ItemLayer';
 import { MarkLayer } from './MarkLayer';
 import { useDrawnItems } from './useDrawnItems';
 
+// Android discards a transform whose determinant is below 1e-5, as that of a fit at 0.3% is.
+// The outer scale is multiplied by this factor and the inner one divided, which keeps both above it.
+const SCALE_BIAS = 32;
+
 /**
  * Draws the scene as `drawnCamera` sees it, plus `overscan` on each side.
  *
@@ -43,13 +47,13 @@ export const SceneSurface = memo(function SceneSurface({
       transform: [
         { translateX: camera.x },
         { translateY: camera.y },
-        { scale: camera.scale },
+        { scale: camera.scale * SCALE_BIAS },
       ],
     };
   });
   const inverseStyle = {
     transform: [
-      { scale: 1 / scale },
+      { scale: 1 / (scale * SCALE_BIAS) },
       { translateX: -drawnCamera.x },
       { translateY: -drawnCamera.y },
     ],

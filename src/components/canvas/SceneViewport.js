@@ -11,7 +11,7 @@ import {
 } from '../../diagram/scene/camera';
 import { fitScene, keepSceneVisible } from '../../diagram/scene/framing';
 import { getOverscan } from '../../diagram/scene/getOverscan';
-import { getHandleAnchor } from '../../diagram/scene/itemGeometry';
+import { getHandleAnchor, isNode } from '../../diagram/scene/itemGeometry';
 import { createPlacement, placeScene } from '../../diagram/scene/placeScene';
 import { AddHandle } from './AddHandle';
 import { DotGrid } from './DotGrid';
@@ -20,6 +20,13 @@ import { useCamera } from './useCamera';
 import { useCameraGesture } from './useCameraGesture';
 import { useFraming } from './useFraming';
 import { usePressGesture } from './usePressGesture';
+
+/** A tap on the canvas must not also press a control that it brings up under the finger. */
+function consumeTouch(event) {
+  if (event.cancelable) {
+    event.preventDefault();
+  }
+}
 
 /** Places each new scene so that the selection, or else the middle of the screen, stays still. */
 function usePlacement({ scene, clearArea }, selectedId, camera) {
@@ -95,6 +102,7 @@ export function SceneViewport({
           aria-label={t('canvas.diagram')}
           accessibilityHint={t('canvas.diagramHint')}
           collapsable={false}
+          onTouchEnd={consumeTouch}
           style={StyleSheet.absoluteFill}
         >
           {!view.isPresenting && <DotGrid liveCamera={liveCamera} />}
@@ -115,6 +123,7 @@ export function SceneViewport({
         <AddHandle
           key={selectedId}
           anchor={getHandleAnchor(scene, selectedItem, direction)}
+          isOnNode={isNode(selectedItem)}
           origin={origin}
           liveCamera={liveCamera}
           onPress={onAddHandlePress}

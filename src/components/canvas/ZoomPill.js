@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { RADII, SHADOWS, TOUCH_TARGET_SIZE } from '../../constants/dimensions';
+import { StyleSheet } from 'react-native';
+import { TOUCH_TARGET_SIZE } from '../../constants/dimensions';
 import { MAX_FONT_SCALE } from '../../constants/fonts';
-import { createThemedStyles } from '../../context/ThemeContext';
 import { Icon } from '../common/Icon';
+import { usePillStyles } from '../common/Pill';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
@@ -13,7 +14,7 @@ export const ZOOM_PILL_INSET = MARGIN + TOUCH_TARGET_SIZE;
 /** Shows the zoom level, and fits the diagram when pressed. */
 export function ZoomPill({ scale, onPress }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const pillStyles = usePillStyles();
   const zoomLevel = t('canvas.zoomLevel', {
     percent: Math.max(1, Math.round(scale * 100)),
   });
@@ -23,12 +24,13 @@ export function ZoomPill({ scale, onPress }) {
       aria-label={t('canvas.fitToScreen')}
       aria-valuetext={zoomLevel}
       onPress={onPress}
-      style={styles.pill}
+      style={[pillStyles.pill, styles.position]}
     >
       <Text
         variant="labelBold"
         color="controlFill"
         maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        style={styles.zoomLevel}
       >
         {zoomLevel}
       </Text>
@@ -37,19 +39,7 @@ export function ZoomPill({ scale, onPress }) {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  pill: {
-    position: 'absolute',
-    top: MARGIN,
-    right: MARGIN,
-    height: TOUCH_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingLeft: 16,
-    paddingRight: 12,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.surfaceBackground,
-    boxShadow: SHADOWS.card,
-  },
-}));
+const styles = StyleSheet.create({
+  position: { position: 'absolute', top: MARGIN, right: MARGIN },
+  zoomLevel: { marginHorizontal: 3 },
+});

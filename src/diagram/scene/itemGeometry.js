@@ -18,12 +18,19 @@ export function listSegments(points) {
   });
 }
 
-/** Returns the middle of an edge's longest segment. */
-export function getEdgeMidpoint({ points }) {
-  const { start, end } = listSegments(points).reduce((longest, segment) =>
+export function getSegmentMidpoint({ start, end }) {
+  return { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
+}
+
+function findLongestSegment(points) {
+  return listSegments(points).reduce((longest, segment) =>
     segment.length > longest.length ? segment : longest,
   );
-  return { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
+}
+
+/** Returns the middle of an edge's longest segment. */
+export function getEdgeMidpoint({ points }) {
+  return getSegmentMidpoint(findLongestSegment(points));
 }
 
 /** Returns the part of an item to bring into view: a node, a container's header or an edge's label. */
@@ -34,13 +41,27 @@ export function getFocusFrame(item) {
   return item.labelFrame ?? { ...getEdgeMidpoint(item), width: 0, height: 0 };
 }
 
+/** The handle sits beside an edge, opposite its label, and leaves both free to be tapped. */
+function getEdgeHandleAnchor({ points, labelFrame }) {
+  const segment = findLongestSegment(points);
+  const { start, end, length } = segment;
+  const { x, y } = getSegmentMidpoint(segment);
+  const normalX = (end.y - start.y) / (length || 1);
+  const normalY = (start.x - end.x) / (length || 1);
+  const label = labelFrame && getCenter(labelFrame);
+  const isTowardLabel =
+    label && (label.x - x) * normalX + (label.y - y) * normalY > 0;
+  const sign = isTowardLabel ? -1 : 1;
+  return { x, y, normalX: sign * normalX, normalY: sign * normalY, depth: 0 };
+}
+
 /**
  * Returns { x, y, normalX, normalY, depth }: the point where the add handle attaches, the unit
  * vector that points away from the item there, and the distance back to the item's center.
  */
 export function getHandleAnchor(scene, item, direction) {
   if (item.kind !== 'object') {
-    return { ...getEdgeMidpoint(item), normalX: 0, normalY: 0, depth: 0 };
+    return getEdgeHandleAnchor(item);
   }
   const frame = item.isContainer ? getHeaderFrame(item) : item.frame;
   const isHorizontal = item.isContainer

@@ -10,6 +10,8 @@ import { drawItem } from './drawItem';
 
 /** Below this scale, labels and markers are too small to see. */
 export const MIN_DETAIL_SCALE = 0.1;
+// Below this scale labels cannot be read, so drawing only some of them would just look uneven.
+const MIN_READABLE_SCALE = 0.3;
 // Of 1,500 SVG elements, the rest is kept for silhouettes, the selection and the background.
 const ELEMENT_BUDGET = 1400;
 const MIN_SCREEN_STROKE_WIDTH = 0.5;
@@ -29,13 +31,9 @@ function countElements(item) {
   return elementCountCache.get(measurement);
 }
 
-/**
- * Splits `items` into { detailedItems, simplifiedItems }, each in paint order. Items are drawn in
- * detail outward from `center` until the element budget is spent.
- */
-export function splitByDetail(items, center, scale) {
-  const candidates = items
-    .filter(item => item.isContainer || scale >= MIN_DETAIL_SCALE)
+/** Returns as many of `items` as the element budget allows, outward from `center`. */
+function takeWithinBudget(items, center) {
+  const rankedItems = items
     .map(item => {
       const { x, y } = getCenter(item.bounds);
       const distance = Math.max(
@@ -45,15 +43,34 @@ export function splitByDetail(items, center, scale) {
       return { item, distance };
     })
     .sort((a, b) => a.distance - b.distance);
-  const detailedItems = new Set();
+  const takenItems = new Set();
   let elementCount = 0;
-  for (const { item } of candidates) {
+  for (const { item } of rankedItems) {
     elementCount += countElements(item);
     if (elementCount > ELEMENT_BUDGET) {
       break;
     }
-    detailedItems.add(item);
+    takenItems.add(item);
   }
+  return takenItems;
+}
+
+function chooseDetailedItems(items, center, scale) {
+  if (scale >= MIN_DETAIL_SCALE) {
+    const takenItems = takeWithinBudget(items, center);
+    if (takenItems.size === items.length || scale >= MIN_READABLE_SCALE) {
+      return takenItems;
+    }
+  }
+  return takeWithinBudget(
+    items.filter(({ isContainer }) => isContainer),
+    center,
+  );
+}
+
+/** Splits `items` into { detailedItems, simplifiedItems }, each in paint order. */
+export function splitByDetail(items, center, scale) {
+  const detailedItems = chooseDetailedItems(items, center, scale);
   return {
     detailedItems: items.filter(item => detailedItems.has(item)),
     simplifiedItems: items.filter(item => !detailedItems.has(item)),

@@ -7,7 +7,11 @@ import {
   buildRectanglePath,
   formatPoint,
 } from '../shapes/paths';
-import { getEdgeMidpoint, listSegments } from './itemGeometry';
+import {
+  getEdgeMidpoint,
+  getSegmentMidpoint,
+  listSegments,
+} from './itemGeometry';
 
 const CORNER_RADII = { node: 9, container: 4 };
 const BADGE_RADIUS = 9;
@@ -50,10 +54,12 @@ function inflatePolygon(points, distance) {
   });
 }
 
-/** Returns a path at `gap` around an object, or along an edge. */
+/** Returns a path at `gap` around an object, or along an edge and its markers. */
 export function buildRingPath(item, gap) {
   if (item.points) {
-    return drawEdge(item.points, item.measurement.style)[0].d;
+    return drawEdge(item.points, item.measurement.style)
+      .map(({ d }) => d)
+      .join('');
   }
   const outline = getSceneOutline(item);
   return outline
@@ -64,25 +70,19 @@ export function buildRingPath(item, gap) {
       );
 }
 
-/** A badge sits on the middle of an edge, or on an object's outline nearest to its top right corner. */
+/** A badge sits on the middle of an edge, or on an object's outline nearest to its top left corner. */
 function getBadgeCenter(item) {
   if (item.points) {
     return getEdgeMidpoint(item);
   }
-  const corner = {
-    x: item.frame.x + item.frame.width - 2,
-    y: item.frame.y + 2,
-  };
+  const corner = { x: item.frame.x - 1, y: item.frame.y - 1 };
   const outline = getSceneOutline(item);
   if (!outline) {
     return corner;
   }
   const measureDistance = ({ x, y }) => Math.hypot(x - corner.x, y - corner.y);
   return listSegments([...outline, outline[0]])
-    .flatMap(({ start, end }) => [
-      start,
-      getEdgeMidpoint({ points: [start, end] }),
-    ])
+    .flatMap(side => [side.start, getSegmentMidpoint(side)])
     .reduce((nearest, point) =>
       measureDistance(point) < measureDistance(nearest) ? point : nearest,
     );

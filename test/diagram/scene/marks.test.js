@@ -13,6 +13,22 @@ describe('add handle', () => {
     );
   });
 
+  it('is on the side of an edge that its label leaves free', () => {
+    const edge = {
+      kind: 'edge',
+      points: [
+        { x: 50, y: 0 },
+        { x: 50, y: 80 },
+      ],
+      labelFrame: { x: 56, y: 10, width: 24, height: 17 },
+    };
+    expect(getHandleAnchor(null, edge, 'down')).toMatchObject({
+      x: 50,
+      y: 40,
+      normalX: -1,
+    });
+  });
+
   it('is on the left of a topic in the left half of a mind map', () => {
     const scene = createTestScene({
       type: 'mindMap',

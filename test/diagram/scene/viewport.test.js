@@ -88,10 +88,22 @@ describe('level of detail', () => {
     ]);
   });
 
-  it('simplifies every node below 10%', () => {
-    expect(splitByDetail(items, ORIGIN, 0.09).simplifiedItems).toHaveLength(
+  it.each([
+    ['none of a few items', 10, 0.2, 0],
+    [
+      'all items when they exceed the budget at an unreadable zoom',
       1000,
+      0.2,
+      1000,
+    ],
+    ['even a few items below 10 percent', 10, 0.09, 10],
+  ])('simplifies %s', (_, itemCount, scale, expectedCount) => {
+    const { simplifiedItems } = splitByDetail(
+      items.slice(0, itemCount),
+      ORIGIN,
+      scale,
     );
+    expect(simplifiedItems).toHaveLength(expectedCount);
   });
 
   it('merges objects of one color into one path', () => {
