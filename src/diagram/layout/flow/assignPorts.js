@@ -1,4 +1,5 @@
 import { SEGMENT_LABEL_GAP } from './labelAnchors';
+import { getEndLabel } from './terminals';
 
 const MAX_PORT_PITCH = 20;
 const MIN_PORT_PITCH = 4;
@@ -22,7 +23,7 @@ function getSortKey(port, side) {
   if (port.straightSpan) {
     return 0;
   }
-  const { indices, spans } = port.edges[0].route;
+  const { indices, spans } = port.edge.route;
   const last = spans.length - 1;
   const bendLine = spans[port.isSource ? 1 : last - 1].line;
   const turn = indices[port.isSource ? 3 : last - 1] - side.line.index;
@@ -34,9 +35,9 @@ function createPortSlot(port, side) {
   return {
     boundary: null,
     ports: [port],
-    label: port.label,
+    label: getEndLabel(port.edge, port.isSource),
     sortKey: getSortKey(port, side),
-    index: (port.straightSpan?.edge ?? port.edges[0]).index,
+    index: (port.straightSpan?.edge ?? port.edge).index,
     offset: 0,
   };
 }
@@ -101,7 +102,7 @@ function getSlotDistance(side, slots, index) {
   const [slot, next] = [slots[index], slots[index + 1]];
   if (slot.sortKey === 0 && next.sortKey === 0) {
     // Both ends of two straight edges must agree on their distance.
-    const [span] = side.straightSpans;
+    const span = slot.ports[0].straightSpan;
     return Math.min(span.side.portPitch, span.oppositeSide.portPitch);
   }
   const radii = getSlotRadius(slot) + getSlotRadius(next);
@@ -143,7 +144,7 @@ function findCenterOffset(slots) {
     );
   }
   const flowSlots = slots.filter(
-    ({ boundary, ports }) => !boundary && ports[0].edges[0].role === 'flow',
+    ({ boundary, ports }) => !boundary && ports[0].edge.role === 'flow',
   );
   if (flowSlots.length === 1) {
     return flowSlots[0].offset;

@@ -34,6 +34,9 @@ function placePath(first, entryEdge, side) {
       placeRun(run, runEntryEdge, side);
       run = [];
       runEntryEdge = mainExit;
+    } else if (mainExit) {
+      mainExit.isInsideRun =
+        mainExit.source === node && mainExit.target === next;
     }
     node = next?.isClaimed ? null : next;
   }

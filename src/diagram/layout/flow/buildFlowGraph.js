@@ -119,6 +119,7 @@ function createEdge(input, index, nodesById, isTransposed) {
       occupiesCells(tail) &&
       occupiesCells(head),
     isForward: false,
+    isInsideRun: false,
     isDuplicate: false,
     route: null,
     placedLabel: null,

@@ -1,6 +1,9 @@
+import { FACING, checkPortSegment } from './checkPortSegment';
 import { BLOCK_SIZE, createSpan, indexSpan, isChannel } from './gridLines';
-import { FACING, checkPortSegment, getTurn, sharesPort } from './routeCost';
-import { DOWN, RIGHT, LEFT, getEndLabel, getSideKey } from './terminals';
+import { getTurn, sharesPort } from './routeCost';
+import { DOWN, RIGHT, LEFT, getSideKey } from './terminals';
+
+const NO_PORTS = Object.freeze([]);
 
 /** Returns the side of `node` at a grid point, and creates it on first use. */
 export function getSide(grid, node, x, y, heading) {
@@ -15,11 +18,10 @@ export function getSide(grid, node, x, y, heading) {
       sign,
       line: isHorizontal ? grid.yLines[y] : grid.xLines[x],
       crossLine: isHorizontal ? grid.xLines[x] : grid.yLines[y],
+      hasBoundaries: false,
       // The farthest grid index that a segment from this side reaches.
       reach: (isHorizontal ? x : y) + sign,
-      ports: [],
-      straightSpans: [],
-      hasBoundaries: false,
+      ports: NO_PORTS,
       portPitch: 0,
       firstOffset: null,
     };
@@ -36,20 +38,21 @@ function attachToPort(grid, edge, terminal, isStraight) {
   const { node, x, y, heading, isSource } = terminal;
   terminal.side ??= getSide(grid, node.host ?? node, x, y, heading);
   if (terminal.port && !(isStraight && terminal.port.straightSpan)) {
-    terminal.port.edges.push(edge);
+    terminal.port.isShared = true;
     return;
   }
   terminal.port = {
     node,
     isSource,
-    edges: [edge],
-    label: getEndLabel(edge, isSource),
+    edge,
+    isShared: false,
     // The segment of the edges that bend, and that of the one that does not.
     span: null,
     straightSpan: null,
     offset: 0,
   };
-  terminal.side.ports.push(terminal.port);
+  const { side, port } = terminal;
+  side.ports = side.ports === NO_PORTS ? [port] : side.ports.concat(port);
 }
 
 /** Extends `span` to cover `min` to `max`, and counts `edge` as one of its edges. */
@@ -75,8 +78,7 @@ function createStraightSpan({ source, target }, line, min, max) {
   span.oppositeSide = target.side;
   source.port.straightSpan = span;
   target.port.straightSpan = span;
-  source.side.straightSpans.push(span);
-  target.side.straightSpans.push(span);
+
   return span;
 }
 
@@ -152,8 +154,9 @@ export function commitRoute(grid, edge, route) {
   const isStraight = lastIndex === 0;
   attachToPort(grid, edge, source, isStraight);
   attachToPort(grid, edge, target, isStraight);
-  const sourcePin = computePin(grid, source, indices[2]);
-  const targetPin = computePin(grid, target, indices[lastIndex]);
+  const sourcePin = lastIndex > 0 ? computePin(grid, source, indices[2]) : 0;
+  const targetPin =
+    lastIndex > 0 ? computePin(grid, target, indices[lastIndex]) : 0;
 
   route.spans = [];
   let { isHorizontal } = source;

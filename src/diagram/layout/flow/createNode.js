@@ -76,8 +76,7 @@ export function createNode(input, index, isTransposed) {
     bottom: 0,
     inset: 0,
 
-    // Set by routeEdges and placeLabels.
-    sides: [],
+    // Set by assignPorts and placeLabels.
     offset: 0,
     placedLabel: null,
   };

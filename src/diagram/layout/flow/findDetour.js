@@ -1,4 +1,5 @@
 import { isChannel } from './gridLines';
+import { createRoute } from './routeTemplates';
 import { containsGridPoint, createDetourTerminal } from './terminals';
 
 function sortUnique(values) {
@@ -93,5 +94,5 @@ export function findDetour(search, { cellNodes }) {
     channels.unshift(point.isNextHorizontal ? point.y : point.x);
   }
   const indices = [source.y, source.x, ...channels, target.x, target.y];
-  return { source, target, indices, spans: null };
+  return createRoute({ source, target }, indices);
 }

@@ -1,6 +1,6 @@
 import { SPACING } from '../spacing';
 import { getPointKey, listSpansAt } from './gridLines';
-import { DOWN, LEFT, RIGHT, UP, getSideKey } from './terminals';
+import { HEADINGS, getSideKey } from './terminals';
 
 /*
  * A label keeps a fixed offset from its anchor, the intersection of two final
@@ -50,7 +50,7 @@ function listCellBoxes(grid, node, x, y) {
       ),
     ),
   );
-  [RIGHT, DOWN, LEFT, UP].forEach(heading => {
+  HEADINGS.forEach(heading => {
     const side = grid.sides.get(getSideKey(grid, x, y, heading));
     for (let index = 0; side && index < side.ports.length; index++) {
       boxes.push(

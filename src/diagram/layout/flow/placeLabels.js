@@ -93,7 +93,7 @@ function createPoolExitRay(grid, { source, route }) {
 }
 
 function isPortShared({ port }) {
-  return port !== null && port.edges.length > 1;
+  return port !== null && port.isShared;
 }
 
 /** Finds the first part of the route that belongs to `edge` alone. */

@@ -22,6 +22,12 @@ function hasOtherForwardEdge(node, edge) {
 /** Predicts the slot in which the forward edge `edge` changes rows. */
 function predictBendSlot(edge) {
   const { tail, head } = edge;
+  if (edge.target.scope !== head.scope) {
+    return getSlot(head.column) - 1;
+  }
+  if (edge.source.scope !== tail.scope) {
+    return getSlot(tail.lastColumn) + 1;
+  }
   const isSplit = hasOtherForwardEdge(tail, edge);
   if (edge.source.host || (tail.isGateway && isSplit)) {
     return getSlot(tail.lastColumn);
@@ -39,7 +45,16 @@ export function getRelativeRow(node, other) {
   if (other.bandIndex !== node.bandIndex) {
     return (other.bandIndex - node.bandIndex) * Infinity;
   }
-  return other.isPlaced ? other.row : null;
+  let row = 0;
+  let ancestor = other.host ?? other;
+  for (
+    ;
+    ancestor.depth > node.depth && ancestor.isPlaced;
+    ancestor = ancestor.parent
+  ) {
+    row += ancestor.row;
+  }
+  return ancestor.isPlaced ? ancestor.row + row : null;
 }
 
 /** Lists the cells below `host` that must stay free for the handlers of its boundary nodes. */
@@ -88,7 +103,10 @@ function describeRun(run) {
     for (let index = 0; index < node.edges.length; index++) {
       const edge = node.edges[index];
       const isOutgoing = edge.tail === node;
-      const otherRow = getRelativeRow(node, isOutgoing ? edge.head : edge.tail);
+      const otherRow = getRelativeRow(
+        node,
+        isOutgoing ? edge.target : edge.source,
+      );
       const extendsLine = node === (isOutgoing ? last : first);
       if (otherRow === null && !extendsLine) {
         continue;
@@ -169,14 +187,14 @@ export function placeRun(run, entryEdge, side) {
   const shape = describeRun(run);
   const hasLocalEntry = entryEdge?.tail.parent === parent;
   const anchorRow = hasLocalEntry
-    ? entryEdge.tail.row
+    ? getRelativeRow(run[0], entryEdge.source)
     : shape.connectors.find(({ otherRow }) => Number.isFinite(otherRow))
         ?.otherRow;
 
   let row;
   if (!entryEdge && anchorRow === undefined) {
     row = findOuterRow(occupancy, shape.blocks, 0, 1);
-  } else if (hasLocalEntry && entryEdge.source.host) {
+  } else if (hasLocalEntry && entryEdge.source.host === entryEdge.tail) {
     row = selectRow(
       occupancy,
       shape,

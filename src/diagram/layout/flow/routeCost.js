@@ -1,4 +1,5 @@
-import { BLOCK_SIZE, getPointKey, isChannel } from './gridLines';
+import { BLOCKED, FACING, FREE, checkPortSegment } from './checkPortSegment';
+import { BLOCK_SIZE, isChannel } from './gridLines';
 import { containsGridPoint } from './terminals';
 
 /*
@@ -14,72 +15,12 @@ export const COST = {
   backtrackStep: 4,
   flowCrossing: 32,
   attachmentCrossing: 12,
-  frameCrossing: 1,
+  needlessBorderCrossing: 1,
   extraTrack: 1,
   facingPort: 3,
   messageInsidePool: 3,
   foreignPool: 60,
 };
-
-export const FREE = 0;
-/** The segment ends in a channel where another ends from the opposite direction. */
-export const FACING = 1;
-export const BLOCKED = 2;
-
-function isAttachedTo(span, side) {
-  return side !== null && (span.side === side || span.oppositeSide === side);
-}
-
-/**
- * Checks the segment that leaves `terminal` along a cell line and stops at
- * `end`. `farTerminal` is the terminal at `end` if the route is straight.
- */
-export function checkPortSegment(grid, terminal, end, farTerminal) {
-  const { side, sign, lineIndex, isHorizontal } = terminal;
-  if (isChannel(lineIndex)) {
-    return FREE;
-  }
-  // Before its reach, the line already belongs to the side.
-  const reach = side ? side.reach : terminal.position + sign;
-  const last = farTerminal ? end - sign : end;
-  const first = (last - reach) * sign > 0 ? reach : last;
-  const min = sign > 0 ? first : last;
-  const max = sign > 0 ? last : first;
-  for (let index = isChannel(min) ? min + 1 : min; index <= max; index += 2) {
-    const key = isHorizontal
-      ? getPointKey(grid, index, lineIndex)
-      : getPointKey(grid, lineIndex, index);
-    if (grid.cells.has(key)) {
-      return BLOCKED;
-    }
-  }
-
-  const { blocks } = (isHorizontal ? grid.yLines : grid.xLines)[lineIndex];
-  const farSide = farTerminal ? farTerminal.side : null;
-  let status = FREE;
-  for (
-    let block = Math.floor(min / BLOCK_SIZE);
-    blocks !== null && block * BLOCK_SIZE <= max;
-    block++
-  ) {
-    const spans = blocks[block];
-    for (let index = 0; spans !== null && index < spans.length; index++) {
-      const span = spans[index];
-      if (
-        span.start <= max &&
-        span.end >= min &&
-        !isAttachedTo(span, side) &&
-        !isAttachedTo(span, farSide)
-      ) {
-        if (!isChannel(end) || (sign > 0 ? span.start : span.end) !== end) {
-          return BLOCKED;
-        }
-        status = FACING;
-      }
-    }
-  }
-  return status;
-}
 
 function containsTerminal(frame, { x, y, sign, isHorizontal }) {
   return isHorizontal
@@ -87,13 +28,16 @@ function containsTerminal(frame, { x, y, sign, isHorizontal }) {
     : containsGridPoint(frame, x, y + sign);
 }
 
-/** Whether a route between two terminals must go around `frame`. */
-export function isObstacle(frame, source, target) {
-  return (
-    !frame.isBand &&
-    frame.role !== 'overlay' &&
-    containsTerminal(frame, source) === containsTerminal(frame, target)
-  );
+/** Returns the cost of crossing the border of `frame` that lies on line `borderIndex`. */
+function getBorderCost({ source, target }, frame, borderIndex) {
+  if (frame.isBand) {
+    const isBetweenEnds = borderIndex < source.y !== borderIndex < target.y;
+    return isBetweenEnds ? 0 : COST.needlessBorderCrossing;
+  }
+  if (containsTerminal(frame, source) !== containsTerminal(frame, target)) {
+    return 0;
+  }
+  return frame.role === 'overlay' ? COST.needlessBorderCrossing : Infinity;
 }
 
 function getCrossingCost(edge, span) {
@@ -115,15 +59,13 @@ function sumCrossingCosts(search, crossLines, lineIndex, min, max, maxCost) {
       if (span.start < lineIndex && span.end > lineIndex) {
         if (span.frame === null) {
           cost += getCrossingCost(search.edge, span);
-        } else if (isObstacle(span.frame, search.source, search.target)) {
-          cost = Infinity;
         } else {
-          cost += COST.frameCrossing;
+          cost += getBorderCost(search, span.frame, position);
         }
       }
     }
   }
-  search.workCount += position - min;
+  search.remainingWorkCount -= position - min;
   return cost;
 }
 
@@ -173,7 +115,7 @@ function sumTrackCosts(search, { blocks }, indices, segmentIndex, min, max) {
     for (let index = 0; spans !== null && index < spans.length; index++) {
       const span = spans[index];
       const isFirstVisit = span.start >= blockStart || min >= blockStart;
-      search.workCount++;
+      search.remainingWorkCount--;
       if (
         isFirstVisit &&
         span.start <= max &&
@@ -218,22 +160,25 @@ function getLengthCost({ source, target }, indices) {
   );
 }
 
+function checkTerminal(grid, terminal, end) {
+  const status = checkPortSegment(grid, terminal, end, null);
+  if (status === BLOCKED) {
+    terminal.blockedLength = Math.abs(end - terminal.position);
+  }
+  return status;
+}
+
 function getPortCost({ grid, source, target }, indices) {
   const segmentCount = indices.length - 2;
   if (segmentCount === 1) {
     const status = checkPortSegment(grid, source, target.position, target);
     return status === FREE ? 0 : Infinity;
   }
-  const sourceStatus = checkPortSegment(grid, source, indices[2], null);
+  const sourceStatus = checkTerminal(grid, source, indices[2]);
   if (sourceStatus === BLOCKED) {
     return Infinity;
   }
-  const targetStatus = checkPortSegment(
-    grid,
-    target,
-    indices[segmentCount - 1],
-    null,
-  );
+  const targetStatus = checkTerminal(grid, target, indices[segmentCount - 1]);
   // One track cannot lie both before and after the tracks that it faces.
   const isTrackCyclic =
     segmentCount === 3 &&

@@ -1,13 +1,23 @@
 import { commitRoute, getSide } from './commitRoute';
 import { findDetour } from './findDetour';
-import { createSearch, findRoute, tryStraightRoute } from './findRoute';
+import { createSearch, findRoute } from './findRoute';
+import {
+  createRoute,
+  listStraightIndices,
+  tryStraightRoute,
+} from './routeTemplates';
 import { DOWN, LEFT, RIGHT, UP, createTerminal } from './terminals';
 
 function routeStraight(flowGraph, grid, edge, sourceHeading, targetHeading) {
-  const search = createSearch(grid, edge, flowGraph.isProcess);
+  const search = createSearch(flowGraph, grid, edge);
   search.source = createTerminal(search, true, sourceHeading);
   search.target = createTerminal(search, false, targetHeading);
-  tryStraightRoute(search);
+  if (edge.isInsideRun) {
+    // assignRows has reserved the cells between the two nodes.
+    search.route = createRoute(search, listStraightIndices(search));
+  } else {
+    tryStraightRoute(search);
+  }
   if (search.route) {
     commitRoute(grid, edge, search.route);
   }
@@ -69,7 +79,7 @@ export function* routeEdges(flowGraph, grid) {
       a.edge.index - b.edge.index,
   );
   for (const { edge } of pending) {
-    const search = createSearch(grid, edge, flowGraph.isProcess);
+    const search = createSearch(flowGraph, grid, edge);
     commitRoute(grid, edge, findRoute(search) ?? findDetour(search, flowGraph));
     yield;
   }

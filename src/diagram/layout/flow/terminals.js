@@ -10,16 +10,16 @@ export const RIGHT = 0;
 export const DOWN = 1;
 export const LEFT = 2;
 export const UP = 3;
-const HEADINGS = [RIGHT, DOWN, LEFT, UP];
+export const HEADINGS = [RIGHT, DOWN, LEFT, UP];
 
-/** The cost of each heading, in the order of HEADINGS. One bend costs 10. */
+/** The cost of each heading, in the order of HEADINGS, or null if it is never used. One bend costs 10. */
 const HEADING_COSTS = {
-  stepExit: [0, 12, 40, 12],
-  stepEntry: [40, 12, 0, 12],
-  gatewayExit: [0, 0, 40, 0],
-  gatewayEntry: [40, 1, 0, 1],
-  barExit: [0, 200, 100, 200],
-  barEntry: [100, 200, 0, 200],
+  stepExit: [0, 12, null, 12],
+  stepEntry: [null, 12, 0, 12],
+  gatewayExit: [0, 0, null, 0],
+  gatewayEntry: [null, 1, 0, 1],
+  barExit: [0, null, null, null],
+  barEntry: [null, null, 0, null],
   loopExit: [4, 0, 6, 0],
   loopEntry: [12, 0, 4, 0],
   selfLoopExit: [0, 15, 15, 15],
@@ -81,9 +81,9 @@ function findSharedPort({ edge, isProcess }, node, isSource, side) {
     if (
       port.node === node &&
       port.isSource === isSource &&
-      port.edges[0].role === edge.role &&
-      port.edges[0].isReversed === edge.isReversed &&
-      !port.label
+      port.edge.role === edge.role &&
+      port.edge.isReversed === edge.isReversed &&
+      !getEndLabel(port.edge, isSource)
     ) {
       return port;
     }
@@ -126,10 +126,12 @@ function createTerminalAt(search, isSource, x, y, heading) {
     position: isHorizontal ? x : y,
     side,
     port: side && findSharedPort(search, node, isSource, side),
-    cost: getHeadingCosts(edge, node, isSource)[heading],
+    cost: 0,
+    // The shortest length at which a segment from here was found blocked.
+    blockedLength: Infinity,
   };
   if (side) {
-    terminal.cost += getOccupiedSideCost(edge, terminal);
+    terminal.cost = getOccupiedSideCost(edge, terminal);
   }
   return terminal;
 }
@@ -199,7 +201,16 @@ export function listTerminals(search, isSource) {
   if (node.isBand || (node.isFrame && enclosesNode(node, other))) {
     return listBorderTerminals(search, isSource, node, other);
   }
-  return HEADINGS.map(heading => createTerminal(search, isSource, heading));
+  const costs = getHeadingCosts(search.edge, node, isSource);
+  const terminals = [];
+  for (let heading = RIGHT; heading <= UP; heading++) {
+    if (costs[heading] !== null) {
+      const terminal = createTerminal(search, isSource, heading);
+      terminal.cost += costs[heading];
+      terminals.push(terminal);
+    }
+  }
+  return terminals;
 }
 
 /** Creates a terminal that heads down into a channel which no other edge can block. */
