@@ -9,8 +9,10 @@ import {
 import { getCanvas, getElement, tapElement } from '../helpers/canvas';
 import { expect, test } from '../helpers/fixtures';
 
-async function startFlowChart(page) {
-  await openApp(page, { bundles: [createTestBundle({ diagrams: [{}] })] });
+async function startDiagram(page, type) {
+  await openApp(page, {
+    bundles: [createTestBundle({ diagrams: [{ type }] })],
+  });
   await openScreen(page, 'Editor', { diagramId: 'diagram' });
   await tapControl(page, 'Begin with “Start”');
   await expect(getControl(page, 'Label', 'textbox')).toBeFocused();
@@ -26,7 +28,7 @@ async function expectLabels(page, labels) {
 test('types a flow with a decision and lanes, and finds it after a restart', async ({
   page,
 }) => {
-  await startFlowChart(page);
+  await startDiagram(page, 'flowChart');
   // Keys go to whichever element has the focus, so a lost focus loses text.
   await tapControl(page, 'Who');
   await page.keyboard.type(
@@ -66,7 +68,7 @@ test('types a flow with a decision and lanes, and finds it after a restart', asy
 test('corrects a flow by renaming, deleting and reconnecting', async ({
   page,
 }) => {
-  await startFlowChart(page);
+  await startDiagram(page, 'flowChart');
   await page.keyboard.type('Order\nChekc\nWait\nShip\n\n');
   await tapControl(page, 'Fit to screen');
   await tapElement(page, 'Wait');
@@ -75,8 +77,34 @@ test('corrects a flow by renaming, deleting and reconnecting', async ({
   await tapElement(page, 'Chekc');
   await tapElement(page, 'Chekc');
   await expect(getControl(page, 'Label', 'textbox')).toBeFocused();
-  await getControl(page, 'Label', 'textbox').fill('Check');
+  await page.keyboard.type('Check');
   await tapControl(page, 'Done');
   await expectLabels(page, ['Order', 'Check', 'Ship']);
   await expect(getCanvas(page).getByTestId(/^canvas-item-/)).toHaveCount(5);
+});
+
+test('adds a timeout and a customer pool to a BPMN process', async ({
+  page,
+}) => {
+  await startDiagram(page, 'bpmnCollaboration');
+  await tapControl(page, 'Who');
+  await page.keyboard.type('Service\nComplaint\nAsk back');
+  await tapControl(page, 'Done');
+  await tapControl(page, 'All elements');
+  await getControl(page, 'Search elements', 'textbox').fill('boundary timer');
+  await page.getByRole('button', { name: /timer/i }).tap();
+  await expect(getControl(page, 'Label', 'textbox')).toBeFocused();
+  await page.keyboard.type('5 days\nRemind');
+  await tapControl(page, 'Done');
+  await tapControl(page, 'Add Pool');
+  await page.keyboard.type('Customer');
+  await tapControl(page, 'Done');
+  await tapControl(page, 'Connect');
+  await tapControl(page, 'Fit to screen');
+  await tapElement(page, 'Ask back');
+
+  await expect(
+    getControl(page, 'Actions for Message flow', 'toolbar'),
+  ).toBeVisible();
+  await expectLabels(page, ['Service', 'Customer', '5 days', 'Remind']);
 });

@@ -65,6 +65,14 @@ test('label bar', async ({ page, t }) => {
   await captureScreen(page, 'editor-branch');
 });
 
+test('label bar in a tree', async ({ page, t }) => {
+  const objects = [{ id: 'root', objectType: 'mindNode', label: 'Launch' }];
+  await openEditor(page, { type: 'mindMap', objects });
+  await tapControl(page, t('editor.actions.addNext'));
+  await page.keyboard.type('Budget\nTeam');
+  await captureScreen(page, 'editor-tree');
+});
+
 test('lane choice', async ({ page, t }) => {
   await openEditor(page, findExample('flowChart'));
   await tapControl(
@@ -127,6 +135,7 @@ test('edge type choice', async ({ page, t }) => {
   await openEditor(page, { type: 'umlClass', objects }, 'Card');
   await tapControl(page, t('editor.actions.connect'));
   await tapElement(page, 'Payment');
+  await getControl(page, t('editor.target.edgeTypeTitle'), 'heading').waitFor();
   await captureScreen(page, 'editor-edge-types');
 });
 

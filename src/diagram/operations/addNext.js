@@ -1,4 +1,5 @@
 import { createObject } from '../model/entities';
+import { listChildren } from '../model/queries';
 import { getObjectType } from '../notations/registry';
 import {
   addAttachment,
@@ -86,11 +87,23 @@ function addStart(draft, anchor, fields) {
   return start;
 }
 
+/** False for an object that no flow may enter, such as an event subprocess. */
+function canBeEntered(model, { id, parentId }) {
+  return listChildren(model, parentId).some(
+    sibling =>
+      !hasRole(model, sibling, 'attachment') &&
+      canConnect(model, sibling.id, id),
+  );
+}
+
 function addToFlow(draft, anchor, fields) {
   if (hasRole(draft, fields, 'start')) {
     return addStart(draft, anchor, fields);
   }
   const object = placeObject(draft, fields, anchor.parentId);
+  if (!canBeEntered(draft, object)) {
+    return object;
+  }
   if (!hasRole(draft, anchor, 'end')) {
     linkAfter(draft, anchor, object.id);
   } else if (!hasRole(draft, object, 'end')) {

@@ -2,7 +2,12 @@ import { removeEdge, updateObject } from '../model/draft';
 import { listChildren } from '../model/queries';
 import { getObjectType } from '../notations/registry';
 import { linkIntoNetwork } from './linkIntoNetwork';
-import { findMatchingItem, STYLE_KEYS } from './paletteItems';
+import {
+  filterBuiltIn,
+  findMatchingItem,
+  listVariantKeys,
+  STYLE_KEYS,
+} from './paletteItems';
 import { getAcceptingParentId, validateContainment } from './placement';
 import { keepEdgesValid } from './refitEdges';
 import { assertAllowed, findRefusal, RefusalError } from './refusal';
@@ -28,20 +33,16 @@ export function isSameFamily(model, object, fields) {
 /** Keeps the values that the new type also has, except those by which its palette items differ. */
 function convertBuiltIn(model, object, fields) {
   const objectType = getObjectType(model, fields);
-  const variantKeys = getModelNotation(model)
-    .listPaletteItems(model)
-    .filter(item => item.fields.objectType === fields.objectType)
-    .flatMap(item => Object.keys(item.fields.builtIn ?? {}));
+  const variantKeys = listVariantKeys(
+    getModelNotation(model)
+      .listPaletteItems(model)
+      .filter(item => item.fields.objectType === fields.objectType),
+  );
   const isKept = key =>
     !variantKeys.includes(key) &&
     (objectType.fields.some(field => field.key === key) ||
       (key === 'isCollapsed' && objectType.isCollapsible));
-  return {
-    ...Object.fromEntries(
-      Object.entries(object.builtIn).filter(([key]) => isKept(key)),
-    ),
-    ...fields.builtIn,
-  };
+  return { ...filterBuiltIn(object, isKept), ...fields.builtIn };
 }
 
 /** Keeps a style that the user chose, and drops one that came with the previous palette item. */

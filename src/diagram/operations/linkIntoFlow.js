@@ -1,25 +1,35 @@
 // Joins an object that has no flows yet to an existing flow.
 import { changeEdgeEnds } from './changeEdgeEnds';
 import { canConnect, connectObjects, validateEdge } from './connect';
+import { filterBuiltIn, listVariantKeys } from './paletteItems';
 import { RefusalError } from './refusal';
 import {
+  getModelNotation,
   hasRole,
   isFlowEdge,
   listIncomingFlows,
   listOutgoingFlows,
 } from './roles';
 
+/** Returns the fields that decide how `edge` looks, without conditions, multiplicities and the like. */
+function getEdgeStyle(model, edge) {
+  const { edgeType, arrowHead, color } = edge;
+  const keys = listVariantKeys(getModelNotation(model).listEdgeItems(model));
+  const builtIn = filterBuiltIn(edge, key => keys.includes(key));
+  return { edgeType, arrowHead, color, builtIn };
+}
+
 /** `edge` becomes the first half, so a branch keeps its label and position. The second half looks the same. */
 export function splitEdge(draft, edge, objectId) {
   if (!isFlowEdge(draft, edge)) {
     throw new RefusalError('editor.refusals.cannotSplit');
   }
-  const { targetId, edgeType, arrowHead, color } = edge;
+  const { targetId, edgeType } = edge;
   changeEdgeEnds(draft, edge.id, { targetId: objectId });
   if (validateEdge(draft, { sourceId: objectId, targetId, edgeType })) {
     connectObjects(draft, objectId, targetId);
   } else {
-    connectObjects(draft, objectId, targetId, { edgeType, arrowHead, color });
+    connectObjects(draft, objectId, targetId, getEdgeStyle(draft, edge));
   }
 }
 

@@ -2,6 +2,17 @@ import { findBuiltInField, getModelNotation } from './roles';
 
 export const STYLE_KEYS = ['shape', 'color', 'iconId'];
 
+/** Returns the built-in keys by which palette or edge `items` differ. */
+export function listVariantKeys(items) {
+  return items.flatMap(({ fields }) => Object.keys(fields.builtIn ?? {}));
+}
+
+export function filterBuiltIn({ builtIn }, isKeptKey) {
+  return Object.fromEntries(
+    Object.entries(builtIn).filter(([key]) => isKeptKey(key)),
+  );
+}
+
 /** Returns [expected, actual] for each value that `fields` prescribes for `object`. */
 function listComparisons(model, object, fields) {
   return [

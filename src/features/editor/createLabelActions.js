@@ -7,6 +7,7 @@ import { addContinuation } from '../../diagram/operations/continuation';
 import { moveToParent } from '../../diagram/operations/moveToParent';
 import { setLabel } from '../../diagram/operations/setLabel';
 import { findOrCreateLane } from '../../diagram/operations/swimlanes';
+import { indentNode, outdentNode } from '../../diagram/operations/treeLevels';
 import { receiveInputText } from './labelInput';
 
 /** Returns the actions of the label bar's controls. `labeling` is the result of useLabelMode. */
@@ -140,6 +141,10 @@ export function createLabelActions(editor, labeling) {
     chooseType,
     chooseBranchLabel,
     chooseLane: laneId => moveToLane(() => laneId),
+    indentNode: () =>
+      runMergedEdit(draft => indentNode(draft, getMode().elementId)),
+    outdentNode: () =>
+      runMergedEdit(draft => outdentNode(draft, getMode().elementId)),
     toggleLaneField: () =>
       getMode().field === 'lane' ? leaveLaneField() : switchField('lane'),
   };

@@ -20,7 +20,7 @@ export function useEditor(diagramId) {
   const labeling = useLabelMode(editor);
   const labelActions = createLabelActions(editor, labeling);
   const targeting = useTargetMode(editor, labeling);
-  const { getState, updateState } = editor;
+  const { updateState } = editor;
 
   function leaveMode() {
     labelActions.finishLabeling();
@@ -37,7 +37,7 @@ export function useEditor(diagramId) {
 
   /** An `elementId` of null is a tap on the background. */
   function tapElement(elementId) {
-    const { selectedId, labelMode, targetMode } = getState();
+    const { selectedId, labelMode, targetMode } = editor;
     if (targetMode) {
       if (elementId) {
         targeting.chooseTarget(elementId);

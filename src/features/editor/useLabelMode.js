@@ -3,7 +3,7 @@
 // - field: what the input edits: 'label', 'branch' (the label of branchId) or 'lane' (a lane's name)
 // - input: see labelInput.js, and suggestion: the branch label while the input is empty
 // - mergeKey: joins adding and labeling into one undo step
-// - isProvisional: Return added the object and no chip has changed it, so it needs a label to stay
+// - isProvisional: Return added the object and its type and lane are unchanged, so it needs a label to stay
 // - hasDefaultType: the object was just added, with a type that the user did not pick
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -88,7 +88,12 @@ export function useLabelMode(editor) {
         edge => !previousEdges[edge.id] && isBranch(getModel(), edge),
       );
       haptics.playFeedback('add');
-      startLabeling(id, { ...options, branch, mergeKey });
+      startLabeling(id, {
+        ...options,
+        anchorId: branch?.sourceId ?? options.anchorId,
+        branch,
+        mergeKey,
+      });
     }
     return outcome;
   }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 import { isOpenContainer } from '../../diagram/operations/addNext';
 import { canCollapse, setCollapsed } from '../../diagram/operations/collapse';
 import { canAddNext } from '../../diagram/operations/continuation';
@@ -18,9 +18,15 @@ export function useElementActions(editor) {
   const navigation = useNavigation();
   const { model, notation } = editor;
   const showInspector = useInspector(editor.diagramId);
-  const diagrams = useSelector(state =>
-    selectProjectDiagrams(state, model.diagram.projectId),
-  );
+  const store = useStore();
+
+  // Not a subscription: the list changes with each keystroke in any diagram of the project.
+  function canOpenLink(diagramId) {
+    return selectProjectDiagrams(
+      store.getState(),
+      model.diagram.projectId,
+    ).some(({ id }) => id === diagramId);
+  }
 
   function openLink(diagramId) {
     navigation.push('Editor', { diagramId });
@@ -57,7 +63,7 @@ export function useElementActions(editor) {
             setCollapsed(draft, id, !builtIn.isCollapsed),
           ),
       },
-      diagrams.some(diagram => diagram.id === linkedDiagramId) && {
+      canOpenLink(linkedDiagramId) && {
         icon: 'open-in-new',
         label: t('editor.actions.open'),
         onPress: () => openLink(linkedDiagramId),

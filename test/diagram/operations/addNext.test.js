@@ -1,3 +1,4 @@
+import { buildModel } from '../../../src/diagram/model/buildModel';
 import { listEdges } from '../../../src/diagram/model/queries';
 import { addAfter, addNext } from '../../../src/diagram/operations/addNext';
 import {
@@ -110,12 +111,26 @@ describe('in a flow', () => {
     );
   });
 
+  test('adds an object that no flow may enter without an edge', () => {
+    const model = addNewObject(COLLABORATION, 'b', 'bpmnSubprocess', {
+      subprocessType: 'event',
+    });
+    expect([model.objects.new.parentId, model.edges]).toEqual([
+      'sales',
+      COLLABORATION.edges,
+    ]);
+  });
+
   test('refuses an object that cannot follow the selection', () => {
-    expect(() =>
-      addNewObject(COLLABORATION, 'b', 'bpmnSubprocess', {
-        subprocessType: 'event',
-      }),
-    ).toThrow('eventSubprocessFlow');
+    const model = buildDiagram('bpmnCollaboration', {
+      gateway: {
+        objectType: 'bpmnGateway',
+        builtIn: { gatewayType: 'eventBased' },
+      },
+    });
+    expect(() => addNewObject(model, 'gateway', 'bpmnTask')).toThrow(
+      'eventGatewayTarget',
+    );
   });
 });
 
@@ -249,6 +264,27 @@ describe('in a layered diagram', () => {
       ).toEqual(['actor > order', 'actor > new']);
     },
   );
+
+  test('draws both halves of a split edge in its style', () => {
+    const model = buildModel({
+      type: 'nodesEdges',
+      objects: ['a', 'b'].map(id => ({ id, objectType: 'node' })),
+      edges: [
+        {
+          id: 'edge',
+          edgeType: 'edge',
+          sourceId: 'a',
+          targetId: 'b',
+          arrowHead: 'open',
+          builtIn: { isDashed: true },
+        },
+      ],
+    });
+    expect(listEdges(addNewObject(model, 'edge', 'node'))[1]).toMatchObject({
+      arrowHead: 'open',
+      builtIn: { isDashed: true },
+    });
+  });
 
   test('puts a use case into the system boundary', () => {
     expect(

@@ -8,6 +8,7 @@ import {
   hasWarningBadge,
   isElementCentered,
   listCanvasLabels,
+  longPressElement,
   tapBackground,
   tapElement,
 } from '../../helpers/canvas';
@@ -54,6 +55,12 @@ test('a tap on the background clears the selection', async () => {
   expect(getSelectedLabel()).toBeNull();
 });
 
+test('a long press opens the inspector', async () => {
+  await openEditor(THREE_STEPS);
+  await longPressElement('Inspect');
+  expect(queryButton('Change type')).toBeOnTheScreen();
+});
+
 describe('the header', () => {
   test('shows the type and that the diagram is saved', async () => {
     await openEditor();
@@ -90,7 +97,7 @@ test('an edit that could not be saved is reported, and Retry saves it', async ()
   const restoreWrites = failWrites(connection);
   await pressControl('Add Step');
   await enterText('Weigh');
-  expect(screen.getByText('Not saved · Flow chart')).toBeOnTheScreen();
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
   restoreWrites();
   await pressControl('Retry');
   expect(await readObjects()).toMatchObject([{ label: { en: 'Weigh' } }]);

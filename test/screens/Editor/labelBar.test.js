@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
+  areConnected,
   getEdgeLabel,
   getSelectedLabel,
   listCanvasLabels,
@@ -142,6 +143,14 @@ describe('a new branch', () => {
     expect(getEdgeLabel('Unused?', 'Restock')).toBe('Mostly');
   });
 
+  test('leaves its decision selected when it is discarded', async () => {
+    await pressReturn();
+    await pressControl('End');
+    await enterLines('Closed');
+    await pressControl('Done');
+    expect(getSelectedLabel()).toBe('Unused?');
+  });
+
   test('opens with No after the first branch has ended', async () => {
     await pressReturn();
     await pressControl('End');
@@ -187,6 +196,34 @@ describe('the Who chip', () => {
     await openWhoChoices();
     await enterLines('Legal');
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('Pay');
+  });
+});
+
+describe('in a tree', () => {
+  beforeEach(async () => {
+    await openEditor({
+      type: 'mindMap',
+      objects: [{ id: 'root', objectType: 'mindNode', label: 'Plan' }],
+    });
+    await pressControl('Add next');
+    await enterLines('Budget');
+    await pressControl('Indent');
+    await enterLines('Travel');
+  });
+
+  test('Indent makes the node a child of its previous sibling', async () => {
+    await waitFor(() => expect(areConnected('Budget', 'Travel')).toBe(true));
+  });
+
+  test('Outdent makes the node a sibling of its parent', async () => {
+    await pressControl('Outdent');
+    await enterText('Team');
+    await waitFor(() => expect(areConnected('Plan', 'Team')).toBe(true));
+  });
+
+  test('Outdent is disabled where it would make a second root', async () => {
+    await pressControl('Outdent');
+    expect(queryButton('Outdent')).toBeDisabled();
   });
 });
 

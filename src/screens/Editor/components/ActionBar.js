@@ -8,7 +8,7 @@ import { SHADOWS } from '../../../constants/dimensions';
 import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { createThemedStyles } from '../../../context/ThemeContext';
 
-/** Shows the result of listActions. Contextual actions are pills, so that the others keep their positions. */
+/** Shows the result of listActions. Contextual actions are pills, so that the bar fits a phone. */
 export function ActionBar({ name, actions }) {
   const { t } = useTranslation();
   const styles = useStyles();

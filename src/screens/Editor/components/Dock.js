@@ -8,6 +8,9 @@ import { Touchable } from '../../../components/common/Touchable';
 import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { createThemedStyles } from '../../../context/ThemeContext';
 
+// The dock of the smallest phone shows this many items without scrolling.
+const MAX_COUNT_WITHOUT_SHEET = 3;
+
 function DockButton({ caption, isVertical, children, ...props }) {
   const styles = useStyles();
   return (
@@ -66,7 +69,7 @@ export function Dock({ editor, isVertical, onShowAll }) {
           </DockButton>
         ))}
       </ScrollView>
-      {items.length > commonItems.length && (
+      {items.length > MAX_COUNT_WITHOUT_SHEET && (
         <View
           style={[styles.all, isVertical ? styles.allBelow : styles.allBeside]}
         >

@@ -4,6 +4,9 @@ import { Header } from '../../../components/common/Header';
 import { resolveText } from '../../../diagram/model/localizedText';
 import { useWindowClass } from '../../../hooks/useWindowClass';
 
+// In a narrow window a longer subtitle would be cut off before the save status.
+const MAX_NARROW_SUBTITLE_LENGTH = 18;
+
 export function EditorHeader({ editor, diagramActions, isSaved }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -11,6 +14,10 @@ export function EditorHeader({ editor, diagramActions, isSaved }) {
   const { model, notation, languageOrder } = editor;
   const name = resolveText(model.diagram.name, languageOrder);
   const type = t(isWide ? notation.nameKey : notation.shortNameKey);
+  const status = isSaved
+    ? t('editor.header.saved')
+    : t('editor.header.notSaved');
+  const subtitle = `${type} · ${status}`;
   const actions = [
     {
       icon: 'undo',
@@ -59,9 +66,9 @@ export function EditorHeader({ editor, diagramActions, isSaved }) {
       title={name.text}
       isTitleItalic={name.isFallback}
       subtitle={
-        isSaved
-          ? t('editor.header.saved', { type })
-          : t('editor.header.notSaved', { type })
+        isWide || subtitle.length <= MAX_NARROW_SUBTITLE_LENGTH
+          ? subtitle
+          : status
       }
       onBack={() => navigation.goBack()}
       actions={actions.filter(Boolean)}

@@ -32,7 +32,11 @@ export function LabelBar({ editor, isCompact }) {
   const inputRef = useRef(null);
   const { model, labelMode, labelActions } = editor;
   const { field, elementId, input } = labelMode;
-  const [initialInput] = useState(input);
+  // On iOS, autoFocus ignores selectTextOnFocus. The selection is released on focus, so the caret can move.
+  const [initialSelection, setInitialSelection] = useState({
+    start: 0,
+    end: input.text.length,
+  });
   const fieldName = t(FIELD_NAME_KEYS[field]);
   const impliedText = input.text === '' ? getImpliedText(editor) : '';
   const hasNext = Boolean(model.objects[elementId]);
@@ -56,7 +60,8 @@ export function LabelBar({ editor, isCompact }) {
           enterKeyHint={hasNext ? 'next' : 'done'}
           autoComplete="off"
           autoFocus
-          selectTextOnFocus={input === initialInput && input.text !== ''}
+          selection={initialSelection}
+          onFocus={() => setInitialSelection(undefined)}
           style={styles.fill}
           inputStyle={field === 'label' && impliedText && styles.fallback}
         />

@@ -3,63 +3,10 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import { Text } from '../../../components/common/Text';
 import { createThemedStyles } from '../../../context/ThemeContext';
-import { isSameFamily } from '../../../diagram/operations/changeType';
-import { findMatchingItem } from '../../../diagram/operations/paletteItems';
-import {
-  findEnclosing,
-  hasRole,
-  listIncomingFlows,
-} from '../../../diagram/operations/roles';
-import {
-  canChooseLane,
-  listLaneChoices,
-} from '../../../diagram/operations/swimlanes';
+import { findEnclosing } from '../../../diagram/operations/roles';
+import { canChooseLane } from '../../../diagram/operations/swimlanes';
 import { getElementName } from '../../../features/editor/getElementName';
-
-function listTypeChoices(t, { model, notation, labelActions }, object) {
-  const currentItem = findMatchingItem(model, object);
-  const hasPredecessor = listIncomingFlows(model, object.id).length > 0;
-  const items = notation
-    .listPaletteItems(model)
-    .filter(
-      ({ id, isCommon, fields }) =>
-        id === currentItem?.id ||
-        (isCommon &&
-          isSameFamily(model, object, fields) &&
-          !(hasPredecessor && hasRole(model, fields, 'start'))),
-    );
-  return items.map(item => ({
-    id: item.id,
-    label: t(item.nameKey),
-    isSelected: item.id === currentItem?.id,
-    onPress: () => labelActions.chooseType(item),
-  }));
-}
-
-function listBranchChoices(t, { labelMode, labelActions }) {
-  const currentText = labelMode.input.text.trim() || labelMode.suggestion;
-  return [...labelActions.branchAnswers, ''].map(text => ({
-    id: text,
-    label: text || t('editor.labelBar.noLabel'),
-    isSelected: text === currentText,
-    onPress: () => labelActions.chooseBranchLabel(text),
-  }));
-}
-
-function listWhoChoices(t, { model, languageOrder, labelActions }, object) {
-  return listLaneChoices(model, object).map(({ id }) => ({
-    id,
-    label: getElementName(t, model, id, languageOrder),
-    isSelected: id === object.parentId,
-    onPress: () => labelActions.chooseLane(id),
-  }));
-}
-
-const LIST_FUNCTIONS_BY_FIELD = {
-  label: listTypeChoices,
-  branch: listBranchChoices,
-  lane: listWhoChoices,
-};
+import { listLabelChoices } from '../listLabelChoices';
 
 function WhoChip({ editor, object, onPress }) {
   const { t } = useTranslation();
@@ -92,10 +39,12 @@ export function LabelChips({ editor, onChoice, style }) {
   const { model, labelMode, labelActions } = editor;
   const { field, elementId } = labelMode;
   const object = model.objects[elementId];
-  if (!object && field === 'label') {
+  const choices = listLabelChoices(t, editor);
+  const hasWhoChip =
+    field !== 'branch' && object && canChooseLane(model, object);
+  if (choices.length === 0 && !hasWhoChip) {
     return null;
   }
-  const choices = LIST_FUNCTIONS_BY_FIELD[field](t, editor, object);
 
   function applyChoice(action) {
     action();
@@ -125,7 +74,7 @@ export function LabelChips({ editor, onChoice, style }) {
           <Chip key={id} {...chipProps} onPress={() => applyChoice(onPress)} />
         ))}
       </ScrollView>
-      {field !== 'branch' && canChooseLane(model, object) && (
+      {hasWhoChip && (
         <>
           <View style={styles.divider} />
           <WhoChip
