@@ -1,13 +1,9 @@
 import { createExampleBundle } from '../../src/diagram/examples/createExampleBundle';
 import { createFolder } from '../../src/diagram/model/entities';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { getPastTimestamp } from '../../test/helpers/getPastTimestamp';
 
 export const LONG_NAME =
   'Harmonization of the purchase-to-pay processes of all European subsidiaries after the merger in 2027';
-
-const getPastTimestamp = dayCount =>
-  new Date(Date.now() - dayCount * DAY_MS).toISOString();
 
 /** Returns a project with the example's diagrams of `types`, in that order. */
 function createSampleBundle({ types, ageInDays, ...fields }) {

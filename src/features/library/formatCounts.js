@@ -1,3 +1,4 @@
+const NO_BREAK_SPACE = '\u00a0';
 const COUNT_KEYS = {
   folderCount: 'library.folderCount',
   projectCount: 'library.projectCount',
@@ -10,7 +11,9 @@ const COUNT_KEYS = {
 export function formatCounts(t, counts) {
   return Object.entries(COUNT_KEYS)
     .filter(([name]) => counts[name] > 0)
-    .map(([name, key]) => t(key, { count: counts[name] }))
+    .map(([name, key]) =>
+      t(key, { count: counts[name] }).replace(' ', NO_BREAK_SPACE),
+    )
     .join(', ');
 }
 

@@ -87,7 +87,7 @@ export function useItemActions({ onDeleted } = {}) {
       );
       const openCopy = () => navigation.push('Project', { projectId: copy.id });
       showToast({
-        message: t('library.copied', { name: copy.name }),
+        message: t('library.created', { name: copy.name }),
         actions: [{ label: t('library.open'), onPress: openCopy }],
       });
     },

@@ -6,7 +6,7 @@ import { drawPath } from '../../diagram/shapes/primitives';
 
 // The typical size of a thumbnail on screen, and the thinnest stroke at that size.
 const SCREEN_SIZE = { width: 140, height: 90 };
-const MIN_SCREEN_STROKE_WIDTH = 0.8;
+const MIN_SCREEN_STROKE_WIDTH = 0.95;
 // Keeps a diagram of one or two objects from filling its card.
 const MIN_SIZE = { width: 280, height: 180 };
 const MAX_DETAILED_ITEM_COUNT = 200;
@@ -43,7 +43,7 @@ function translatePath(path, { x, y }) {
   return { ...path, transform: transform.trim() };
 }
 
-/** Returns the real shapes without icons or rotated text, or null when they take too many paths. */
+/** Returns the real shapes without their type markers, or null when they take too many paths. */
 function drawMiniature(items, scale) {
   if (items.length > MAX_DETAILED_ITEM_COUNT) {
     return null;
@@ -52,9 +52,14 @@ function drawMiniature(items, scale) {
   const mergeablePaths = [];
   for (const item of items) {
     const { primitives, ...origin } = drawItem(item);
-    const parts = primitives.filter(({ transform }) => !transform);
-    const paths = parts.filter(({ kind }) => kind === 'path');
-    const texts = parts.filter(({ kind }) => kind === 'text');
+    // Only icons and rotated text have a transform.
+    const hasOwnIcon = Boolean(item.measurement.object?.iconId);
+    const paths = primitives.filter(
+      ({ kind, transform }) => kind === 'path' && (hasOwnIcon || !transform),
+    );
+    const texts = primitives.filter(
+      ({ kind, transform }) => kind === 'text' && !transform,
+    );
     if (item.kind === 'object') {
       shapePaths.push(...paths.map(path => translatePath(path, origin)));
       mergeablePaths.push(...texts.map(text => drawTextBar(text, origin)));

@@ -20,7 +20,7 @@ export function useLibraryActions(folderId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dispatch, getState } = useStore();
-  const { showNamePrompt } = useOverlays();
+  const { showNamePrompt, showToast } = useOverlays();
   const { importPickedFile } = useFileImport();
   const runWhileBusy = useBusyDialog();
   const languages = useNewProjectLanguages();
@@ -45,6 +45,7 @@ export function useLibraryActions(folderId) {
       );
       if (name) {
         await dispatch(addFolder({ name, parentId: folderId }));
+        showToast({ message: t('library.created', { name }) });
       }
     },
 

@@ -13,6 +13,8 @@ import { useSetting } from '../../features/settings/useSetting';
 import { useSettingMenu } from '../../features/settings/useSettingMenu';
 import { INTERFACE_LANGUAGES } from '../../i18n';
 import { getLanguageName } from '../../i18n/modelLanguages';
+import { BackupRow } from '../Export/components/BackupRow';
+import { CloudServiceRow } from '../Export/components/CloudServiceRow';
 import { NavigationRow } from './components/NavigationRow';
 
 function ChoiceRow({ settingName, options, ...props }) {
@@ -84,6 +86,8 @@ export function SettingsScreen({ navigation }) {
 
         <SectionHeading title={t('settings.yourData')} />
         <RowCard>
+          <CloudServiceRow />
+          <BackupRow />
           <NavigationRow
             icon="restore-from-trash"
             title={t('settings.deleted.title')}

@@ -48,7 +48,13 @@ export function LibraryHeader({
       onPress: () => navigation.navigate('RecentlyDeleted'),
     },
   ];
+  // On a narrow window, the folder's name needs the room of the last button.
+  const buttonCount = folder && !hasSidebar ? 2 : headerActions.length;
   return (
-    <Header {...titleProps} actions={headerActions} menuItems={menuItems} />
+    <Header
+      {...titleProps}
+      actions={headerActions.slice(0, buttonCount)}
+      menuItems={[...headerActions.slice(buttonCount), ...menuItems]}
+    />
   );
 }

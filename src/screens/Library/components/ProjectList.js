@@ -46,23 +46,25 @@ export function ProjectList({ folderRows, projectRows, scrollKey, handlers }) {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [scrollKey]);
 
-  const renderers = {
-    heading: ({ title }) => (
-      <SectionHeading title={title} style={styles.heading} />
-    ),
-    folder: ({ row, isFirst, isLast }) => (
-      <View style={isLast && styles.lastFolder}>
-        <RowCardSegment isFirst={isFirst} isLast={isLast}>
-          <FolderRow
-            row={row}
-            hasToggleColumn={hasToggleColumn}
-            isCompact={isCompact}
-            handlers={handlers}
-          />
-        </RowCardSegment>
-      </View>
-    ),
-    project: ({ row }) => (
+  function renderEntry({ kind, title, row, isFirst, isLast }) {
+    if (kind === 'heading') {
+      return <SectionHeading title={title} style={styles.heading} />;
+    }
+    if (kind === 'folder') {
+      return (
+        <View style={isLast && styles.lastFolder}>
+          <RowCardSegment isFirst={isFirst} isLast={isLast}>
+            <FolderRow
+              row={row}
+              hasToggleColumn={hasToggleColumn}
+              isCompact={isCompact}
+              handlers={handlers}
+            />
+          </RowCardSegment>
+        </View>
+      );
+    }
+    return (
       <View style={styles.project}>
         <ProjectCard
           {...row}
@@ -71,11 +73,13 @@ export function ProjectList({ folderRows, projectRows, scrollKey, handlers }) {
           handlers={handlers}
         />
       </View>
-    ),
-  };
+    );
+  }
 
   return (
     <FlashList
+      // FlashList keeps the row heights of a grid when its column count changes.
+      key={columnCount}
       ref={listRef}
       data={[
         ...listSectionEntries(t('library.folders'), 'folder', folderRows),
@@ -84,7 +88,7 @@ export function ProjectList({ folderRows, projectRows, scrollKey, handlers }) {
       keyExtractor={entry => entry.key}
       getItemType={entry => entry.kind}
       renderItem={({ item: entry }) => (
-        <View style={styles.cell}>{renderers[entry.kind](entry)}</View>
+        <View style={styles.cell}>{renderEntry(entry)}</View>
       )}
       numColumns={columnCount}
       overrideItemLayout={(layout, entry) => {

@@ -53,7 +53,7 @@ export function DiagramCard({ diagram, languageOrder, onOpen, onShowMenu }) {
       </Touchable>
       <IconButton
         icon="more-vert"
-        size={22}
+        size={20}
         label={t('library.actionsFor', { name })}
         onPress={() => onShowMenu(diagram)}
         style={styles.menuButton}
@@ -68,20 +68,27 @@ const useStyles = createThemedStyles(colors => ({
   thumbnail: { position: 'absolute', inset: 10 },
   texts: {
     flexGrow: 1,
-    justifyContent: 'center',
+    justifyContent: 'space-between',
     gap: 2,
     paddingVertical: 9,
     paddingLeft: 12,
-    paddingRight: 26,
+    paddingRight: 8,
   },
   name: { fontSize: 15 },
-  type: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  type: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingRight: 16,
+  },
   typeName: { flex: 1 },
   menuButton: {
     position: 'absolute',
     right: 0,
-    bottom: 6,
+    bottom: 0,
     alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    paddingBottom: 7,
     paddingRight: 3,
   },
 }));

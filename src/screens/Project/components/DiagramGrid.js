@@ -15,8 +15,11 @@ export function DiagramGrid({ diagrams, header, ...cardProps }) {
   const { width, fontScale, isWide } = useWindowClass();
   const minCellWidth =
     MIN_CELL_WIDTHS[isWide ? 'wide' : 'narrow'] * Math.max(1, fontScale);
+  const columnCount = Math.max(1, Math.floor(width / minCellWidth));
   return (
     <FlashList
+      // FlashList keeps the row heights of a grid when its column count changes.
+      key={columnCount}
       data={diagrams}
       keyExtractor={diagram => diagram.id}
       renderItem={({ item: diagram }) => (
@@ -24,7 +27,7 @@ export function DiagramGrid({ diagrams, header, ...cardProps }) {
           <DiagramCard diagram={diagram} {...cardProps} />
         </View>
       )}
-      numColumns={Math.max(1, Math.floor(width / minCellWidth))}
+      numColumns={columnCount}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.content}
