@@ -1,11 +1,15 @@
-import { utf8fromString } from '@exodus/bytes/utf8.js';
+import {
+  utf8fromString,
+  utf8fromStringLoose,
+  utf8toString,
+} from '@exodus/bytes/utf8.js';
 
 const FALLBACK_BASE_NAME = 'Laneway';
 // File systems allow 255 bytes; the rest is for the extension and a suffix such as " (2)".
 const MAX_BASE_NAME_BYTES = 200;
-// What Android, iOS or Windows forbids, lone surrogates, and direction overrides, which can disguise an extension.
+// What Android, iOS or Windows forbids, replacement characters, and direction overrides, which can disguise an extension.
 const UNSAFE_PATTERN =
-  /[<>:"/\\|?*\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069\ufffe\uffff]+/gu;
+  /[<>:"/\\|?*\p{Cc}\u202a-\u202e\u2066-\u2069\ufffd-\uffff]+/gu;
 const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 
 function truncateToByteCount(text, maxByteCount) {
@@ -18,7 +22,8 @@ function truncateToByteCount(text, maxByteCount) {
 
 /** Returns a name for `title` that is one visible file on every platform. */
 export function createFileName(title, extension) {
-  const safeTitle = title
+  // Encoding turns a lone surrogate into a replacement character.
+  const safeTitle = utf8toString(utf8fromStringLoose(title))
     .replace(/\s+/g, ' ')
     .replace(UNSAFE_PATTERN, '_')
     .normalize('NFC');

@@ -1,6 +1,6 @@
 // A `job` is the request of useExportChoices together with { locale, t, date }.
 // `tools` is { fileSystem, printer, captureImage, onProgress, signal }.
-import { utf8fromString } from '@exodus/bytes/utf8.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { getText } from '../../diagram/model/localizedText';
 import { createSceneUpdater } from '../../diagram/scene/createSceneUpdater';
 import { exportBpmn } from '../../formats/bpmn/exportBpmn';
@@ -91,7 +91,7 @@ function writeLaneway({ bundle, scope, models, title }) {
 }
 
 function createTextPart(title, text) {
-  return { title, bytes: utf8fromString(text) };
+  return { title, bytes: utf8fromStringLoose(text) };
 }
 
 /** Each writer gives the [{ title, bytes }] of its format. */

@@ -145,10 +145,11 @@ function listDetailRows({ objects, edges }) {
   ].filter(({ description, entries }) => description || entries.length > 0);
 }
 
-function buildDetailTable(rows, t) {
+/** `diagramName` heads the first column, since the table often starts on a page of its own. */
+function buildDetailTable(rows, diagramName, t) {
   return createTable(rows, [
     {
-      heading: t('exports.document.element'),
+      heading: diagramName,
       buildCell: ({ title, subtitle }) => [
         createTextElement('strong', title),
         createTextElement('p', subtitle, 'muted'),
@@ -181,7 +182,7 @@ function buildChapter(chapter, { width, height }, t) {
       createTextElement('h2', name),
     ),
     createBox({ width, height: frame.height * scale }, createPicture(scene)),
-    rows.length > 0 && buildDetailTable(rows, t),
+    rows.length > 0 && buildDetailTable(rows, name, t),
   );
 }
 

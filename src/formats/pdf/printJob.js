@@ -33,13 +33,16 @@ export function getFitScale(size, area, maxScale = POINTS_PER_UNIT) {
 export function choosePaper(pageSize, scenes, getDiagramArea) {
   const portrait = PAPER_SIZES[pageSize];
   const landscape = { width: portrait.height, height: portrait.width };
-  const sumScales = paper =>
+  // The reciprocal gives most weight to the diagrams that print smallest.
+  const sumReductions = paper =>
     scenes.reduce(
       (sum, scene) =>
-        sum + getFitScale(getPictureFrame(scene), getDiagramArea(paper)),
+        sum + 1 / getFitScale(getPictureFrame(scene), getDiagramArea(paper)),
       0,
     );
-  return sumScales(landscape) > sumScales(portrait) ? landscape : portrait;
+  return sumReductions(landscape) < sumReductions(portrait)
+    ? landscape
+    : portrait;
 }
 
 /** Returns an upper estimate of the height of a heading that wraps at `maxWidth`. */
