@@ -13,6 +13,7 @@ import {
   isEventSubprocess,
   isFlowNode,
   isGateway,
+  isGroup,
   isLane,
   isPool,
   isProcessParameter,
@@ -24,7 +25,7 @@ import { getGatewayType } from './sharedTypes';
 const MESSAGE_DEFINITIONS = ['message', 'multiple', 'parallelMultiple'];
 
 /** `object` need not be in `model`. */
-function listSelfAndAncestors(model, object) {
+export function listSelfAndAncestors(model, object) {
   const objects = [];
   for (
     let current = object;
@@ -198,6 +199,10 @@ export function validateParent(model, object, parent) {
   }
   if (isPool(object)) {
     return 'bpmn.refusals.nestedPool';
+  }
+  // Only an import puts a group in a subprocess, together with its members.
+  if (isGroup(object) && object.parentId !== parent.id) {
+    return 'bpmn.refusals.groupHasNoParent';
   }
   if (isSwimlane(parent)) {
     const isBlackBox =

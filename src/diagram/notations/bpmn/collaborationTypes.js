@@ -1,5 +1,6 @@
 import { listChildren, listObjects } from '../../model/queries';
 import { getLaneShape } from '../../shapes/laneShape';
+import { listSelfAndAncestors } from './collaborationRules';
 import {
   canBeNonInterrupting,
   canCatchAndThrow,
@@ -81,7 +82,14 @@ const groupField = {
   nameKey: 'bpmn.fields.group',
   type: 'object',
   defaultValue: null,
-  listCandidates: (object, model) => listObjects(model).filter(isGroup),
+  listCandidates(object, model) {
+    const parentIds = listSelfAndAncestors(model, object).map(
+      ({ parentId }) => parentId,
+    );
+    return parentIds.flatMap(parentId =>
+      listChildren(model, parentId).filter(isGroup),
+    );
+  },
   isVisible: (object, model) => listObjects(model).some(isGroup),
 };
 

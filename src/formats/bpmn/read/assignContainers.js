@@ -91,6 +91,10 @@ function assignNeighborParents(connections) {
 
 function assignGroups(source, nodes, candidates) {
   const groups = [...nodes.values()].filter(hasType('bpmnGroup'));
+  // A group may span pools, so only one in a subprocess has a parent.
+  for (const { object, scope } of groups) {
+    object.parentId = nodes.get(scope.attributes.id)?.object.id ?? null;
+  }
   const groupsByValueId = groupItems(
     groups,
     ({ element }) => element.attributes.categoryValueRef,
@@ -106,6 +110,9 @@ function assignGroups(source, nodes, candidates) {
       node.group = listDrawnFrames(source, nodes, node).find(
         hasType('bpmnGroup'),
       );
+    }
+    if (node.group?.object.parentId && node.group.scope !== node.scope) {
+      continue;
     }
     // The content of a grouped subprocess is inside the frame without being a member.
     if (

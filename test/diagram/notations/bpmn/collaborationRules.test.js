@@ -35,6 +35,8 @@ const model = createBpmnModel(
     input: ['bpmnDataObject', { dataKind: 'input' }, 'lane'],
     store: ['bpmnDataStore', {}, 'lane'],
     annotation: ['bpmnAnnotation'],
+    group: ['bpmnGroup'],
+    nestedGroup: ['bpmnGroup', {}, 'subprocess'],
   },
   [['data', 'task', 'dataAssociation']],
 );
@@ -88,6 +90,7 @@ test.each([
   ['otherPool', 'pool', 'bpmn.refusals.nestedPool'],
   ['otherLane', 'subprocess', 'bpmn.refusals.laneInSubprocess'],
   ['task', 'blackBox', 'bpmn.refusals.blackBox'],
+  ['group', 'subprocess', 'bpmn.refusals.groupHasNoParent'],
   ['timer', 'task', 'bpmn.refusals.notContainer'],
   ['input', 'subprocess', 'bpmn.refusals.parameterInSubprocess'],
 ])('judges %s inside %s as %s', (objectId, parentId, reasonKey) => {
@@ -117,6 +120,18 @@ test.each([
   expect(
     bpmnCollaboration.getSuccessorItem(model, model.objects[objectId]).fields,
   ).toEqual(fields);
+});
+
+test.each([
+  ['task', ['group']],
+  ['nestedTask', ['nestedGroup', 'group']],
+])('lets %s join the groups %j', (objectId, groupIds) => {
+  const field = bpmnCollaboration.objectTypes.bpmnTask.fields.find(
+    ({ key }) => key === 'groupId',
+  );
+  expect(
+    field.listCandidates(model.objects[objectId], model).map(({ id }) => id),
+  ).toEqual(groupIds);
 });
 
 test('offers an error start event only in an event subprocess', () => {
