@@ -17,7 +17,8 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   'uuid',
 ];
-const CORE_TEST_PATTERN = '/test/(diagram|formats|database)/.*\\.test\\.js$';
+const CORE_TEST_PATTERN =
+  '/test/(diagram|formats|database|i18n)/.*\\.test\\.js$';
 
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/dist/'],

@@ -1,8 +1,9 @@
 import { XMLBuilder } from 'fast-xml-parser';
 
 // XML 1.0 cannot hold most control characters or a lone surrogate, not even as a reference.
+// The group matches a valid pair: Babel's output for the `u` flag mishandles lone low surrogates.
 const ILLEGAL_CHARACTER_PATTERN =
-  /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+  /([\ud800-\udbff][\udc00-\udfff])|[^\t\n\r\u0020-\ud7ff\ue000-\ufffd]/g;
 const REFERENCES = {
   '&': '&amp;',
   '<': '&lt;',
@@ -15,7 +16,10 @@ const REFERENCES = {
 
 function escapeValue(value, pattern) {
   return String(value)
-    .replace(ILLEGAL_CHARACTER_PATTERN, '\ufffd')
+    .replace(
+      ILLEGAL_CHARACTER_PATTERN,
+      (match, surrogatePair) => surrogatePair ?? '\ufffd',
+    )
     .replace(pattern, character => REFERENCES[character]);
 }
 

@@ -53,6 +53,7 @@ export const epcOrgChart = defineNotation({
   purposeKey: 'flows.epcOrgChart.purpose',
   drawPicture: drawEpcOrgChartPicture,
   layoutKind: 'tree',
+  getConnectorStyle: () => ({ cornerRadius: 0 }),
   defaultDirection: 'down',
   objectTypes,
   palette,
