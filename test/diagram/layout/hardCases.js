@@ -8,10 +8,9 @@ function describeNodes(ids, fields) {
   return Object.fromEntries(ids.split(' ').map(id => [id, fields]));
 }
 
-/** Arguments of createGraph, each with the crossings that its layout may have. */
+/** Arguments of createGraph, with a `crossingCount` where crossings are unavoidable. */
 export const HARD_CASES = {
   'several boundary events with one successor': {
-    maxCrossingCount: 0,
     nodes: {
       end: 'end',
       ...describeNodes('b1 b2 b3', { role: 'boundary', hostId: 'task', label }),
@@ -24,7 +23,6 @@ export const HARD_CASES = {
     ],
   },
   'a retry from a boundary event': {
-    maxCrossingCount: 0,
     nodes: {
       end: 'end',
       ...describeNodes('b1 b2', { role: 'boundary', hostId: 'task', label }),
@@ -32,7 +30,6 @@ export const HARD_CASES = {
     paths: ['first task end', 'b1 task', 'b2 wait first'],
   },
   'nested three-way splits': {
-    maxCrossingCount: 0,
     nodes: describeNodes('s1 j1 s2 j2 s3 j3', { role: 'decision', label }),
     paths: [
       ...['first s1 s2 a j2 j1 last', 's2 b j2', 's2 c j2'],
@@ -40,7 +37,6 @@ export const HARD_CASES = {
     ],
   },
   'a split with six labeled branches of different lengths': {
-    maxCrossingCount: 0,
     nodes: {
       split: { role: 'decision', label },
       j1: 'decision',
@@ -52,7 +48,6 @@ export const HARD_CASES = {
     ],
   },
   'overlapping loops': {
-    maxCrossingCount: 0,
     nodes: describeNodes('g1 g2 g3', 'decision'),
     paths: [
       'first a b g1 c g2 g3 last',
@@ -62,12 +57,11 @@ export const HARD_CASES = {
     ],
   },
   'rework steps': {
-    maxCrossingCount: 0,
     nodes: { ...describeNodes('g1 g2', 'decision'), end: 'end' },
     paths: ['first a g1 fix a', 'g1 b g2 end', 'g2 r1 r2 b'],
   },
   'messages to a black box and across a middle pool': {
-    maxCrossingCount: 1,
+    crossingCount: 1,
     nodes: {
       ...describeNodes('top middle bottom', 'pool'),
       ...describeNodes('a b c', { parentId: 'middle' }),
@@ -82,7 +76,6 @@ export const HARD_CASES = {
     ],
   },
   'nested and empty lanes': {
-    maxCrossingCount: 0,
     nodes: {
       pool: 'pool',
       ...describeNodes('outer empty last', { role: 'lane', parentId: 'pool' }),
@@ -95,7 +88,6 @@ export const HARD_CASES = {
     paths: ['a b c d'],
   },
   'a data object used by many tasks': {
-    maxCrossingCount: 0,
     nodes: { data: { role: 'attachment', label } },
     paths: [
       'a b c d e f',
@@ -106,7 +98,6 @@ export const HARD_CASES = {
     ],
   },
   'many attachments on one task': {
-    maxCrossingCount: 0,
     nodes: describeNodes('p q r s t u v w', 'attachment'),
     paths: [
       'a b c d e',
@@ -117,7 +108,6 @@ export const HARD_CASES = {
     ],
   },
   'very long labels': {
-    maxCrossingCount: 0,
     nodes: {
       start: { role: 'start', label: longLabel },
       split: { role: 'decision', label: longLabel },
@@ -128,7 +118,6 @@ export const HARD_CASES = {
     ]),
   },
   'edges into a nested container': {
-    maxCrossingCount: 0,
     nodes: {
       ...describeNodes('partner pool', 'pool'),
       outer: { role: 'container', parentId: 'pool' },
@@ -149,7 +138,6 @@ export const HARD_CASES = {
     ],
   },
   'fork and join bars': {
-    maxCrossingCount: 0,
     nodes: { fork: bar, join: bar },
     paths: [
       'first fork a join last',
@@ -159,7 +147,6 @@ export const HARD_CASES = {
     ],
   },
   'self loops and parallel edges': {
-    maxCrossingCount: 0,
     paths: [
       ['a a b b', { label }],
       ['b c', { label }],
@@ -169,11 +156,9 @@ export const HARD_CASES = {
     ],
   },
   'a cycle without a start, beside unconnected nodes': {
-    maxCrossingCount: 0,
     paths: ['a b c a', 'p', 'q', 'r', 's', 't'],
   },
   'an overlay around two of three branches': {
-    maxCrossingCount: 0,
     nodes: {
       group: 'overlay',
       ...describeNodes('split join', 'decision'),

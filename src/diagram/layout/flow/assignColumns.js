@@ -1,33 +1,7 @@
+import { adjustBranches, isForwardEdge } from './adjustBranches';
 import { assignOwners, listOwnedAttachments } from './assignOwners';
 import { buildConstraints, markConnectedNodes } from './buildConstraints';
 import { markBackEdges } from './markBackEdges';
-
-/** Whether `constraint` leads to a single step that only returns to an earlier node. */
-function isReworkBranch(decision, { to, edge, isBack }) {
-  const exits = to.outgoing.filter(constraint => constraint.edge);
-  return (
-    edge !== null &&
-    !isBack &&
-    to.node.role === 'step' &&
-    to.node.boundaries.length === 0 &&
-    to.flowCount === 1 &&
-    exits.length === 1 &&
-    exits[0].isBack &&
-    exits[0].to !== decision
-  );
-}
-
-/** Lets a rework step share the column of its decision, which saves two bends. */
-function shortenReworkBranch(vertex) {
-  if (vertex.node.role === 'decision' && vertex.outgoing.length > 1) {
-    const branch = vertex.outgoing.find(constraint =>
-      isReworkBranch(vertex, constraint),
-    );
-    if (branch) {
-      branch.length = 0;
-    }
-  }
-}
 
 /**
  * Assigns longest-path columns and returns the vertices in topological order.
@@ -78,10 +52,6 @@ function scheduleVertices(vertices) {
     }
   }
   return order;
-}
-
-function isForwardEdge({ edge, isBack }) {
-  return edge !== null && !isBack;
 }
 
 /** Moves each unbranched path from a source up to the node that it leads to. */
@@ -139,7 +109,7 @@ export function assignColumns(flowGraph) {
   const attachments = listOwnedAttachments(flowGraph);
   const vertices = buildConstraints(flowGraph);
   markBackEdges(vertices);
-  vertices.forEach(shortenReworkBranch);
+  vertices.forEach(adjustBranches);
   const order = scheduleVertices(vertices);
   tightenLeadingPaths(order);
 

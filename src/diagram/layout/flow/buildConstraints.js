@@ -18,7 +18,7 @@ function createVertex(node) {
 }
 
 /** Requires `to` to lie at least `distance` columns after `from`, margins aside. */
-function addConstraint(from, to, distance, edge) {
+export function addConstraint(from, to, distance, edge) {
   const length =
     distance + from.node.marginColumnCount + to.node.marginColumnCount;
   from.outgoing.push({ to, length, edge, isBack: false });

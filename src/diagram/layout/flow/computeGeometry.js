@@ -70,21 +70,25 @@ function getTerminalLine({ xLines, yLines }, { isHorizontal, position }) {
   return (isHorizontal ? xLines : yLines)[position];
 }
 
+/** The edges that share `span` share one item. */
+function addSegment(span, first, last) {
+  if (span.item) {
+    span.item.first = Math.min(span.item.first, first);
+    span.item.last = Math.max(span.item.last, last);
+  } else {
+    span.item = addItem(span.line, -span.offset, span.offset, first, last);
+  }
+}
+
 function addSegments(grid, { source, target, spans }) {
   let from = getTerminalLine(grid, source).order;
   for (let index = 0; index < spans.length; index++) {
-    const { line, offset } = spans[index];
+    const span = spans[index];
     const isLast = index === spans.length - 1;
     const to = (isLast ? getTerminalLine(grid, target) : spans[index + 1].line)
       .order;
-    addItem(
-      line,
-      -offset,
-      offset,
-      from < to ? from : to,
-      from < to ? to : from,
-    );
-    from = line.order;
+    addSegment(span, from < to ? from : to, from < to ? to : from);
+    from = span.line.order;
   }
 }
 

@@ -37,6 +37,7 @@ export function createSpan(line, start, end) {
     start,
     end,
     offset: 0,
+    item: null,
     // A border or bar has a `frame`; any other span has at least one edge.
     frame: null,
     edge: null,

@@ -1,3 +1,4 @@
+import { getRelativeRow } from './describeRun';
 import {
   addConnector,
   countBlockCrossings,
@@ -7,7 +8,6 @@ import {
   getSlot,
   occupyRows,
 } from './occupancy';
-import { getRelativeRow } from './placeRun';
 
 const MAX_COLUMN_DISTANCE = 2;
 const MAX_ROW_DISTANCE = 3;

@@ -9,6 +9,7 @@ export const LABEL_CLEARANCE = 12;
  */
 export function addItem(line, before, after, first, last) {
   line.items = { before, after, first, last, next: line.items };
+  return line.items;
 }
 
 /** Requires `line` to lie at least `distance` after `startLine`. */

@@ -191,6 +191,16 @@ function getPortCost({ grid, source, target }, indices) {
   return sourceStatus === FREE && targetStatus === FREE ? 0 : COST.facingPort;
 }
 
+/** Returns the grid index, toward `end`, up to which other edges of the port have paid for crossings. */
+function skipSharedPart({ port, sign, position }, end) {
+  if (!port?.span) {
+    return position;
+  }
+  return sign > 0
+    ? Math.min(port.span.end - 1, end)
+    : Math.max(port.span.start + 1, end);
+}
+
 /**
  * Returns the cost of the route `indices` from `search.source` to
  * `search.target`. A result of `search.cost` or more may be incomplete.
@@ -205,8 +215,12 @@ export function computeRouteCost(search, indices) {
   }
   let { isHorizontal } = source;
   for (let index = 0; index < segmentCount && cost < search.cost; index++) {
-    const from = indices[index];
-    const to = indices[index + 2];
+    const from =
+      index === 0 ? skipSharedPart(source, indices[2]) : indices[index];
+    const to =
+      index === segmentCount - 1
+        ? skipSharedPart(target, from)
+        : indices[index + 2];
     const min = from < to ? from : to;
     const max = from < to ? to : from;
     const line = (isHorizontal ? grid.yLines : grid.xLines)[indices[index + 1]];

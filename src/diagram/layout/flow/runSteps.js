@@ -18,16 +18,17 @@ export function runStepsAtOnce(steps) {
  * Resolves to its result, or to null once `signal` is aborted.
  */
 export async function runStepsInSlices(steps, signal) {
-  let deadline = Date.now() + TIME_SLICE_MS;
-  while (!signal?.aborted) {
-    const step = steps.next();
-    if (step.done) {
-      return step.value;
+  for (;;) {
+    await yieldToEventLoop();
+    if (signal?.aborted) {
+      return null;
     }
-    if (Date.now() >= deadline) {
-      await yieldToEventLoop();
-      deadline = Date.now() + TIME_SLICE_MS;
+    const deadline = Date.now() + TIME_SLICE_MS;
+    while (Date.now() < deadline) {
+      const step = steps.next();
+      if (step.done) {
+        return step.value;
+      }
     }
   }
-  return null;
 }

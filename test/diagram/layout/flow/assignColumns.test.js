@@ -1,0 +1,63 @@
+import { layOutGraph } from '../layOutGraph';
+
+const message = { role: 'message' };
+const poolNodes = {
+  first: 'pool',
+  second: 'pool',
+  a: { parentId: 'first' },
+  b: { parentId: 'first' },
+  c: { parentId: 'first' },
+  x: { parentId: 'second' },
+  y: { parentId: 'second' },
+};
+
+it('begins a short and a long branch in the same column', async () => {
+  const { short, long } = await layOutGraph({
+    paths: ['split short join', 'split long b c join'],
+  });
+  expect(short.x).toBe(long.x);
+});
+
+it('moves a second start up to the node that it leads to', async () => {
+  const { c, late } = await layOutGraph({ paths: ['a b c d', 'late d'] });
+  expect(late.x).toBe(c.x);
+});
+
+it.each(['c y', 'y c'])('lines up the ends of the message %s', async path => {
+  const { c, y } = await layOutGraph({
+    nodes: poolNodes,
+    paths: ['a b c', 'x y', [path, message]],
+  });
+  expect(y.x).toBe(c.x);
+});
+
+it('lines up one of two messages that contradict each other', async () => {
+  const { c, x } = await layOutGraph({
+    nodes: poolNodes,
+    paths: ['a b c', 'x y', ['a y', message], ['c x', message]],
+  });
+  expect(x.x).toBe(c.x);
+});
+
+it('puts a single rework step into the column of its decision', async () => {
+  const { check, fix } = await layOutGraph({
+    nodes: { check: 'decision' },
+    paths: ['first write check publish', 'check fix write'],
+  });
+  expect(fix.center.x).toBe(check.center.x);
+});
+
+it('wraps unconnected nodes into rows', async () => {
+  const { a, c, d } = await layOutGraph({ paths: ['a', 'b', 'c', 'd'] });
+  expect({ x: d.x, y: c.y }).toEqual({ x: a.x, y: a.y });
+});
+
+it('puts the target of a reversed edge first, and keeps the direction of its points', async () => {
+  const result = await layOutGraph({
+    paths: [['sub super', { isReversed: true }]],
+  });
+  expect(result['sub-super'].points).toEqual([
+    { x: 146, y: 30 },
+    { x: 110, y: 30 },
+  ]);
+});

@@ -1,0 +1,151 @@
+import fc from 'fast-check';
+import { layOutGraph, sortIds } from '../layOutGraph';
+
+const attachment = { role: 'attachment' };
+
+it('keeps the first path that reaches an end straight', async () => {
+  const { split, b, end } = await layOutGraph({
+    nodes: { split: 'decision', end: 'end' },
+    paths: ['split a', 'split b end'],
+  });
+  expect([b.center.y, end.center.y]).toEqual([split.center.y, split.center.y]);
+});
+
+it('keeps an earlier branch above the main path', async () => {
+  const result = await layOutGraph({
+    nodes: { split: 'decision', end: 'end' },
+    paths: ['split a', 'split b end', 'split c'],
+  });
+  expect(sortIds(result, 'c b a', 'y')).toBe('a b c');
+});
+
+it('puts a nested branch closer to the main path', async () => {
+  const result = await layOutGraph({
+    nodes: { s1: 'decision', s2: 'decision' },
+    paths: ['s1 s2 main j2 j1', 's1 outer j1', 's2 inner j2'],
+  });
+  expect(sortIds(result, 'outer inner main', 'y')).toBe('main inner outer');
+});
+
+it('puts a branch above when it would cross a message below', async () => {
+  const inPool = { parentId: 'pool' };
+  const { main, branch } = await layOutGraph({
+    nodes: {
+      pool: 'pool',
+      partner: 'pool',
+      split: inPool,
+      main: inPool,
+      branch: inPool,
+    },
+    paths: [
+      'split main',
+      'split branch',
+      ['main partner', { role: 'message' }],
+    ],
+  });
+  expect(branch.bottom).toBeLessThan(main.y);
+});
+
+it('centers a fork on its branches', async () => {
+  const { fork, a, c } = await layOutGraph({
+    nodes: { fork: 'parallel' },
+    paths: ['fork a join', 'fork b join', 'fork c join'],
+  });
+  expect(fork.center.y).toBe((a.center.y + c.center.y) / 2);
+});
+
+it('puts a handler directly below its host, also in a branch above the main path', async () => {
+  const result = await layOutGraph({
+    nodes: {
+      split: 'decision',
+      end: 'end',
+      timer: { role: 'boundary', hostId: 'host' },
+    },
+    paths: ['split host next', 'split main later end', 'timer handler'],
+  });
+  expect(sortIds(result, 'main handler host', 'y')).toBe('host handler main');
+});
+
+it('keeps the order of branches when one of them gains a step', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(
+        fc.record({
+          length: fc.integer({ min: 1, max: 4 }),
+          joins: fc.boolean(),
+        }),
+        { minLength: 2, maxLength: 6 },
+      ),
+      fc.nat(),
+      fc.constantFrom('decision', 'parallel'),
+      async (branches, editedIndex, role) => {
+        const sortBranches = async longerIndex => {
+          const paths = branches.map(({ length, joins }, index) => {
+            const stepCount = index === longerIndex ? length + 1 : length;
+            const ids = Array.from(
+              { length: stepCount },
+              (_, step) => `b${index}.${step}`,
+            );
+            return ['split', ...ids, ...(joins ? ['join'] : [])].join(' ');
+          });
+          const result = await layOutGraph({
+            nodes: { split: role, join: role, end: 'end' },
+            paths: [...paths, 'join end'],
+          });
+          return sortIds(
+            result,
+            branches.map((_, index) => `b${index}.0`).join(' '),
+            'y',
+          );
+        };
+        expect(await sortBranches(editedIndex % branches.length)).toBe(
+          await sortBranches(-1),
+        );
+      },
+    ),
+    { seed: 4, numRuns: 300 },
+  ));
+
+it('moves an attachment of the whole pool next to its owner', async () => {
+  const { task, note } = await layOutGraph({
+    nodes: {
+      pool: 'pool',
+      first: { role: 'lane', parentId: 'pool' },
+      second: { role: 'lane', parentId: 'pool' },
+      task: { parentId: 'first' },
+      note: { role: 'attachment', parentId: 'pool' },
+    },
+    paths: [['note task', attachment]],
+  });
+  expect({ x: note.center.x, gap: task.y - note.bottom }).toEqual({
+    x: task.center.x,
+    gap: 28,
+  });
+});
+
+it('keeps the attachments of one node away from its neighbors', async () => {
+  const result = await layOutGraph({
+    nodes: {
+      p: 'attachment',
+      q: 'attachment',
+      r: 'attachment',
+      s: 'attachment',
+    },
+    paths: [
+      'before owner after',
+      ['p owner q', attachment],
+      ['r owner s', attachment],
+    ],
+  });
+  const isBetweenNeighbors = id =>
+    result[id].x > result.before.right && result[id].right < result.after.x;
+  expect(['p', 'q', 'r', 's'].filter(isBetweenNeighbors)).toHaveLength(4);
+});
+
+it('stretches a bar over its branches', async () => {
+  const { fork, a, b } = await layOutGraph({
+    nodes: { fork: { role: 'parallel', width: 8, height: 60, outline: null } },
+    paths: ['fork a', 'fork b'],
+  });
+  expect([fork.y, fork.bottom]).toEqual([a.y, b.bottom]);
+});

@@ -1,0 +1,45 @@
+import { layOutGraph } from '../layOutGraph';
+
+const nodes = {
+  pool: 'pool',
+  first: { role: 'lane', parentId: 'pool' },
+  second: { role: 'lane', parentId: 'pool' },
+  blackBox: 'pool',
+};
+
+it('fills a pool with its lanes, in their order', async () => {
+  expect(await layOutGraph({ nodes })).toMatchObject({
+    pool: { x: 0, y: 0, width: 230, height: 180 },
+    first: { x: 30, y: 0, width: 200, height: 90 },
+    second: { x: 30, y: 90, width: 200, height: 90 },
+  });
+});
+
+it('gives all pools one length, with a gap between them', async () => {
+  const { blackBox } = await layOutGraph({ nodes });
+  expect(blackBox).toMatchObject({ x: 0, y: 220, width: 230, height: 60 });
+});
+
+it('turns lanes into columns for direction down', async () => {
+  const { second } = await layOutGraph({ nodes, direction: 'down' });
+  expect(second).toMatchObject({ x: 200, y: 30 });
+});
+
+it('fits a container around its content and its header', async () => {
+  const { box, a } = await layOutGraph({
+    nodes: { box: 'container', a: { parentId: 'box' } },
+  });
+  expect({ box, a }).toMatchObject({
+    box: { width: 150, height: 120 },
+    a: { x: 20, y: 40 },
+  });
+});
+
+it('keeps a node that is no member out of an overlay', async () => {
+  const member = { overlayId: 'group' };
+  const { group, b } = await layOutGraph({
+    nodes: { group: 'overlay', a: member, c: member },
+    paths: ['a b c'],
+  });
+  expect(b.y).toBeGreaterThan(group.bottom);
+});

@@ -1,0 +1,29 @@
+import { layOutGraph, sortIds } from '../layOutGraph';
+
+it('reverses the edge that returns toward the start, whatever the node order', async () => {
+  const result = await layOutGraph({
+    nodes: { c: 'step', b: 'step', start: 'start' },
+    paths: ['c a', 'start a b c'],
+  });
+  expect(sortIds(result, 'c b a start', 'x')).toBe('start a b c');
+});
+
+it('opens a cycle without a start at its first node', async () => {
+  const result = await layOutGraph({
+    nodes: { b: 'step' },
+    paths: ['a b c a'],
+  });
+  expect(sortIds(result, 'a b c', 'x')).toBe('b c a');
+});
+
+it('keeps the content of a container in order when a loop returns to the container', async () => {
+  const result = await layOutGraph({
+    nodes: {
+      a: { role: 'start', parentId: 'box' },
+      b: { parentId: 'box' },
+      box: 'container',
+    },
+    paths: ['a b', 'box next box'],
+  });
+  expect(sortIds(result, 'next b a', 'x')).toBe('a b next');
+});

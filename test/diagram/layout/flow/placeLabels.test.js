@@ -1,0 +1,63 @@
+import { layOutGraph } from '../layOutGraph';
+
+const label = { width: 40, height: 16 };
+
+it.each(['right', 'down'])(
+  'centers the label of an end below it, for direction %s',
+  async direction => {
+    const { end } = await layOutGraph({
+      direction,
+      nodes: { end: { role: 'end', label } },
+      paths: ['a end'],
+    });
+    expect(end.label).toEqual({
+      ...label,
+      x: end.center.x - 20,
+      y: end.bottom + 5,
+    });
+  },
+);
+
+it('moves the label of a gateway above it when a branch leaves below', async () => {
+  const { split } = await layOutGraph({
+    nodes: { split: { role: 'decision', label } },
+    paths: ['first split a', 'split b'],
+  });
+  expect(split.label.y).toBe(split.y - 21);
+});
+
+it('puts a branch label beside the first segment', async () => {
+  const { split, 'split-b': edge } = await layOutGraph({
+    nodes: { split: 'decision' },
+    paths: ['split a', ['split b', { label }]],
+  });
+  expect(edge.label).toEqual({
+    ...label,
+    x: split.center.x + 7,
+    y: split.bottom + 5,
+  });
+});
+
+it('puts the label of a branch that shares its first segment after the bend', async () => {
+  const {
+    split,
+    d,
+    'split-d': edge,
+  } = await layOutGraph({
+    nodes: { split: 'decision' },
+    paths: ['split a', 'split b', 'split c', ['split d', { label }]],
+  });
+  expect(edge.label).toEqual({
+    ...label,
+    x: split.center.x + 5,
+    y: d.center.y - 23,
+  });
+});
+
+it('puts a message label into the gap between the pools', async () => {
+  const { pool, 'a-partner': edge } = await layOutGraph({
+    nodes: { pool: 'pool', partner: 'pool', a: { parentId: 'pool' } },
+    paths: [['a partner', { role: 'message', label }]],
+  });
+  expect(edge.label.y).toBe(pool.bottom + 10);
+});
