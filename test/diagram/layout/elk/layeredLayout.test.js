@@ -102,6 +102,20 @@ describe('with hasStraightEdges', () => {
     ]);
   });
 
+  test('an edge reaches an outline that is narrower than its node', async () => {
+    const outline = [
+      { x: 150, y: 0 },
+      { x: 170, y: 60 },
+      { x: 130, y: 60 },
+    ];
+    const { listDefects } = await layOutLayers(createIds('actor useCase', 4), {
+      options,
+      direction: 'right',
+      nodes: { actor: { width: 300, outline } },
+    });
+    expect(listDefects()).toEqual([]);
+  });
+
   test('an edge still bends around a node in its way', async () => {
     const { routes } = await layOutLayers(['a wide c', 'a c'], {
       options,

@@ -1,4 +1,7 @@
-import { getBoundingBox } from '../../../geometry';
+import { getBoundingBox, inflateRectangle } from '../../../geometry';
+
+// Lines closer than this read as one.
+const MIN_LINE_DISTANCE = 3;
 
 /**
  * A container's title starts at its first corner, and is as long as the tab of its outline or, without
@@ -54,4 +57,28 @@ export function intersectsPolyline(rectangle, points) {
     }
   }
   return false;
+}
+
+function liesOnLine(segment, [start, end]) {
+  const dx = end.x - start.x;
+  const dy = end.y - start.y;
+  const maxCrossProduct = MIN_LINE_DISTANCE * Math.hypot(dx, dy);
+  return segment.every(
+    ({ x, y }) =>
+      Math.abs(dx * (y - start.y) - dy * (x - start.x)) < maxCrossProduct,
+  );
+}
+
+/** Whether `line`, which is [start, end], runs along a segment of `points`. */
+export function overlapsPolyline(line, points) {
+  return points.slice(1).some((end, index) => {
+    const segment = [points[index], end];
+    return (
+      (liesOnLine(segment, line) || liesOnLine(line, segment)) &&
+      intersectsPolyline(
+        inflateRectangle(getBoundingBox(line), MIN_LINE_DISTANCE),
+        segment,
+      )
+    );
+  });
 }

@@ -5,6 +5,7 @@ import {
   getTitleFrame,
   intersectsPolyline,
   intersectsRectangle,
+  overlapsPolyline,
 } from './obstacles';
 import { listPathIds } from './orientEdges';
 
@@ -24,33 +25,33 @@ function getExitPoint(frame, point) {
   return { x: x + (point.x - x) * ratio, y: y + (point.y - y) * ratio };
 }
 
-/** A line aims at the center of each end or, to pass a neighbor, at the middle of its facing side. */
+/** Whether the outline reaches the middle of the left side, as an ellipse does and an actor does not. */
+function hasSideVertex({ outline, height }) {
+  return (outline ?? []).some(({ x, y }) => Math.hypot(x, y - height / 2) < 1);
+}
+
+/** Lines aim at the centers of `source` and `target`, or at a facing side vertex, which avoids its neighbors. */
 function listCandidateLines(source, target) {
   const sourceCenter = getCenter(source);
   const targetCenter = getCenter(target);
-  const centerLine = [
-    getExitPoint(source, targetCenter),
-    getExitPoint(target, sourceCenter),
-  ];
-  if (
-    source.x < target.x + target.width &&
-    target.x < source.x + source.width
-  ) {
-    return [centerLine];
+  const isSideBySide =
+    source.x >= target.x + target.width || target.x >= source.x + source.width;
+  const lines = [];
+  if (isSideBySide && hasSideVertex(target)) {
+    const end = getExitPoint(target, { x: sourceCenter.x, y: targetCenter.y });
+    lines.push([getExitPoint(source, end), end]);
   }
-  const sourceSide = getExitPoint(source, {
-    x: targetCenter.x,
-    y: sourceCenter.y,
-  });
-  const targetSide = getExitPoint(target, {
-    x: sourceCenter.x,
-    y: targetCenter.y,
-  });
-  const sideLine =
-    source.width <= target.width
-      ? [getExitPoint(source, targetSide), targetSide]
-      : [sourceSide, getExitPoint(target, sourceSide)];
-  return [sideLine, centerLine];
+  if (isSideBySide && hasSideVertex(source)) {
+    const start = getExitPoint(source, {
+      x: targetCenter.x,
+      y: sourceCenter.y,
+    });
+    lines.push([start, getExitPoint(target, start)]);
+  }
+  return [
+    ...lines,
+    [getExitPoint(source, targetCenter), getExitPoint(target, sourceCenter)],
+  ];
 }
 
 /** Lists frames on both sides of the line whose nearest corner keeps SPACING.label from it. */
@@ -68,25 +69,6 @@ function listLabelFrames([start, end], { width, height }) {
       width,
       height,
     })),
-  );
-}
-
-/** Whether `line` runs along one of the horizontal or vertical segments of `points`. */
-function overlapsRoute(line, points) {
-  const bounds = getBoundingBox(line);
-  const axis = bounds.width < bounds.height ? 'x' : 'y';
-  return (
-    Math.min(bounds.width, bounds.height) < SPACING.edge &&
-    points
-      .slice(1)
-      .some(
-        (end, index) =>
-          Math.abs(end[axis] - points[index][axis]) < CLEARANCE &&
-          intersectsPolyline(inflateRectangle(bounds, CLEARANCE), [
-            points[index],
-            end,
-          ]),
-      )
   );
 }
 
@@ -133,7 +115,7 @@ function findStraightRoute(edge, ends, { shapes, routes, borders }) {
   for (const points of listCandidateLines(...ends)) {
     const isLineFree =
       !shapes.some(shape => intersectsPolyline(shape, points)) &&
-      !routes.some(route => overlapsRoute(points, route.points));
+      !routes.some(route => overlapsPolyline(points, route.points));
     const label =
       isLineFree &&
       edge.label &&
@@ -151,10 +133,10 @@ export function straightenEdges(graph, layout) {
   const getPairKey = edge => [edge.sourceId, edge.targetId].sort().join();
   const edgesByPair = groupItems(graph.edges, getPairKey);
   const straightenEdge = edge => {
-    const ends = [
-      layout.nodes.get(edge.sourceId),
-      layout.nodes.get(edge.targetId),
-    ];
+    const ends = [edge.sourceId, edge.targetId].map(id => ({
+      ...layout.nodes.get(id),
+      outline: nodesById[id].outline,
+    }));
     const route = findStraightRoute(
       edge,
       ends,

@@ -1,23 +1,27 @@
+import { ellipseShape } from '../../../shapes/basicShapes';
 import { getEllipseOutline } from '../../../shapes/outlines';
 import { buildEllipsePath } from '../../../shapes/paths';
 import { drawPath, drawTextBlock } from '../../../shapes/primitives';
-import { createBoxShape, roundUpToEven } from '../../../shapes/shapeFactories';
+import { roundUpToEven } from '../../../shapes/shapeFactories';
 import { wrapLabel } from '../../../text/wrapText';
 
+// Fits two lines, so that most use cases have one size and line up.
+const USE_CASE_MIN_SIZE = { width: 156, height: 64 };
 const FIGURE_SIZE = { width: 40, height: 62 };
 const NAME_GAP = 4;
 
-export const useCaseShape = createBoxShape({
-  minWidth: 156,
-  minHeight: 64,
-  maxTextWidth: 104,
-  paddingX: 4,
-  paddingY: 6,
-  textScale: Math.SQRT2,
-  getOutline: getEllipseOutline,
-  getPath: buildEllipsePath,
+export const useCaseShape = {
+  ...ellipseShape,
   symbolSize: { width: 46, height: 26 },
-});
+  measure(content) {
+    const { width, height, text } = ellipseShape.measure(content);
+    const size = {
+      width: Math.max(width, USE_CASE_MIN_SIZE.width),
+      height: Math.max(height, USE_CASE_MIN_SIZE.height),
+    };
+    return { ...size, outline: getEllipseOutline(size), text };
+  },
+};
 
 function drawFigure(centerX, height, { fill, stroke }) {
   const unit = height / 7;
