@@ -24,8 +24,8 @@ function truncateToByteCount(text, maxByteCount) {
 export function createFileName(title, extension) {
   // Encoding turns a lone surrogate into a replacement character.
   const safeTitle = utf8toString(utf8fromStringLoose(title))
+    .replace(UNSAFE_PATTERN, ' ')
     .replace(/\s+/g, ' ')
-    .replace(UNSAFE_PATTERN, '_')
     .normalize('NFC');
   const baseName = truncateToByteCount(safeTitle, MAX_BASE_NAME_BYTES)
     .replace(/^[. ]+|[. ]+$/g, '')

@@ -13,6 +13,8 @@ import { useImageCapture } from './useImageCapture';
 import { withCacheFile } from './withCacheFile';
 
 const CACHE_DIRECTORY = 'exports';
+// The share of the progress bar that is filled once the file exists.
+const BUILD_RATIO = 0.85;
 
 /** Returns a function that gives the { t, locale } of a document: its content language's, if the app speaks that. */
 function useDocumentLocalization() {
@@ -53,7 +55,7 @@ export function useExport() {
       if (total > 1 && !signal.aborted) {
         const number = index + 1;
         const label = t('exports.progress.drawing', { number, total });
-        setProgress({ label, ratio: number / (total + 1) });
+        setProgress({ label, ratio: (BUILD_RATIO * number) / (total + 1) });
       }
     };
     const job = {
@@ -63,7 +65,7 @@ export function useExport() {
     };
     setProgress({
       label: t('exports.progress.creating'),
-      ratio: 1 / (total + 1),
+      ratio: BUILD_RATIO / (total + 1),
     });
     return buildExportFile(job, {
       fileSystem,
@@ -75,7 +77,7 @@ export function useExport() {
   }
 
   function sendFile(file, { destination, title }, signal) {
-    setProgress({ label: t('exports.progress.sending'), ratio: 1 });
+    setProgress({ label: t('exports.progress.sending'), ratio: BUILD_RATIO });
     return withCacheFile(
       { fileSystem, directory: CACHE_DIRECTORY, file },
       cacheFile =>

@@ -51,23 +51,19 @@ function assertKnownTypes(types, knownTypes) {
 }
 
 /** Covers the fields of all `elementTypes`, because types share shapes that read each other's fields. */
-function createBuiltInSchema(elementTypes) {
-  const fields = Object.values(elementTypes).flatMap(type => type.fields);
-  return z.object(
-    Object.fromEntries(
-      [...COMMON_FIELDS, ...fields].map(({ key, type }) => [
-        key,
-        FIELD_SCHEMAS[type].optional(),
-      ]),
-    ),
-  );
-}
-
 function assertBuiltInTypes(elements, elementTypes, getLocation) {
-  const schema = createBuiltInSchema(elementTypes);
+  const fields = Object.values(elementTypes).flatMap(type => type.fields);
+  const schemasByKey = new Map(
+    [...COMMON_FIELDS, ...fields].map(({ key, type }) => [
+      key,
+      FIELD_SCHEMAS[type],
+    ]),
+  );
   for (const element of elements) {
-    const { error } = schema.safeParse(element.builtIn);
-    assertValue(!error, getLocation(element, error?.issues[0].path[0]));
+    for (const [key, value] of Object.entries(element.builtIn)) {
+      const error = schemasByKey.get(key)?.safeParse(value).error;
+      assertValue(!error, getLocation(element, key));
+    }
   }
 }
 

@@ -55,9 +55,9 @@ const localizedTextSchema = createListSchema(
     ),
   );
 
-const localizedNameSchema = localizedTextSchema
-  .pipe(z.record(z.string(), nameSchema))
-  .refine(name => Object.keys(name).length > 0);
+const localizedNameSchema = localizedTextSchema.pipe(
+  z.record(z.string(), nameSchema),
+);
 
 const jsonElementSchema = z
   .array(

@@ -109,13 +109,21 @@ function readObject({ type, attribute, ...fields }, context) {
   return { ...fields, objectType: type, attributes };
 }
 
+/** A diagram or attribute definition without a name goes by its id in the file. */
+function ensureName(record, { defaultLanguage }) {
+  const hasName = Object.keys(record.name).length > 0;
+  return hasName
+    ? record
+    : { ...record, name: { [defaultLanguage]: record.id } };
+}
+
 function readModel({ object: objects, edge: edges, ...fields }, context) {
   indexUniqueIds(
     [...objects, ...edges],
     `${context.project.name} › ${fields.id}`,
   );
   return createModel(
-    createDiagram(fields),
+    createDiagram(ensureName(fields, context.project)),
     objects.map(object => readObject(object, context)),
     edges.map(({ type, ...edge }) => ({ ...edge, edgeType: type })),
   );
@@ -127,7 +135,7 @@ function readBundle(record, skipped) {
   const attributeDefinitions = attributeDefinition.map(
     ({ option, ...definition }) =>
       createAttributeDefinition({
-        ...definition,
+        ...ensureName(definition, project),
         options: option.map(({ text }) => text),
       }),
   );

@@ -193,6 +193,11 @@ function getContentArea({ width, height }) {
   };
 }
 
+function getDiagramArea(paper) {
+  const { width, height } = getContentArea(paper);
+  return { width, height: height - HEADER_SPACING - TITLE_FONT_SIZE };
+}
+
 /**
  * Returns the print job of a project's handbook. `drawings` is [{ model, scene }], one for each chapter.
  * `options` is { pageSize, languageOrder, locale, t, date }, with a `pageSize` of 'a4' or 'letter'.
@@ -202,7 +207,7 @@ export function buildHandbook(bundle, drawings, options) {
   const paper = choosePaper(
     pageSize,
     drawings.map(({ scene }) => scene),
-    getContentArea,
+    getDiagramArea,
   );
   const area = getContentArea(paper);
   const chapters = drawings.map(({ model, scene }, index) => ({

@@ -153,6 +153,14 @@ test.each([
   });
 });
 
+test('accepts a diagram without a name', () => {
+  const { bundles } = readBytes(
+    Buffer.from(VALID_FILE.replace('<name language="en" text="Orders"/>', '')),
+  );
+
+  expect(bundles[0].models[0].diagram.name).toEqual({ en: 'd1' });
+});
+
 test('reports an attribute value that does not fit its data type', () => {
   const { skipped } = readBytes(Buffer.from(VALID_FILE.replace('2.5', 'high')));
 

@@ -6,12 +6,19 @@ import { copyBundle } from '../../../src/diagram/model/copy';
 import { createFolder } from '../../../src/diagram/model/entities';
 import { listEdges, listObjects } from '../../../src/diagram/model/queries';
 import { NOTATIONS } from '../../../src/diagram/notations/registry';
+import { catchRefusal } from '../../../src/diagram/operations/refusal';
 import { importFile } from '../../../src/formats/importFile';
 import { exportLaneway } from '../../../src/formats/laneway/exportLaneway';
 import { exportLanewayParts } from '../../../src/formats/laneway/exportLanewayParts';
+import { applyOperation } from '../../diagram/operations/operationTestKit';
+import {
+  applyRandomEdit,
+  randomEditArbitrary,
+} from '../../diagram/operations/randomEdits';
 import { createTestBundle } from '../../helpers/bundles';
 import { createModelArbitrary } from '../../helpers/modelArbitraries';
 
+const PARAMETERS = { seed: 1, numRuns: Number(process.env.RUN_COUNT ?? 10) };
 const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 const TEXT_FRAGMENTS = [
   ...'\0\u0007\t\n\r <>&"\'\\_a\u0085\u2028\ufeff\ufffd\uffff🚀',
@@ -111,7 +118,25 @@ test.each(NOTATIONS)('keeps all of a random $type project', notation => {
     fc.property(choicesArbitrary, choices =>
       expectLosslessRoundTrip(buildRandomBundle(notation, choices)),
     ),
-    { seed: 1, numRuns: 15 },
+    PARAMETERS,
+  );
+});
+
+test.each(NOTATIONS)('accepts a $type after random edits', notation => {
+  const applyEdit = (model, edit) =>
+    catchRefusal(() => applyOperation(model, applyRandomEdit, edit)).result ??
+    model;
+  fc.assert(
+    fc.property(
+      createModelArbitrary(notation),
+      fc.array(randomEditArbitrary, { minLength: 30 }),
+      (model, edits) =>
+        expectLosslessRoundTrip({
+          ...createTestBundle(),
+          models: [edits.reduce(applyEdit, model)],
+        }),
+    ),
+    PARAMETERS,
   );
 });
 

@@ -5,6 +5,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { useOverlays } from '../../../context/OverlayContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
+import { getToday } from '../../../features/attributes/dateText';
 import { buildBackupFile } from '../../../features/exports/backupThunks';
 import { useSharedFiles } from '../../../features/exports/useSharedFiles';
 import { withCacheFile } from '../../../features/exports/withCacheFile';
@@ -12,13 +13,6 @@ import { listUndeleted } from '../../../features/library/folderTree';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 
 const CACHE_DIRECTORY = 'backups';
-
-/** Returns YYYY-MM-DD in local time, so that backups sort by name. */
-function formatSortableDate(date) {
-  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-    .map(number => String(number).padStart(2, '0'))
-    .join('-');
-}
 
 /** The Settings row that saves all folders and projects to shared files. */
 export function BackupRow() {
@@ -39,7 +33,7 @@ export function BackupRow() {
   );
   const [createBackup, isBusy] = useAsyncAction(async () => {
     const title = t('exports.backup.fileTitle', {
-      date: formatSortableDate(new Date()),
+      date: getToday(),
     });
     const file = await dispatch(buildBackupFile(title));
     const savedFile = await sendBackup(file, saveToSharedFiles);
