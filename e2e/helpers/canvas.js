@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { getCenter } from '../../src/diagram/geometry';
 
 const MOVE_STEP_COUNT = 16;
+const FRAME_DURATION_MS = 16;
 const LONG_PRESS_DURATION_MS = 700;
 // A finger that rests this long before lifting starts no inertia.
 const REST_DURATION_MS = 150;
@@ -47,17 +48,24 @@ export async function getZoomPercent(page) {
 /** Puts fingers down at `frames[0]`, moves them through the other frames, waits and lifts them. */
 async function performTouches(page, frames, holdDurationMs) {
   const session = await page.context().newCDPSession(page);
-  const dispatchTouch = (type, points) =>
-    session.send('Input.dispatchTouchEvent', {
+  // Explicit timestamps make the velocity independent of the machine's load.
+  let timeMs = Date.now();
+  const dispatchTouch = (type, points, delayMs) => {
+    timeMs += delayMs;
+    return session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: points.map(({ x, y }, id) => ({ x, y, id })),
+      timestamp: timeMs / 1000,
     });
-  await dispatchTouch('touchStart', frames[0]);
+  };
+  await dispatchTouch('touchStart', frames[0], 0);
   for (const points of frames.slice(1)) {
-    await dispatchTouch('touchMove', points);
+    // The velocity is estimated from moves alone, so the last one carries the rest.
+    const restMs = points === frames.at(-1) ? holdDurationMs : 0;
+    await dispatchTouch('touchMove', points, FRAME_DURATION_MS + restMs);
   }
   await page.waitForTimeout(holdDurationMs);
-  await dispatchTouch('touchEnd', []);
+  await dispatchTouch('touchEnd', [], holdDurationMs);
   await session.detach();
 }
 
@@ -102,16 +110,26 @@ export async function tapBackground(page) {
   await tapPoint(page, { x: x + 2, y: y + 2 });
 }
 
-/** Drags by `x` and `y` through the middle of the canvas. With `isFling` the finger lifts in motion. */
-export async function panCanvas(page, { x = 0, y = 0, isFling = false }) {
+/** Drags one finger, which rests before it lifts. With `isFling` it lifts in motion. */
+export function dragBetween(page, start, end, { isFling = false } = {}) {
+  const frames = listFrames(ratio => [
+    {
+      x: start.x + (end.x - start.x) * ratio,
+      y: start.y + (end.y - start.y) * ratio,
+    },
+  ]);
+  return performTouches(page, frames, isFling ? 0 : REST_DURATION_MS);
+}
+
+/** Drags by `x` and `y` through the middle of the canvas. */
+export async function panCanvas(page, { x = 0, y = 0, isFling }) {
   const center = getCenter(await getSettledBox(getCanvas(page)));
-  const frames = listFrames(timeRatio => {
-    const ratio = isFling ? timeRatio : 1 - (1 - timeRatio) ** 4;
-    return [
-      { x: center.x + x * (ratio - 0.5), y: center.y + y * (ratio - 0.5) },
-    ];
-  });
-  await performTouches(page, frames, isFling ? 0 : REST_DURATION_MS);
+  await dragBetween(
+    page,
+    { x: center.x - x / 2, y: center.y - y / 2 },
+    { x: center.x + x / 2, y: center.y + y / 2 },
+    { isFling },
+  );
 }
 
 /** Changes the distance of two fingers by `factor`, about `focalPoint` or the middle of the canvas. */

@@ -15,6 +15,7 @@ const MIN_OUTLINE_DISTANCE = 10;
 const MIN_CENTER_DISTANCE = TOUCH_TARGET_SIZE / 2 + 10;
 // Between these scales the next node comes within the handle's reach, so the handle leaves the line of flow.
 const SIDE_OFFSET_SCALES = [0.6, 0.75];
+const SIDE_OFFSET = 40;
 
 /** The gold button on the selection. `anchor` comes from getHandleAnchor. Its size ignores the zoom. */
 export function AddHandle({ anchor, isOnNode, origin, liveCamera, onPress }) {
@@ -29,7 +30,7 @@ export function AddHandle({ anchor, isOnNode, origin, liveCamera, onPress }) {
     const sideOffset = interpolate(
       scale,
       SIDE_OFFSET_SCALES,
-      [isOnNode ? MIN_CENTER_DISTANCE : 0, 0],
+      [isOnNode ? SIDE_OFFSET : 0, 0],
       Extrapolation.CLAMP,
     );
     const distance = Math.max(

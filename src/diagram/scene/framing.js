@@ -6,7 +6,6 @@ import {
   convertToScene,
   fitRectangle,
   MAX_SCALE,
-  MIN_SCALE,
   revealRectangle,
 } from './camera';
 import { isDeepEqual } from './isDeepEqual';
@@ -14,6 +13,10 @@ import { getFocusFrame, isNode } from './itemGeometry';
 import { findNearestItem, listItemsInArea } from './spatialIndex';
 
 const MAX_ELEMENT_SCALE = 2;
+// Below this scale a label cannot be read while it is typed.
+const MIN_TYPING_SCALE = 0.55;
+// A canvas that loses less height has gained a banner or a safe area, and keeps its zoom.
+const MIN_KEYBOARD_HEIGHT = 120;
 
 function createFrame({ width, height }) {
   return { x: 0, y: 0, width, height };
@@ -80,12 +83,14 @@ function followFocus(previousView, view, camera, wasFocusVisible) {
     return camera;
   }
   const isAdded = !previousView.scene.itemsById.has(item.id);
-  if (isAdded && camera.scale < MIN_SCALE) {
+  const lostHeight =
+    view.size.width === previousView.size.width
+      ? previousView.size.height - view.size.height
+      : 0;
+  const isBeingLabeled = isAdded || lostHeight >= MIN_KEYBOARD_HEIGHT;
+  if (isBeingLabeled && !view.isPresenting && camera.scale < MIN_TYPING_SCALE) {
     return centerItem(view, camera, item);
   }
-  const isKeyboardOpening =
-    view.size.width === previousView.size.width &&
-    view.size.height < previousView.size.height;
   const isViewChanged =
     view.scene !== previousView.scene ||
     !isDeepEqual(view.clearArea, previousView.clearArea);
@@ -94,7 +99,7 @@ function followFocus(previousView, view, camera, wasFocusVisible) {
   // Any part of a lane or edge will do: its label may be far from where the user is looking.
   const needsReveal =
     mustBeVisible && (isNode(item) || !isFocusVisible(view, camera));
-  return isAdded || isKeyboardOpening || needsReveal
+  return isAdded || lostHeight > 0 || needsReveal
     ? revealItem(view, camera, item)
     : camera;
 }

@@ -109,6 +109,17 @@ describe('selection', () => {
     expect(isElementCentered('Step 61')).toBe(true);
   });
 
+  it.each([
+    ['zooms in from 50% when the keyboard opens', 300, 100],
+    ['keeps 50% when only a banner appears', 550, 50],
+  ])('%s', async (_, height, expectedPercent) => {
+    await renderCanvas(createChainModel(3), { selectedId: 'Step 2' });
+    await resizeCanvas(CANVAS_SIZE);
+    await pinchCanvas(0.5);
+    await resizeCanvas({ ...CANVAS_SIZE, height });
+    expect(getZoomPercent()).toBe(expectedPercent);
+  });
+
   it('stays visible when the keyboard leaves 100 points', async () => {
     await renderCanvas(createChainModel(2), {
       selectedId: 'Step 2',
