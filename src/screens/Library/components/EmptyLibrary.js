@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { useWindowClass } from '../../../hooks/useWindowClass';
@@ -9,10 +8,12 @@ const SHORT_WINDOW_HEIGHT = 660;
 
 export function EmptyLibrary({ actions }) {
   const { t } = useTranslation();
-  const { width, height, isLandscape, isTablet } = useWindowClass();
-  const renderState = picture => (
+  const { height } = useWindowClass();
+  return (
     <EmptyState
-      picture={picture}
+      picture={
+        <EmptyLibraryPicture width={height < SHORT_WINDOW_HEIGHT ? 250 : 300} />
+      }
       title={t('library.emptyTitle')}
       message={t('library.emptyMessage')}
     >
@@ -35,26 +36,4 @@ export function EmptyLibrary({ actions }) {
       />
     </EmptyState>
   );
-  if (isLandscape && !isTablet) {
-    return (
-      <View style={styles.row}>
-        <EmptyLibraryPicture width={width * 0.36} />
-        <View style={styles.column}>{renderState(false)}</View>
-      </View>
-    );
-  }
-  return renderState(
-    <EmptyLibraryPicture width={height < SHORT_WINDOW_HEIGHT ? 240 : 300} />,
-  );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingLeft: 24,
-  },
-  column: { flex: 1, maxWidth: 420, alignSelf: 'stretch' },
-});
