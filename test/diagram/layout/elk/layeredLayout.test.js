@@ -41,13 +41,19 @@ describe('nested containers', () => {
     child: { parentId: 'inner' },
   };
 
-  test('an edge enters beside the title', async () => {
-    const { frames, routes } = await layOutLayers(['actor child'], { nodes });
-    const entry = routes['actor-child'].points.find(
-      ({ y }) => y > frames.outer.y,
-    );
-    expect(entry.x).toBeGreaterThan(frames.outer.x + 300);
-  });
+  test.each([0, 50])(
+    'an edge enters beside the title, with %i other nodes',
+    async nodeCount => {
+      const { frames, routes } = await layOutLayers(
+        ['actor child', ...createIds('other', nodeCount)],
+        { nodes },
+      );
+      const entry = routes['actor-child'].points.find(
+        ({ y }) => y > frames.outer.y,
+      );
+      expect(entry.x).toBeGreaterThan(frames.outer.x + 300);
+    },
+  );
 
   test.each([
     ['edges across two borders', ['a child b', 'b child']],
