@@ -6,14 +6,16 @@ import { RefusalError } from './refusal';
 
 // Keyed by the list of edges, which every edit to an edge replaces. Reusing a record reuses its index.
 const reducedRecordCache = new WeakMap();
+const MAX_CACHED_RECORD_COUNT = 16;
 
 /** Returns a read-only `model` without `edgeId`, against which that edge can be judged as a new one. */
 export function omitEdge(model, edgeId) {
   const edges = listEdges(model);
-  if (!reducedRecordCache.has(edges)) {
-    reducedRecordCache.set(edges, new Map());
+  let records = reducedRecordCache.get(edges);
+  if (!records || records.size > MAX_CACHED_RECORD_COUNT) {
+    records = new Map();
+    reducedRecordCache.set(edges, records);
   }
-  const records = reducedRecordCache.get(edges);
   if (!records.has(edgeId)) {
     const { [edgeId]: omittedEdge, ...otherEdges } = model.edges;
     records.set(edgeId, otherEdges);

@@ -1,6 +1,7 @@
 import { editModel } from '../../../src/diagram/model/patches';
 import { listChildren, listEdges } from '../../../src/diagram/model/queries';
 import { getNotation } from '../../../src/diagram/notations/registry';
+import { addNext } from '../../../src/diagram/operations/addNext';
 import { createFlowTestKit } from '../notations/flow/flowTestKit';
 
 /**
@@ -23,6 +24,15 @@ export function createChild(parentId, objectType, builtIn = {}) {
 /** Returns the model after `operation(draft, ...parameters)`. */
 export function applyOperation(model, operation, ...parameters) {
   return editModel(model, draft => operation(draft, ...parameters)).model;
+}
+
+/** Returns the model after Add next, whose object has the id 'new'. */
+export function addNewObject(model, elementId, objectType, builtIn = {}) {
+  return applyOperation(model, addNext, elementId, {
+    id: 'new',
+    objectType,
+    builtIn,
+  });
 }
 
 /** Lists the edges in the format of `chains`. */
