@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADII, TOUCH_TARGET_SIZE } from '../../constants/dimensions';
 import { useTheme } from '../../context/ThemeContext';
 import {
@@ -7,12 +7,14 @@ import {
   getSwatchName,
   SWATCH_NAMES,
 } from '../../diagram/shapes/paints';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { Field } from '../common/Field';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { SHEET_PADDING } from '../modals/Sheet';
 
 const SWATCH_MARGIN = 4;
+const ROW_WIDTH = SWATCH_NAMES.length * TOUCH_TARGET_SIZE;
 const NAME_KEYS = {
   white: 'inspector.colors.white',
   teal: 'inspector.colors.teal',
@@ -52,6 +54,10 @@ export function ColorField({
 }) {
   const { t } = useTranslation();
   const { paints } = useTheme();
+  const { width } = useWindowClass();
+  // On a narrow phone, the touch targets extend into the sheet's padding.
+  const overhang = SHEET_PADDING - (width - ROW_WIDTH) / 2;
+  const rowStyle = { marginHorizontal: -Math.max(SWATCH_MARGIN, overhang) };
   const selectedName = value ? getSwatchName(value) : defaultSwatchName;
 
   function selectSwatch(name) {
@@ -62,14 +68,13 @@ export function ColorField({
 
   return (
     <Field label={label}>
-      <ScrollView
+      <View
         role="radiogroup"
         aria-label={label}
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.swatches}
+        style={[
+          styles.swatches,
+          width >= ROW_WIDTH ? rowStyle : styles.twoRows,
+        ]}
       >
         {(isLine ? LINE_SWATCHES : SHAPE_SWATCHES).map(
           ({ name, nameKey, fill, stroke }) => (
@@ -101,19 +106,19 @@ export function ColorField({
             </Touchable>
           ),
         )}
-      </ScrollView>
+      </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -SHEET_PADDING, marginVertical: -SWATCH_MARGIN },
   swatches: {
-    maxWidth: 480,
-    flexGrow: 1,
+    maxWidth: 440,
+    flexDirection: 'row',
     justifyContent: 'space-between',
-    paddingHorizontal: SHEET_PADDING - SWATCH_MARGIN,
+    margin: -SWATCH_MARGIN,
   },
+  twoRows: { width: ROW_WIDTH / 2 + SWATCH_MARGIN, flexWrap: 'wrap' },
   target: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,

@@ -10,8 +10,8 @@ const MIN_COMPACT_WIDTH = 160;
 const MAX_COMPACT_LABEL_LENGTH = 25;
 
 /** Lays out FormFields, each in its own row unless it is compact. */
-export function FieldGrid({ children }) {
-  return <View style={styles.grid}>{children}</View>;
+export function FieldGrid({ style, children }) {
+  return <View style={[styles.grid, style]}>{children}</View>;
 }
 
 /**

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MAX_FORM_WIDTH } from '../../constants/dimensions';
@@ -11,6 +11,7 @@ import { SectionHeading } from '../common/SectionHeading';
 import { Text } from '../common/Text';
 import { Sheet, SHEET_PADDING } from '../modals/Sheet';
 import {
+  buildIconIndex,
   getCategoryName,
   getIconName,
   listIconRows,
@@ -46,8 +47,22 @@ function CategoryChips({ selectedId, onSelect }) {
   );
 }
 
-function IconRow({ iconIds, columnCount, selectedId, onSelect }) {
+function NamedIcon({ iconId, ...tileProps }) {
   const { t } = useTranslation();
+  const name = getIconName(t, iconId);
+  // A long single word is shortened, since it would break at an arbitrary letter.
+  const lineCount = /[ -]/.test(name) ? 2 : 1;
+  return (
+    <Tile label={name} style={styles.tile} {...tileProps}>
+      <LibraryIcon iconId={iconId} size={30} />
+      <Text variant="caption" align="center" numberOfLines={lineCount}>
+        {name}
+      </Text>
+    </Tile>
+  );
+}
+
+function IconRow({ iconIds, columnCount, selectedId, onSelect }) {
   return (
     <View style={styles.row}>
       {iconIds.map((iconId, columnIndex) => (
@@ -55,17 +70,11 @@ function IconRow({ iconIds, columnCount, selectedId, onSelect }) {
           key={columnIndex}
           style={[styles.cell, { width: `${100 / columnCount}%` }]}
         >
-          <Tile
-            label={getIconName(t, iconId)}
+          <NamedIcon
+            iconId={iconId}
             isSelected={iconId === selectedId}
             onPress={() => onSelect(iconId)}
-            style={styles.tile}
-          >
-            <LibraryIcon iconId={iconId} size={30} />
-            <Text variant="caption" align="center" numberOfLines={2}>
-              {getIconName(t, iconId)}
-            </Text>
-          </Tile>
+          />
         </View>
       ))}
     </View>
@@ -78,13 +87,14 @@ export function IconSheet({ title, selectedId, recentIconIds, onClose }) {
   const { width, fontScale } = useWindowClass();
   const [query, setQuery] = useState('');
   const [categoryId, setCategoryId] = useState(null);
+  const iconIndex = useMemo(() => buildIconIndex(t), [t]);
   const gridWidth = Math.min(width, MAX_FORM_WIDTH) - 2 * SHEET_PADDING;
   const columnCount = Math.max(
     2,
     Math.floor(gridWidth / (MIN_CELL_WIDTH * fontScale)),
   );
   const rows = listIconRows(
-    listIconSections(t, { query, categoryId, recentIconIds }),
+    listIconSections(t, iconIndex, { query, categoryId, recentIconIds }),
     columnCount,
   );
 

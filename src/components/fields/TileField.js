@@ -45,7 +45,7 @@ export function TileField({ label, value, options, onChange }) {
 const useStyles = createThemedStyles(colors => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
-    minWidth: 53,
+    minWidth: 51,
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',

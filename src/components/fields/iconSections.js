@@ -1,6 +1,6 @@
 import { getIconPath, ICON_CATEGORIES } from '../../diagram/icons/iconLibrary';
 import { foldText } from '../../diagram/text/foldText';
-import { filterByQuery } from './filterByQuery';
+import { createQueryMatcher } from './filterByQuery';
 
 function getNameAndSynonyms(t, iconId) {
   return t(`icons.names.${iconId}`);
@@ -14,27 +14,38 @@ export function getCategoryName(t, categoryId) {
   return t(`icons.categories.${categoryId}`);
 }
 
-/** Searches names, synonyms and categories. Icons whose name starts with `query` come first. */
-function searchIcons(t, query) {
-  const matchingIds = ICON_CATEGORIES.flatMap(({ id, iconIds }) => {
+/** Translates and folds each icon's name, synonyms and category once, not on each keystroke. */
+export function buildIconIndex(t) {
+  return ICON_CATEGORIES.flatMap(({ id, iconIds }) => {
     const categoryName = getCategoryName(t, id);
-    return filterByQuery(
-      iconIds,
-      query,
-      iconId => `${getNameAndSynonyms(t, iconId)} ${categoryName}`,
-    );
+    return iconIds.map(iconId => ({
+      iconId,
+      foldedText: foldText(`${getNameAndSynonyms(t, iconId)} ${categoryName}`),
+    }));
   });
-  const prefix = foldText(query.trim());
-  const bestIds = matchingIds.filter(iconId =>
-    foldText(getIconName(t, iconId)).startsWith(prefix),
+}
+
+/** Icons whose name starts with `query` come first. */
+function searchIcons(iconIndex, query) {
+  const matchesQuery = createQueryMatcher(query);
+  const matches = iconIndex.filter(({ foldedText }) =>
+    matchesQuery(foldedText),
   );
-  return [...new Set([...bestIds, ...matchingIds])];
+  const prefix = foldText(query.trim());
+  const bestMatches = matches.filter(({ foldedText }) =>
+    foldedText.startsWith(prefix),
+  );
+  return [...new Set([...bestMatches, ...matches].map(({ iconId }) => iconId))];
 }
 
 /** Returns the non-empty sections, [{ id, title, iconIds }]. A `query` searches every category. */
-export function listIconSections(t, { query, categoryId, recentIconIds }) {
+export function listIconSections(
+  t,
+  iconIndex,
+  { query, categoryId, recentIconIds },
+) {
   if (query.trim()) {
-    const iconIds = searchIcons(t, query);
+    const iconIds = searchIcons(iconIndex, query);
     const title = t('inspector.icon.results', { count: iconIds.length });
     return iconIds.length > 0 ? [{ id: 'results', title, iconIds }] : [];
   }

@@ -53,13 +53,13 @@ export function useDefinitionChanges(projectId) {
 
   async function requestUpdate(definition, fields, optionRows) {
     const { dataType } = fields;
-    const affectsValues =
-      dataType !== definition.dataType || dataType === 'choice';
-    const valueUpdates = affectsValues
-      ? await loadValueUpdates(definition, value =>
-          convertValue(value, { dataType, optionRows }, format),
-        )
-      : [];
+    const isAffected = value =>
+      dataType !== definition.dataType || definition.options.includes(value);
+    const valueUpdates = await loadValueUpdates(definition, value =>
+      isAffected(value)
+        ? convertValue(value, { dataType, optionRows }, format)
+        : value,
+    );
     if (!(await confirmUpdate(definition, dataType, valueUpdates))) {
       return false;
     }

@@ -26,7 +26,7 @@ import { useBundle } from '../../features/storage/useBundle';
 import { DefinitionSection } from './components/DefinitionSection';
 import { DefinitionSheet } from './components/DefinitionSheet';
 
-function DefinitionList({ project, models, onFillIn }) {
+function DefinitionList({ project, models, onEdited, onFillIn }) {
   const { t } = useTranslation();
   const { showOverlay, showToast } = useOverlays();
   const languageOrder = useLanguageOrder(project.id);
@@ -58,6 +58,7 @@ function DefinitionList({ project, models, onFillIn }) {
         onClose={close}
       />
     ));
+    onEdited();
     if (followUp?.type === 'added') {
       offerFillIn(followUp.definition);
     } else if (followUp?.type === 'fillIn') {
@@ -124,6 +125,7 @@ export function AttributesScreen({ navigation, route }) {
         <DefinitionList
           project={project}
           models={bundle.models}
+          onEdited={reloadBundle}
           onFillIn={openFillIn}
         />
       ) : (

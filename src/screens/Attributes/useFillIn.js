@@ -58,11 +58,9 @@ export function useFillIn(models, definition, languageOrder) {
 
   return {
     rows,
-    unfilledRows: rows.filter(row => (parseRow(row).value ?? null) === null),
+    blankRows: rows.filter(row => (parseRow(row).value ?? null) === null),
     getInput,
     getErrorKey,
-    changeInput: autoSave.changeValue,
-    hasFailed: autoSave.hasFailed,
-    retryFailed: autoSave.retryFailed,
+    autoSave,
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { FieldGrid, FormField } from '../../components/fields/FormField';
@@ -98,10 +99,10 @@ function ElementSheet({ model, element, onClose }) {
             definitions={ownDefinitions}
             languageOrder={languageOrder}
           />
+          <SectionHeading title={t('inspector.more')} />
         </>
       )}
-      <SectionHeading title={t('inspector.more')} />
-      <FieldGrid>
+      <FieldGrid style={ownDefinitions.length === 0 && styles.continuedGrid}>
         <FormField
           name="description"
           label={t('inspector.description')}
@@ -144,3 +145,5 @@ export function InspectorSheet({ diagramId, elementId, onClose }) {
     )
   );
 }
+
+const styles = StyleSheet.create({ continuedGrid: { marginTop: 14 } });

@@ -1,6 +1,10 @@
 import { updateEdge } from '../../diagram/model/draft';
 import { getEdgeType } from '../../diagram/notations/registry';
 import { listFittingEdgeItems } from '../../diagram/operations/connect';
+import {
+  filterBuiltIn,
+  listVariantKeys,
+} from '../../diagram/operations/paletteItems';
 import { omitEdge } from '../../diagram/operations/refitEdges';
 
 /** Returns the edge items that may join the two ends of `edge` in its stead. */
@@ -10,11 +14,6 @@ export function listEdgeReplacements(model, edge) {
     edge.sourceId,
     edge.targetId,
   ).items;
-}
-
-/** Returns the built-in keys by which palette or edge `items` differ. */
-export function listVariantKeys(items) {
-  return items.flatMap(({ fields }) => Object.keys(fields.builtIn ?? {}));
 }
 
 /** Returns the first of `items` that describes `edge`, or undefined. */
@@ -33,14 +32,12 @@ export function findEdgeItem(items, edge) {
 export function changeEdgeType(draft, edgeId, fields) {
   const edge = draft.edges[edgeId];
   const variantKeys = listVariantKeys(listEdgeReplacements(draft, edge));
-  const keptEntries = getEdgeType(draft, fields)
-    .fields.filter(
-      ({ key }) => key in edge.builtIn && !variantKeys.includes(key),
-    )
-    .map(({ key }) => [key, edge.builtIn[key]]);
+  const isKeptKey = key =>
+    !variantKeys.includes(key) &&
+    getEdgeType(draft, fields).fields.some(field => field.key === key);
   updateEdge(draft, edgeId, {
     ...fields,
-    builtIn: { ...Object.fromEntries(keptEntries), ...fields.builtIn },
+    builtIn: { ...filterBuiltIn(edge, isKeptKey), ...fields.builtIn },
     sourceData: fields.edgeType === edge.edgeType ? edge.sourceData : null,
   });
 }

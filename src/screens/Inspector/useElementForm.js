@@ -17,11 +17,17 @@ import {
 
 /** A built-in field, such as the trigger of an event, can decide which edges an object may have. */
 function replaceElement(draft, element) {
-  if (!isDeepEqual(element, findElement(draft, element.id))) {
-    keepEdgesValid(draft, listIncidentEdges(draft, [element]), () =>
-      updateElement(draft, element.id, element),
-    );
+  const storedElement = findElement(draft, element.id);
+  if (isDeepEqual(element, storedElement)) {
+    return;
   }
+  const affectedEdges =
+    element.builtIn === storedElement.builtIn
+      ? []
+      : listIncidentEdges(draft, [element]);
+  keepEdgesValid(draft, affectedEdges, () =>
+    updateElement(draft, element.id, element),
+  );
 }
 
 /**

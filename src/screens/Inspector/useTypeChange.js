@@ -10,6 +10,7 @@ import {
 } from '../../diagram/operations/changeType';
 import {
   findMatchingItem,
+  listVariantKeys,
   STYLE_KEYS,
 } from '../../diagram/operations/paletteItems';
 import { getModelNotation } from '../../diagram/operations/roles';
@@ -19,7 +20,6 @@ import {
   changeEdgeType,
   findEdgeItem,
   listEdgeReplacements,
-  listVariantKeys,
 } from './edgeTypes';
 
 /** Cheaper than listReplacementItems, which tries every item on a copy of the model. */

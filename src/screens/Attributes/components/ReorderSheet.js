@@ -1,14 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import ReorderableList, {
-  reorderItems,
-  useReorderableDrag,
-} from 'react-native-reorderable-list';
+import { View } from 'react-native';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/common/Button';
-import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
+import { DragHandle } from '../../../components/fields/DragHandle';
 import { Sheet, SHEET_PADDING } from '../../../components/modals/Sheet';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { getText } from '../../../diagram/model/localizedText';
@@ -17,20 +14,10 @@ import { useLanguageOrder } from '../../../features/languages/useLanguageOrder';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { DefinitionRow } from './DefinitionRow';
 
-const ACTION_OFFSETS = { moveUp: -1, moveDown: 1 };
-
 function DraggableRow({ definition, index, rowCount, onMove }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const startDrag = useReorderableDrag();
   const name = getText(definition.name, useLanguageOrder(definition.projectId));
-  const actions = [
-    index > 0 && { name: 'moveUp', label: t('attributes.reorder.moveUp') },
-    index < rowCount - 1 && {
-      name: 'moveDown',
-      label: t('attributes.reorder.moveDown'),
-    },
-  ].filter(Boolean);
   return (
     <View style={styles.row}>
       <DefinitionRow
@@ -38,25 +25,16 @@ function DraggableRow({ definition, index, rowCount, onMove }) {
         trailing={null}
         style={styles.definition}
       />
-      <Pressable
-        role="button"
-        aria-label={t('attributes.reorder.handle', {
+      <DragHandle
+        label={t('attributes.reorder.handle', {
           name,
           position: index + 1,
           total: rowCount,
         })}
-        accessibilityActions={actions}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onMove({
-            from: index,
-            to: index + ACTION_OFFSETS[nativeEvent.actionName],
-          })
-        }
-        onPressIn={startDrag}
-        style={styles.handle}
-      >
-        <Icon name="drag-indicator" color="textMuted" />
-      </Pressable>
+        isFirst={index === 0}
+        isLast={index === rowCount - 1}
+        onMove={offset => onMove({ from: index, to: index + offset })}
+      />
     </View>
   );
 }
@@ -109,7 +87,10 @@ export function ReorderSheet({ initialDefinitions, onClose }) {
 
 const useStyles = createThemedStyles(colors => ({
   hint: { paddingHorizontal: SHEET_PADDING, paddingBottom: 8 },
-  row: { flexDirection: 'row', backgroundColor: colors.surfaceBackground },
+  row: {
+    flexDirection: 'row',
+    paddingRight: 10,
+    backgroundColor: colors.surfaceBackground,
+  },
   definition: { flex: 1, paddingLeft: SHEET_PADDING, paddingRight: 0 },
-  handle: { justifyContent: 'center', paddingHorizontal: SHEET_PADDING },
 }));

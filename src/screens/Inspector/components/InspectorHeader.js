@@ -8,6 +8,7 @@ import { Text } from '../../../components/common/Text';
 import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { getText } from '../../../diagram/model/localizedText';
 import { EdgeSymbol } from '../../../features/editor/EdgeSymbol';
+import { getElementName } from '../../../features/editor/getElementName';
 import { useWindowClass } from '../../../hooks/useWindowClass';
 import { getElementType } from '../bindings';
 
@@ -25,6 +26,13 @@ export function InspectorHeader({
   const { nameKey, getNameKey } = getElementType(model, element);
   const TypeButton =
     width / fontScale >= MIN_WIDTH_WITH_CHIP ? Chip : IconButton;
+  const getName = objectId => getElementName(t, model, objectId, languageOrder);
+  const subtitle = element.edgeType
+    ? t('inspector.edgeEnds', {
+        source: getName(element.sourceId),
+        target: getName(element.targetId),
+      })
+    : getText(model.diagram.name, languageOrder);
   return (
     <View style={styles.header}>
       {element.objectType ? (
@@ -51,7 +59,7 @@ export function InspectorHeader({
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         >
-          {getText(model.diagram.name, languageOrder)}
+          {subtitle}
         </Text>
       </View>
       {onChangeType && (
