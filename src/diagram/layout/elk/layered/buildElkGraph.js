@@ -10,7 +10,8 @@ const LAYOUT_OPTIONS = {
   'elk.direction': 'RIGHT',
   'elk.json.shapeCoords': 'ROOT',
   'elk.separateConnectedComponents': false,
-  'elk.layered.thoroughness': 3,
+  // Further sweeps start from a random order, which costs time and may swap branches.
+  'elk.layered.thoroughness': 1,
   'elk.layered.considerModelOrder.strategy': 'PREFER_EDGES',
   'elk.layered.nodePlacement.bk.fixedAlignment': 'BALANCED',
   'elk.spacing.nodeNode': SPACING.node,
