@@ -27,24 +27,6 @@ export function listTimestampChanges(diagram) {
   ];
 }
 
-/** Returns the changes that store `patch`, an edit to the model of `diagram`. */
-export function listPatchChanges(diagram, patch) {
-  const elementChanges = ['objects', 'edges'].flatMap(table =>
-    Object.entries(patch[table]).map(([id, entity]) =>
-      entity ? replaceRow(table, entity) : deleteRow(table, id),
-    ),
-  );
-  const diagramChanges =
-    Object.keys(patch.diagram).length > 0
-      ? [updateRow('diagrams', diagram.id, patch.diagram)]
-      : [];
-  return [
-    ...elementChanges,
-    ...diagramChanges,
-    ...listTimestampChanges(diagram),
-  ];
-}
-
 export function listModelInsertions({ diagram, objects, edges }) {
   return [
     insertRow('diagrams', diagram),

@@ -1,44 +1,46 @@
+import { mapValues } from '../diagram/collections';
 import { buildStatements } from './buildStatements';
 import { MIGRATIONS } from './migrations';
-import { readBundle, readLibrary, readModel } from './readEntities';
+import { readBundle, readEntity, readLibrary, readModel } from './readEntities';
 import { runMigrations } from './runMigrations';
+
+function createAccess(connection) {
+  return {
+    readLibrary: () => readLibrary(connection),
+    readEntity: (table, id) => readEntity(connection, table, id),
+    readModel: diagramId => readModel(connection, diagramId),
+    readBundle: (projectId, options) =>
+      readBundle(connection, projectId, options),
+
+    /** Writes all of `changes` or none. */
+    async writeChanges(changes) {
+      if (changes.length > 0) {
+        await connection.executeBatch(changes.flatMap(buildStatements));
+      }
+    },
+  };
+}
 
 /** Migrates the schema and returns the app's access to it. Calls run one at a time, in order. */
 export async function openDatabase(connection) {
   await runMigrations(connection, MIGRATIONS);
 
+  const access = createAccess(connection);
   let queue = Promise.resolve();
-  let unsavedChanges = [];
 
-  function enqueueTask(task) {
-    const result = queue.then(task);
+  /** Runs `task(access)` with no other call in between. A task that awaits a queued call deadlocks. */
+  function runExclusive(task) {
+    const result = queue.then(() => task(access));
     // The caller receives the rejection through `result`.
     queue = result.catch(() => {});
     return result;
   }
 
-  async function executeAfterUnsaved(changes) {
-    const statements = unsavedChanges.concat(changes).flatMap(buildStatements);
-    if (statements.length > 0) {
-      await connection.executeBatch(statements);
-    }
-    unsavedChanges = [];
-  }
-
-  return {
-    readLibrary: () => enqueueTask(() => readLibrary(connection)),
-    readModel: diagramId => enqueueTask(() => readModel(connection, diagramId)),
-    readBundle: (projectId, options) =>
-      enqueueTask(() => readBundle(connection, projectId, options)),
-
-    /** Writes `changes` atomically. On failure they are dropped. */
-    writeChanges: changes => enqueueTask(() => executeAfterUnsaved(changes)),
-
-    /** Writes `changes` atomically. On failure they are kept, and precede the next write. */
-    saveEdit: changes =>
-      enqueueTask(() => {
-        unsavedChanges = unsavedChanges.concat(changes);
-        return executeAfterUnsaved([]);
-      }),
-  };
+  const queuedAccess = mapValues(
+    access,
+    method =>
+      (...parameters) =>
+        runExclusive(() => method(...parameters)),
+  );
+  return { ...queuedAccess, runExclusive };
 }

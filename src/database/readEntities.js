@@ -50,6 +50,15 @@ export async function readLibrary(connection) {
   return library;
 }
 
+/** Resolves null when `table` has no row with `id`. */
+export async function readEntity(connection, table, id) {
+  const [entity = null] = await readTable(connection, table, {
+    clause: 'WHERE id = ?',
+    parameters: [id],
+  });
+  return entity;
+}
+
 async function readModels(connection, diagramCondition, parameters) {
   const diagrams = await readTable(connection, 'diagrams', {
     clause: `WHERE ${diagramCondition} ORDER BY "order"`,
@@ -82,10 +91,7 @@ export async function readBundle(
   { includesDeleted = false } = {},
 ) {
   const parameters = [projectId];
-  const [project] = await readTable(connection, 'projects', {
-    clause: 'WHERE id = ?',
-    parameters,
-  });
+  const project = await readEntity(connection, 'projects', projectId);
   if (!project) {
     throw new Error(`No project has projectId ${projectId}`);
   }

@@ -1,38 +1,54 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOverlays } from '../context/OverlayContext';
 import { useLeaveConfirmation } from './useLeaveConfirmation';
 
 /**
  * State of a list of inputs that save on each change, through `saveValue(row, value)`. A row has a `key`.
- * A value whose write failed stays on screen, and leaving asks first.
+ * A value whose write failed stays on screen, and leaving asks first. If the write fails after
+ * the screen was left, a toast offers Retry.
  */
 export function useAutoSave(saveValue) {
-  const [entries, setEntries] = useState({});
-  const failedEntries = Object.values(entries).filter(
-    ({ hasFailed }) => hasFailed,
-  );
-  useLeaveConfirmation(failedEntries.length > 0);
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useOverlays();
+  const [valuesByKey, setValuesByKey] = useState({});
+  const [hasFailed, setHasFailed] = useState(false);
+  // A ref, since the toast's Retry needs it after the screen has unmounted.
+  const latestEntries = useRef(new Map());
+  const listFailedEntries = () =>
+    [...latestEntries.current.values()].filter(entry => entry.hasFailed);
+  useLeaveConfirmation(hasFailed);
 
-  function updateEntry(key, fields) {
-    setEntries(current => ({
-      ...current,
-      [key]: { ...current[key], ...fields },
-    }));
+  async function changeValue(row, value) {
+    const entry = { row, value, hasFailed: false };
+    latestEntries.current.set(row.key, entry);
+    setValuesByKey(current => ({ ...current, [row.key]: value }));
+    try {
+      await saveValue(row, value);
+    } catch {
+      entry.hasFailed = true;
+      if (!navigation.isFocused()) {
+        showToast({
+          message: t('common.notSaved'),
+          tone: 'error',
+          actions: [{ label: t('common.retry'), onPress: retryFailed }],
+        });
+      }
+    }
+    setHasFailed(listFailedEntries().length > 0);
   }
 
-  function changeValue(row, value) {
-    updateEntry(row.key, { row, value });
-    saveValue(row, value).then(
-      () => updateEntry(row.key, { hasFailed: false }),
-      () => updateEntry(row.key, { hasFailed: true }),
-    );
+  function retryFailed() {
+    listFailedEntries().forEach(({ row, value }) => changeValue(row, value));
   }
 
   return {
     getValue: (row, storedValue) =>
-      entries[row.key] ? entries[row.key].value : storedValue,
+      row.key in valuesByKey ? valuesByKey[row.key] : storedValue,
     changeValue,
-    hasFailed: failedEntries.length > 0,
-    retryFailed: () =>
-      failedEntries.forEach(({ row, value }) => changeValue(row, value)),
+    hasFailed,
+    retryFailed,
   };
 }

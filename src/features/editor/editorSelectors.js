@@ -12,8 +12,11 @@ export const selectCanRedo = (state, diagramId) =>
 
 /** Returns 'saved', 'saving' or 'failed'. */
 export function selectSaveStatus({ editor }) {
-  if (editor.saveErrorCode) {
+  const sessions = Object.values(editor.sessions);
+  if (sessions.some(({ hasSaveFailed }) => hasSaveFailed)) {
     return 'failed';
   }
-  return editor.pendingWriteCount > 0 ? 'saving' : 'saved';
+  return sessions.some(({ unsavedPatches }) => unsavedPatches.length > 0)
+    ? 'saving'
+    : 'saved';
 }

@@ -1,45 +1,42 @@
-import { listPatchChanges } from '../../database/changes';
+import { listTimestampChanges, updateRow } from '../../database/changes';
 import {
   applyPatch,
   editModel,
   isEmptyPatch,
 } from '../../diagram/model/patches';
-import { loadModel } from '../storage/storageThunks';
+import { runWithReader } from '../storage/storageThunks';
+import { writeUnsavedEdits } from '../storage/writeUnsavedEdits';
 import { selectModel, selectSession } from './editorSelectors';
-import {
-  diagramOpened,
-  saveFinished,
-  saveStarted,
-  sessionEdited,
-} from './editorSlice';
+import { diagramOpened, sessionEdited } from './editorSlice';
 import { recordEntry } from './undoHistory';
 
 /** Once this has resolved, dispatch diagramClosed exactly once. */
 export const openDiagram = diagramId => async (dispatch, getState) => {
-  const model =
-    selectModel(getState(), diagramId) ??
-    (await dispatch(loadModel(diagramId)));
-  dispatch(diagramOpened(model));
+  const openModel = selectModel(getState(), diagramId);
+  await dispatch(
+    openModel
+      ? diagramOpened(openModel)
+      : runWithReader(async reader =>
+          dispatch(diagramOpened(await reader.readModel(diagramId))),
+        ),
+  );
 };
 
-const saveChanges =
-  changes =>
-  async (dispatch, getState, { database }) => {
-    dispatch(saveStarted());
-    try {
-      await database.saveEdit(changes);
-      dispatch(saveFinished(null));
-    } catch (error) {
-      dispatch(saveFinished(error.code || 'unknown'));
-    }
-  };
+const saveEdits =
+  () =>
+  (dispatch, getState, { database }) =>
+    database.runExclusive(access => dispatch(writeUnsavedEdits(access)));
 
-export const retrySave = () => saveChanges([]);
+export const retrySave = saveEdits;
 
 const publishEdit = (model, patch, history) => dispatch => {
-  const changes = listPatchChanges(model.diagram, patch);
-  dispatch(sessionEdited({ model, history, changes }));
-  dispatch(saveChanges(changes));
+  // The library slice holds its own copy of the diagram and project rows.
+  const changes = [
+    updateRow('diagrams', model.diagram.id, patch.diagram),
+    ...listTimestampChanges(model.diagram),
+  ];
+  dispatch(sessionEdited({ model, history, patch, changes }));
+  dispatch(saveEdits());
 };
 
 /**

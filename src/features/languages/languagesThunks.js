@@ -2,7 +2,8 @@ import { listTimestampChanges, updateRow } from '../../database/changes';
 import { getTimestamp } from '../../diagram/model/entities';
 import { setText } from '../../diagram/model/localizedText';
 import { selectProject } from '../library/librarySelectors';
-import { commitChanges } from '../storage/storageThunks';
+import { commitDerivedChanges } from '../storage/storageThunks';
+import { listProjectTexts } from './listProjectTexts';
 
 function updateProject(projectId, values) {
   return updateRow('projects', projectId, {
@@ -22,39 +23,64 @@ function listDiagramTimestamps(projectTexts) {
   return [...diagrams].flatMap(listTimestampChanges);
 }
 
-export const addLanguage = (projectId, language) => (dispatch, getState) => {
-  const { languages } = selectProject(getState(), projectId);
-  return dispatch(
-    commitChanges([
-      updateProject(projectId, { languages: [...languages, language] }),
-    ]),
-  );
-};
-
-export const setDefaultLanguage = (projectId, defaultLanguage) =>
-  commitChanges([updateProject(projectId, { defaultLanguage })]);
-
-/** `projectTexts` are those that have `language`. One that has no other language moves to the default language. */
-export function removeLanguage(project, language, projectTexts) {
-  const textChanges = projectTexts.map(projectText => {
-    const { [language]: removedText, ...otherTexts } = projectText.text;
-    const hasOtherTexts = Object.keys(otherTexts).length > 0;
-    return updateText(
-      projectText,
-      hasOtherTexts ? otherTexts : { [project.defaultLanguage]: removedText },
-    );
-  });
-  return commitChanges([
-    ...textChanges,
-    ...listDiagramTimestamps(projectTexts),
-    updateProject(project.id, {
-      languages: project.languages.filter(code => code !== language),
-    }),
-  ]);
+function listLanguagesWith(state, projectId, language) {
+  return [...new Set([...selectProject(state, projectId).languages, language])];
 }
 
-export const saveTranslation = (projectText, language, translation) =>
-  commitChanges([
-    updateText(projectText, setText(projectText.text, language, translation)),
-    ...listDiagramTimestamps([projectText]),
+export const addLanguage = (projectId, language) =>
+  commitDerivedChanges(state => [
+    updateProject(projectId, {
+      languages: listLanguagesWith(state, projectId, language),
+    }),
   ]);
+
+export const setDefaultLanguage = (projectId, defaultLanguage) =>
+  commitDerivedChanges(state => [
+    updateProject(projectId, {
+      defaultLanguage,
+      languages: listLanguagesWith(state, projectId, defaultLanguage),
+    }),
+  ]);
+
+/** A text that has no other language moves to the default language, which cannot be removed. */
+export const removeLanguage = ({ id: projectId }, language) =>
+  commitDerivedChanges(async (state, reader) => {
+    const { languages, defaultLanguage } = selectProject(state, projectId);
+    if (language === defaultLanguage) {
+      throw new Error(`language ${language} is the defaultLanguage`);
+    }
+    const projectTexts = listProjectTexts(
+      await reader.readBundle(projectId, { includesDeleted: true }),
+    ).filter(({ text }) => text[language]);
+    const textChanges = projectTexts.map(projectText => {
+      const { [language]: removedText, ...otherTexts } = projectText.text;
+      const hasOtherTexts = Object.keys(otherTexts).length > 0;
+      return updateText(
+        projectText,
+        hasOtherTexts ? otherTexts : { [defaultLanguage]: removedText },
+      );
+    });
+    return [
+      ...textChanges,
+      ...listDiagramTimestamps(projectTexts),
+      updateProject(projectId, {
+        languages: languages.filter(code => code !== language),
+      }),
+    ];
+  });
+
+/** Changes `language` alone. A name whose last language is cleared returns to `projectText.text`. */
+export const saveTranslation = (projectText, language, translation) =>
+  commitDerivedChanges(async (state, reader) => {
+    const { table, field } = projectText;
+    const entity = await reader.readEntity(table, projectText.entity.id);
+    if (!entity) {
+      return [];
+    }
+    const text = setText(entity[field], language, translation);
+    const isNameMissing = field === 'name' && Object.keys(text).length === 0;
+    return [
+      updateText(projectText, isNameMissing ? projectText.text : text),
+      ...listDiagramTimestamps([projectText]),
+    ];
+  });

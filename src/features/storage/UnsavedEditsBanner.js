@@ -1,0 +1,11 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { NotSavedBanner } from '../../components/common/NotSavedBanner';
+import { selectSaveStatus } from '../editor/editorSelectors';
+import { retrySave } from '../editor/editorThunks';
+
+/** Shows while any diagram, open or closed, has edits whose write failed. */
+export function UnsavedEditsBanner() {
+  const dispatch = useDispatch();
+  const hasFailed = useSelector(state => selectSaveStatus(state) === 'failed');
+  return hasFailed && <NotSavedBanner onRetry={() => dispatch(retrySave())} />;
+}
