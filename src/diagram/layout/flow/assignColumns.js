@@ -103,13 +103,14 @@ function fitContainerColumns(container) {
  * Sets `column` and `lastColumn` of every node in the flow, `isForward` of the
  * edges that follow the direction, and the `owner` of every attachment.
  */
-export function assignColumns(flowGraph) {
+export function* assignColumns(flowGraph) {
   const { root, containers } = flowGraph;
   markConnectedNodes(flowGraph);
   const attachments = listOwnedAttachments(flowGraph);
-  const vertices = buildConstraints(flowGraph);
+  const vertices = yield* buildConstraints(flowGraph);
   markBackEdges(vertices);
   vertices.forEach(adjustBranches);
+  yield;
   const order = scheduleVertices(vertices);
   tightenLeadingPaths(order);
 

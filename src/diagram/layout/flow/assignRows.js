@@ -14,7 +14,7 @@ import { placeRun } from './placeRun';
  * Claims and places the path that begins at `first`, one run per band, and
  * returns its branches.
  */
-function placePath(first, entryEdge, side) {
+function* placePath(first, entryEdge, side) {
   const path = [];
   const splits = [];
   let run = [];
@@ -25,15 +25,17 @@ function placePath(first, entryEdge, side) {
     path.push(node);
     run.push(node);
     const exits = listOpenExits(node);
-    const mainExit = selectMainExit(node, exits);
+    const isInSideBranch = entryEdge?.tail.parent === node.parent;
+    const mainExit = selectMainExit(node, exits, isInSideBranch);
     if (exits.length > (mainExit ? 1 : 0)) {
-      splits.push({ exits, mainExit });
+      splits.push({ exits, mainExit, isInSideBranch });
     }
     const next = mainExit ? mainExit.head : node.nextIsolated;
     if (!next || next.isClaimed || next.parent !== node.parent) {
       placeRun(run, runEntryEdge, side);
       run = [];
       runEntryEdge = mainExit;
+      yield;
     } else if (mainExit) {
       mainExit.isInsideRun =
         mainExit.source === node && mainExit.target === next;
@@ -41,9 +43,7 @@ function placePath(first, entryEdge, side) {
     node = next?.isClaimed ? null : next;
   }
   placeAttachments(path, entryEdge ? side : ABOVE);
-  return splits.flatMap(({ exits, mainExit }) =>
-    listBranches(exits, mainExit, side),
-  );
+  return splits.flatMap(split => listBranches(split, side));
 }
 
 /** Places everything reachable from `first`. A branch that begins later lies closer in. */
@@ -53,14 +53,14 @@ function* placeComponent(first) {
     const { edge, side } = stack.pop();
     const node = edge ? edge.head : first;
     if (!node.isClaimed) {
-      placePath(node, edge, side)
+      const branches = yield* placePath(node, edge, side);
+      branches
         .map((branch, index) => ({ branch, index }))
         .sort(
           (a, b) =>
             a.branch.firstColumn - b.branch.firstColumn || b.index - a.index,
         )
         .forEach(({ branch }) => stack.push(branch));
-      yield;
     }
   }
 }
@@ -109,7 +109,7 @@ function isSource(node) {
 
 /**
  * Sets the `row` of every node inside its band or container, innermost
- * container first. Yields after each path.
+ * container first. Yields after each run.
  */
 export function* assignRows({ root, containers, sortedNodes }) {
   rankNodes(sortedNodes);

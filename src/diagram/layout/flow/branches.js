@@ -41,23 +41,26 @@ export function listOpenExits(node) {
   return exits;
 }
 
-/** Selects the exit of `node` that stays in its row: the first that reaches an end. */
-export function selectMainExit(node, exits) {
-  let candidates = [];
-  for (let index = 0; index < exits.length; index++) {
-    const { source, head } = exits[index];
-    if (!source.host && head.column > node.lastColumn) {
-      if (
-        candidates.length === 0 ||
-        head.endRank > candidates[0].head.endRank
-      ) {
-        candidates = [exits[index]];
-      } else if (head.endRank === candidates[0].head.endRank) {
-        candidates.push(exits[index]);
-      }
-    }
+/**
+ * Selects the exit of `node` that stays in its row: the first that reaches an
+ * end or, if `node` lies in a side branch, the first that is no loop.
+ */
+export function selectMainExit(node, exits, isInSideBranch) {
+  const continuesRow = ({ source, head }) =>
+    !source.host && head.column > node.lastColumn;
+  if (exits.length === 1) {
+    return continuesRow(exits[0]) ? exits[0] : undefined;
   }
-  if (node.role === 'parallel') {
+  const rowExits = exits.filter(continuesRow);
+  const minRank = Math.min(
+    rowExits.reduce(
+      (rank, { head }) => Math.max(rank, head.endRank),
+      END_RANK.loop,
+    ),
+    isInSideBranch ? END_RANK.open : END_RANK.end,
+  );
+  const candidates = rowExits.filter(({ head }) => head.endRank >= minRank);
+  if (node.role === 'parallel' && !isInSideBranch) {
     // Parallel branches are equals, so they spread evenly around the fork.
     const local = candidates.filter(edge => edge.head.parent === node.parent);
     return local[Math.floor((local.length - 1) / 2)] ?? candidates[0];
@@ -96,8 +99,11 @@ function sortShorterFirst(exits) {
   );
 }
 
-/** Lists the exits other than `mainExit`, each with its preferred side, innermost first. */
-export function listBranches(exits, mainExit, pathSide) {
+/**
+ * Lists the exits other than `mainExit`, each with its preferred side, innermost
+ * first. Those of a side branch all lead outward, where there is always room.
+ */
+export function listBranches({ exits, mainExit, isInSideBranch }, pathSide) {
   const node = exits[0].tail;
   const isEarlier = edge =>
     mainExit && edge.index < mainExit.index && !edge.source.host;
@@ -112,7 +118,10 @@ export function listBranches(exits, mainExit, pathSide) {
     .concat(sortShorterFirst(later))
     .map(edge => ({
       edge,
-      side: isEarlier(edge) || edge === oppositeExit ? -pathSide : pathSide,
+      side:
+        !isInSideBranch && (isEarlier(edge) || edge === oppositeExit)
+          ? -pathSide
+          : pathSide,
       firstColumn:
         edge.head.endRank === END_RANK.loop
           ? Math.min(edge.head.loopColumn, node.lastColumn)

@@ -1,4 +1,5 @@
 import { occupiesCells } from './buildFlowGraph';
+import { visitInBatches } from './runSteps';
 
 const MIN_ISOLATED_ROW_LENGTH = 3;
 
@@ -99,7 +100,7 @@ function groupMessageEnds({ source, target }) {
  * has an entry and an exit vertex around its children; any other node has one
  * vertex. Vertices of one `group` should share a column.
  */
-export function buildConstraints({
+export function* buildConstraints({
   root,
   cellNodes,
   bands,
@@ -107,7 +108,7 @@ export function buildConstraints({
   edges,
 }) {
   const vertices = [];
-  cellNodes.forEach(node => {
+  yield* visitInBatches(cellNodes, node => {
     if (!node.owner) {
       node.entry = createVertex(node);
       node.exit = node.isFrame ? createVertex(node) : node.entry;
@@ -115,7 +116,7 @@ export function buildConstraints({
     }
   });
   containers.forEach(container => vertices.push(container.exit));
-  edges.forEach(edge => {
+  yield* visitInBatches(edges, edge => {
     if (edge.isOrdering) {
       const { source, target } = edge;
       addConstraint(

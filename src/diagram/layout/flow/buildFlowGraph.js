@@ -1,4 +1,5 @@
 import { createNode, transposeSize } from './createNode';
+import { visitInBatches } from './runSteps';
 
 const MIN_BAR_ASPECT_RATIO = 3;
 
@@ -146,14 +147,15 @@ function linkEdges(edges, nodeCount) {
  * Converts the input of computeLayout to linked nodes and edges that run left
  * to right. The later phases write their results into them.
  */
-export function buildFlowGraph(graph) {
+export function* buildFlowGraph(graph) {
   const isTransposed = graph.direction === 'down';
   const root = createNode({ role: 'root', width: 0, height: 0 }, -1, false);
   const nodesById = new Map();
-  const nodes = graph.nodes.map((input, index) => {
+  const nodes = [];
+  yield* visitInBatches(graph.nodes, (input, index) => {
     const node = createNode(input, index, isTransposed);
     nodesById.set(node.id, node);
-    return node;
+    nodes[index] = node;
   });
   linkNodes(graph.nodes, nodes, nodesById, root);
 
@@ -165,13 +167,14 @@ export function buildFlowGraph(graph) {
     overlays: nodes.filter(node => node.isFrame),
     bands: [],
     containers: [],
+    edges: [],
   };
   flowGraph.overlays.forEach(overlay => setParent(overlay, root));
   classifyChildren(root, flowGraph);
   flowGraph.cellNodes = nodes.filter(occupiesCells);
-  flowGraph.edges = graph.edges.map((input, index) =>
-    createEdge(input, index, nodesById, isTransposed),
-  );
+  yield* visitInBatches(graph.edges, (input, index) => {
+    flowGraph.edges[index] = createEdge(input, index, nodesById, isTransposed);
+  });
   linkEdges(flowGraph.edges, nodes.length);
   return flowGraph;
 }

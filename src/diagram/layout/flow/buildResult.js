@@ -4,6 +4,7 @@ import {
   getHostOffset,
   getTerminalDistance,
 } from './nodeExtents';
+import { visitInBatches } from './runSteps';
 
 export function createBounds(x, y, width, height, isTransposed) {
   return isTransposed
@@ -48,7 +49,7 @@ function getEndCoordinate({ xLines, yLines }, terminal) {
 
 /** Each point pairs the coordinates of two consecutive segments, or of a segment and an end. */
 function listPoints(grid, { source, target, spans }, isTransposed) {
-  const points = [];
+  const points = new Array(spans.length + 1);
   let previous = getEndCoordinate(grid, source);
   let isPreviousX = source.isHorizontal !== isTransposed;
   for (let index = 0; index <= spans.length; index++) {
@@ -56,9 +57,9 @@ function listPoints(grid, { source, target, spans }, isTransposed) {
       index < spans.length
         ? spans[index].line.position + spans[index].offset
         : getEndCoordinate(grid, target);
-    points.push(
-      isPreviousX ? { x: previous, y: current } : { x: current, y: previous },
-    );
+    points[index] = isPreviousX
+      ? { x: previous, y: current }
+      : { x: current, y: previous };
     previous = current;
     isPreviousX = !isPreviousX;
   }
@@ -87,7 +88,7 @@ function buildEdge(grid, edge, isTransposed) {
 }
 
 /** Reads the result of computeLayout from the positioned grid, in the diagram's direction. */
-export function buildResult({ nodes, edges, isTransposed }, grid, size) {
+export function* buildResult({ nodes, edges, isTransposed }, grid, size) {
   const { width, height } = createBounds(
     0,
     0,
@@ -96,10 +97,10 @@ export function buildResult({ nodes, edges, isTransposed }, grid, size) {
     isTransposed,
   );
   const layout = { width, height, nodes: new Map(), edges: new Map() };
-  nodes.forEach(node =>
+  yield* visitInBatches(nodes, node =>
     layout.nodes.set(node.id, buildNode(grid, node, isTransposed)),
   );
-  edges.forEach(edge =>
+  yield* visitInBatches(edges, edge =>
     layout.edges.set(edge.id, buildEdge(grid, edge, isTransposed)),
   );
   return layout;

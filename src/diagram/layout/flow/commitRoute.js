@@ -158,7 +158,7 @@ export function commitRoute(grid, edge, route) {
   const targetPin =
     lastIndex > 0 ? computePin(grid, target, indices[lastIndex]) : 0;
 
-  route.spans = [];
+  route.spans = new Array(lastIndex + 1);
   let { isHorizontal } = source;
   for (let index = 0; index <= lastIndex; index++) {
     const line = (isHorizontal ? grid.yLines : grid.xLines)[indices[index + 1]];
@@ -177,7 +177,7 @@ export function commitRoute(grid, edge, route) {
     }
     const crossLines = isHorizontal ? grid.xLines : grid.yLines;
     extendSpan(span, edge, min, max, crossLines.length);
-    route.spans.push(span);
+    route.spans[index] = span;
     isHorizontal = !isHorizontal;
   }
   edge.route = route;

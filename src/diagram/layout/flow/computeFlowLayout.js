@@ -15,9 +15,8 @@ import { runStepsAtOnce, runStepsInSlices } from './runSteps';
 const MAX_UNINTERRUPTED_NODE_COUNT = 500;
 
 function* layOutFlow(graph) {
-  const flowGraph = buildFlowGraph(graph);
-  yield;
-  assignColumns(flowGraph);
+  const flowGraph = yield* buildFlowGraph(graph);
+  yield* assignColumns(flowGraph);
   yield* assignRows(flowGraph);
   const grid = buildGrid(flowGraph);
   const intrudedOverlays = listIntrudedOverlays(flowGraph);
@@ -29,13 +28,11 @@ function* layOutFlow(graph) {
   yield* routeEdges(flowGraph, grid);
   grid.finalXLines = assignTracks(grid.xLines, grid.yLines.length);
   grid.finalYLines = assignTracks(grid.yLines, grid.xLines.length);
+  yield;
   assignPorts(flowGraph, grid);
-  yield;
-  placeLabels(flowGraph, grid);
-  yield;
-  const size = computeGeometry(flowGraph, grid);
-  yield;
-  return buildResult(flowGraph, grid, size);
+  yield* placeLabels(flowGraph, grid);
+  const size = yield* computeGeometry(flowGraph, grid);
+  return yield* buildResult(flowGraph, grid, size);
 }
 
 /**

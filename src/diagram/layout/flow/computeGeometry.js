@@ -6,6 +6,7 @@ import {
   addMinDistance,
   positionLines,
 } from './positionLines';
+import { visitInBatches } from './runSteps';
 
 /** Adds an item that also widens the whole line, which keeps rows and columns even. */
 function addShapeItem(line, before, after, firstLine, lastLine) {
@@ -121,16 +122,17 @@ function addLabelToRow(xLines, label) {
  * Positions all lines and returns the size of the diagram. Columns separate the
  * content of each row; rows then separate whatever overlaps horizontally.
  */
-export function computeGeometry({ nodes, edges }, grid) {
+export function* computeGeometry({ nodes, edges }, grid) {
   const { finalXLines, finalYLines, labels } = grid;
-  nodes.forEach(node =>
+  yield* visitInBatches(nodes, node =>
     node.isFrame ? addFrame(grid, node) : addShape(grid, node),
   );
-  edges.forEach(edge => addSegments(grid, edge.route));
+  yield* visitInBatches(edges, edge => addSegments(grid, edge.route));
   labels.forEach(({ anchor: { xLine, yLine }, left, right }) =>
     addItem(xLine, -left, right, yLine.order, yLine.order),
   );
   const width = positionLines(finalXLines, finalYLines.length);
+  yield;
   labels.forEach(label => addLabelToRow(finalXLines, label));
   const height = positionLines(finalYLines, finalXLines.length);
   return { width, height };

@@ -7,9 +7,17 @@ import {
   tryThreeBendsNearTarget,
   tryTwoBends,
 } from './routeTemplates';
-import { listTerminals } from './terminals';
+import {
+  DOWN,
+  LEFT,
+  RIGHT,
+  UP,
+  createTerminal,
+  listTerminals,
+} from './terminals';
 
 const MAX_BEND_COUNT = 4;
+const MAX_CORNER_ROUTE_COST = 1.3 * COST.bend;
 /** How many channels above and below each node are tried for a middle segment. */
 const NEAR_CHANNEL_COUNT = 4;
 /** Once a route is known, the search stops after scanning this many grid points. */
@@ -64,6 +72,14 @@ function listYChannels({ source, target }, { yLines }) {
     addChannels(target, distance);
   }
   return channels;
+}
+
+/** Returns the number of grid steps between the two nodes of an edge. */
+function measureGap({ source, target }) {
+  return (
+    Math.max(0, source.left - target.right, target.left - source.right) +
+    Math.max(0, source.top - target.bottom, target.top - source.bottom)
+  );
 }
 
 function canImprove(search, minCost) {
@@ -126,15 +142,48 @@ function tryTargets(search, source, targets, bendCount) {
 }
 
 /**
+ * Tries the usual route of a branch: one bend, through the corner of its split
+ * or join. Succeeds only without a crossing, which makes a search needless.
+ */
+function tryCornerRoute(search, lengthCost) {
+  const { source, target } = search.edge;
+  const isDescending = source.y < target.y;
+  const headings = source.isGateway
+    ? [isDescending ? DOWN : UP, LEFT]
+    : [RIGHT, isDescending ? UP : DOWN];
+  search.source = createTerminal(search, true, headings[0]);
+  search.target = createTerminal(search, false, headings[1]);
+  search.cost = lengthCost + MAX_CORNER_ROUTE_COST;
+  tryOneBend(search);
+  search.cost = Infinity;
+}
+
+function isBranchEdge({ isForward, source, target }) {
+  return (
+    isForward &&
+    (source.isGateway || target.isGateway) &&
+    !(source.isBar || target.isBar || source.host || target.host)
+  );
+}
+
+/**
  * Returns the cheapest route among the templates, which are tried from the
  * fewest bends upward, or null if containers block them all.
  */
 export function findRoute(search) {
+  const lengthCost = measureGap(search.edge) * COST.step;
+  if (isBranchEdge(search.edge)) {
+    tryCornerRoute(search, lengthCost);
+    if (search.route) {
+      return search.route;
+    }
+  }
   const sources = listTerminals(search, true);
   const targets = listTerminals(search, false);
   for (
     let bendCount = 0;
-    bendCount <= MAX_BEND_COUNT && canImprove(search, bendCount * COST.bend);
+    bendCount <= MAX_BEND_COUNT &&
+    canImprove(search, lengthCost + bendCount * COST.bend);
     bendCount++
   ) {
     for (let index = 0; index < sources.length; index++) {

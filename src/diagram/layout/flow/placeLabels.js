@@ -12,6 +12,7 @@ import {
   getTerminalDistance,
 } from './nodeExtents';
 import { DOWN, LEFT, RIGHT, UP, getSideKey } from './terminals';
+import { visitInBatches } from './runSteps';
 
 /** On screen, a node's label prefers below, above, right and left, in this order. */
 const LABEL_HEADINGS = [DOWN, UP, RIGHT, LEFT];
@@ -202,7 +203,7 @@ function placeNodeLabel(grid, node, isTransposed) {
 }
 
 /** Gives every label an anchor and an offset. Those with the fewest options go first. */
-export function placeLabels({ nodes, edges, isTransposed }, grid) {
+export function* placeLabels({ nodes, edges, isTransposed }, grid) {
   grid.anchors = new Map();
   grid.labels = [];
   const labeledNodes = nodes.filter(node => node.label);
@@ -230,10 +231,10 @@ export function placeLabels({ nodes, edges, isTransposed }, grid) {
       );
     }
   });
-  labeledNodes.forEach(node => {
+  yield* visitInBatches(labeledNodes, node => {
     node.placedLabel ??= placeNodeLabel(grid, node, isTransposed);
   });
-  edges.forEach(edge => {
+  yield* visitInBatches(edges, edge => {
     if (edge.label) {
       edge.placedLabel = placeEdgeLabel(grid, edge, isTransposed);
     }

@@ -7,6 +7,7 @@ import {
   tryStraightRoute,
 } from './routeTemplates';
 import { DOWN, LEFT, RIGHT, UP, createTerminal } from './terminals';
+import { visitInBatches } from './runSteps';
 
 function routeStraight(flowGraph, grid, edge, sourceHeading, targetHeading) {
   const search = createSearch(flowGraph, grid, edge);
@@ -62,7 +63,7 @@ export function* routeEdges(flowGraph, grid) {
   });
 
   const pending = [];
-  for (const edge of flowGraph.edges) {
+  yield* visitInBatches(flowGraph.edges, edge => {
     routeAlignedEdge(flowGraph, grid, edge);
     if (!edge.route) {
       const { source, target } = edge;
@@ -70,8 +71,7 @@ export function* routeEdges(flowGraph, grid) {
         Math.abs(source.x - target.x) + Math.abs(source.y - target.y);
       pending.push({ edge, priority: getPriority(edge), length });
     }
-    yield;
-  }
+  });
   pending.sort(
     (a, b) =>
       a.priority - b.priority ||

@@ -1,4 +1,19 @@
 const TIME_SLICE_MS = 12;
+const BATCH_SIZE = 250;
+
+/** Calls `visit(item, index)` for each of `items`, and yields after each batch. */
+export function* visitInBatches(items, visit) {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    visitRange(items, visit, start, Math.min(items.length, start + BATCH_SIZE));
+    yield;
+  }
+}
+
+function visitRange(items, visit, start, end) {
+  for (let index = start; index < end; index++) {
+    visit(items[index], index);
+  }
+}
 
 function yieldToEventLoop() {
   return new Promise(resolve => setTimeout(resolve, 0));
