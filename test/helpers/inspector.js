@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { findElement } from '../../src/diagram/model/queries';
 import {
   flushPromises,
@@ -18,8 +18,7 @@ export async function openInspector(bundle, elementId, seed) {
     focusObjectId: elementId,
   });
   await pressControl('Details');
-  // A layout can finish during the read.
-  const readModel = () => act(() => context.database.readModel('diagram'));
+  const readModel = () => context.database.readModel('diagram');
   const readElement = async (id = elementId) =>
     findElement(await readModel(), id);
   return { ...context, readModel, readElement };
