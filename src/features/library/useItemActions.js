@@ -12,6 +12,7 @@ import { moveItem, renameItem } from './libraryThunks';
 import { sortEntities } from './sortEntities';
 import { useBusyDialog } from './useBusyDialog';
 import { useDeletionPrompt } from './useDeletionPrompt';
+import { useNamePrompt } from './useNamePrompt';
 import { useScreenActions } from './useScreenActions';
 
 /** Omitting a moved folder from the tree omits its descendants too. */
@@ -42,23 +43,24 @@ export function useItemActions({ onDeleted } = {}) {
   const navigation = useNavigation();
   const { dispatch, getState } = useStore();
   const locale = useFormatLocale();
-  const { showNamePrompt, showOverlay, showToast } = useOverlays();
+  const { showOverlay, showToast } = useOverlays();
   const promptDeletion = useDeletionPrompt();
+  const promptName = useNamePrompt();
   const runWhileBusy = useBusyDialog();
   const getName = ({ table, id }) => getState().library[table][id].name;
 
   const actions = useScreenActions({
-    async promptRename(item) {
-      const name = await showNamePrompt({
-        title:
-          item.table === 'folders'
-            ? t('library.renameFolder')
-            : t('library.renameProject'),
-        initialName: getName(item),
+    promptRename(item) {
+      const title =
+        item.table === 'folders'
+          ? t('library.renameFolder')
+          : t('library.renameProject');
+      const initialName = getName(item);
+      return promptName(item.id, { title, initialName }, async name => {
+        if (name !== initialName) {
+          await dispatch(renameItem(item, name));
+        }
       });
-      if (name && name !== getName(item)) {
-        await dispatch(renameItem(item, name));
-      }
     },
 
     async promptMove(item) {

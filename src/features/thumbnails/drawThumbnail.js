@@ -9,6 +9,8 @@ const SCREEN_SIZE = { width: 140, height: 90 };
 const MIN_SCREEN_STROKE_WIDTH = 0.95;
 // Keeps a diagram of one or two objects from filling its card.
 const MIN_SIZE = { width: 280, height: 180 };
+const MAX_WIDTH_RATIO = 4;
+const MAX_HEIGHT_RATIO = 2;
 const MAX_DETAILED_ITEM_COUNT = 200;
 const MAX_SHAPE_PATH_COUNT = 80;
 // Beyond this, items are smaller than a pixel, and a sample looks the same.
@@ -84,14 +86,32 @@ function drawOverview(items, scale) {
   );
 }
 
+/** A long, narrow flow would shrink to a line, so only its start is kept. The Svg clips what overhangs. */
+function cropScene({ items, ...size }) {
+  const width = Math.min(
+    size.width,
+    MAX_WIDTH_RATIO * Math.max(size.height, MIN_SIZE.height),
+  );
+  const height = Math.min(
+    size.height,
+    MAX_HEIGHT_RATIO * Math.max(size.width, MIN_SIZE.width),
+  );
+  return {
+    width,
+    height,
+    items: items.filter(({ bounds }) => bounds.x < width && bounds.y < height),
+  };
+}
+
 /**
  * Returns { width, height, primitives } with a bounded number of paths, or null for an empty scene.
  * Primitives name their paints, so one thumbnail serves both themes.
  */
-export function drawThumbnail(scene) {
-  if (scene.items.length === 0) {
+export function drawThumbnail(wholeScene) {
+  if (wholeScene.items.length === 0) {
     return null;
   }
+  const scene = cropScene(wholeScene);
   const width = Math.max(scene.width, MIN_SIZE.width);
   const height = Math.max(scene.height, MIN_SIZE.height);
   const scale = Math.min(

@@ -13,6 +13,7 @@ import {
 } from '../../features/library/libraryThunks';
 import { useBusyDialog } from '../../features/library/useBusyDialog';
 import { useNewProjectLanguages } from '../../features/library/useNewProjectLanguages';
+import { useNamePrompt } from '../../features/library/useNamePrompt';
 import { useScreenActions } from '../../features/library/useScreenActions';
 
 /** Returns the actions that add something to `folderId`. */
@@ -20,49 +21,48 @@ export function useLibraryActions(folderId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dispatch, getState } = useStore();
-  const { showNamePrompt, showToast } = useOverlays();
+  const { showToast } = useOverlays();
   const { importPickedFile } = useFileImport();
+  const promptName = useNamePrompt();
   const runWhileBusy = useBusyDialog();
   const languages = useNewProjectLanguages();
 
-  function promptName(table, title, baseName) {
+  function promptCreation(table, title, baseName, saveName) {
     const names = listUndeleted(getState().library[table]).map(
       ({ name }) => name,
     );
-    return showNamePrompt({
-      title,
-      initialName: suggestName(baseName, names),
-      confirmLabel: t('common.create'),
-    });
+    const initialName = suggestName(baseName, names);
+    const confirmLabel = t('common.create');
+    return promptName(table, { title, initialName, confirmLabel }, saveName);
+  }
+
+  async function saveFolder(name) {
+    await dispatch(addFolder({ name, parentId: folderId }));
+    showToast({ message: t('library.created', { name }) });
+  }
+
+  async function saveProject(name) {
+    const { id } = await dispatch(addProject({ name, folderId, languages }));
+    navigation.navigate('Project', { projectId: id });
+    navigation.navigate('DiagramTypePicker', { projectId: id });
   }
 
   return useScreenActions({
-    async promptNewFolder() {
-      const name = await promptName(
+    promptNewFolder: () =>
+      promptCreation(
         'folders',
         t('library.newFolder'),
         t('library.suggestedFolderName'),
-      );
-      if (name) {
-        await dispatch(addFolder({ name, parentId: folderId }));
-        showToast({ message: t('library.created', { name }) });
-      }
-    },
+        saveFolder,
+      ),
 
-    async promptNewProject() {
-      const name = await promptName(
+    promptNewProject: () =>
+      promptCreation(
         'projects',
         t('library.newProjectTitle'),
         t('library.suggestedProjectName'),
-      );
-      if (name) {
-        const { id } = await dispatch(
-          addProject({ name, folderId, languages }),
-        );
-        navigation.navigate('Project', { projectId: id });
-        navigation.navigate('DiagramTypePicker', { projectId: id });
-      }
-    },
+        saveProject,
+      ),
 
     async openExample() {
       const { id } = await runWhileBusy(t('library.openingExample'), () => {

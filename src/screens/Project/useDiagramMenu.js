@@ -15,6 +15,7 @@ import { renameDiagram } from '../../features/library/libraryThunks';
 import { sortEntities } from '../../features/library/sortEntities';
 import { useBusyDialog } from '../../features/library/useBusyDialog';
 import { useDeletionPrompt } from '../../features/library/useDeletionPrompt';
+import { useNamePrompt } from '../../features/library/useNamePrompt';
 import { useScreenActions } from '../../features/library/useScreenActions';
 
 function listOtherProjects({ folders, projects }, projectId) {
@@ -32,8 +33,9 @@ function useDiagramActions(languageOrder) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dispatch, getState } = useStore();
-  const { showNamePrompt, showOverlay, showToast } = useOverlays();
+  const { showOverlay, showToast } = useOverlays();
   const promptDeletion = useDeletionPrompt();
+  const promptName = useNamePrompt();
   const runWhileBusy = useBusyDialog();
   const getName = diagram => getText(diagram.name, languageOrder);
   const storeCopy = (...parameters) =>
@@ -42,14 +44,14 @@ function useDiagramActions(languageOrder) {
     );
 
   return useScreenActions({
-    async promptRename(diagram) {
-      const name = await showNamePrompt({
-        title: t('project.renameDiagram'),
-        initialName: getName(diagram),
+    promptRename(diagram) {
+      const title = t('project.renameDiagram');
+      const initialName = getName(diagram);
+      return promptName(diagram.id, { title, initialName }, async name => {
+        if (name !== initialName) {
+          await dispatch(renameDiagram(diagram, languageOrder[0], name));
+        }
       });
-      if (name && name !== getName(diagram)) {
-        await dispatch(renameDiagram(diagram, languageOrder[0], name));
-      }
     },
 
     async createCopy({ id, projectId }) {

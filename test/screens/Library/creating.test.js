@@ -117,3 +117,16 @@ test('reports a failed write and stays empty', async () => {
   expect(await screen.findByText(DISK_FULL_MESSAGE)).toBeOnTheScreen();
   expect(await findHeading('No projects yet')).toBeOnTheScreen();
 });
+
+test('offers the typed name again after a failed write', async () => {
+  const { connection } = await renderApp();
+  failWrites(connection);
+  silenceNextWarning();
+  await pressControl('New Project');
+  await typeText('Name', 'Audit');
+  await pressControl('Create');
+
+  await pressControl('New Project');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Audit');
+});
