@@ -9,7 +9,11 @@ import {
   getTimestamp,
 } from '../../diagram/model/entities';
 import { getNextOrder } from '../library/librarySelectors';
-import { commitChanges, loadBundle } from '../storage/storageThunks';
+import {
+  commitChanges,
+  commitDerivedChanges,
+  loadBundle,
+} from '../storage/storageThunks';
 import {
   listAttributeValues,
   rankValues,
@@ -74,7 +78,12 @@ export const reorderDefinitions = definitions => (dispatch, getState) => {
 };
 
 export const saveAttributeValue = (definitionId, valueUpdate) =>
-  commitChanges(listValueChanges(definitionId, [valueUpdate]));
+  commitDerivedChanges(async (state, reader) => {
+    const object = await reader.readEntity('objects', valueUpdate.object.id);
+    return object
+      ? listValueChanges(definitionId, [{ ...valueUpdate, object }])
+      : [];
+  });
 
 /** Resolves the values in use, the most frequent first, by the id of each text attribute. */
 export const loadSuggestions = projectId => async dispatch => {

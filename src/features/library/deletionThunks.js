@@ -5,7 +5,7 @@ import {
 } from '../../database/changes';
 import { getTimestamp } from '../../diagram/model/entities';
 import { listObjects } from '../../diagram/model/queries';
-import { commitChanges, loadBundle } from '../storage/storageThunks';
+import { commitDerivedChanges, runWithReader } from '../storage/storageThunks';
 import { deleteThumbnailFile } from '../thumbnails/thumbnailFiles';
 import {
   countRemainingDays,
@@ -15,16 +15,15 @@ import {
 } from './libraryItems';
 
 /** Includes deleted diagrams, so that none comes back with a link to a diagram that is gone. */
-const loadProjectObjects = projectId => async dispatch => {
-  const { models } = await dispatch(
-    loadBundle(projectId, { includesDeleted: true }),
-  );
+async function readProjectObjects(reader, projectId) {
+  const { models } = await reader.readBundle(projectId, {
+    includesDeleted: true,
+  });
   return models.flatMap(listObjects);
-};
+}
 
-/** Resolves the `objectCount` of `diagram`, and the `linkingObjectIds` of the objects that link to it. */
-export const loadDiagramUsage = diagram => async dispatch => {
-  const objects = await dispatch(loadProjectObjects(diagram.projectId));
+async function readDiagramUsage(reader, diagram) {
+  const objects = await readProjectObjects(reader, diagram.projectId);
   return {
     objectCount: objects.filter(({ diagramId }) => diagramId === diagram.id)
       .length,
@@ -32,11 +31,15 @@ export const loadDiagramUsage = diagram => async dispatch => {
       .filter(({ linkedDiagramId }) => linkedDiagramId === diagram.id)
       .map(({ id }) => id),
   };
-};
+}
+
+/** Resolves the `objectCount` of `diagram`, and the `linkingObjectIds` of the objects that link to it. */
+export const loadDiagramUsage = diagram =>
+  runWithReader(reader => readDiagramUsage(reader, diagram));
 
 /** While a diagram is deleted, `builtIn.linkingObjectIds` records the links that were cleared. */
-const loadUnlinkChanges = diagram => async dispatch => {
-  const { linkingObjectIds } = await dispatch(loadDiagramUsage(diagram));
+async function readUnlinkChanges(reader, diagram) {
+  const { linkingObjectIds } = await readDiagramUsage(reader, diagram);
   return [
     ...linkingObjectIds.map(id =>
       updateRow('objects', id, { linkedDiagramId: null }),
@@ -46,12 +49,12 @@ const loadUnlinkChanges = diagram => async dispatch => {
     }),
     ...listTimestampChanges(diagram),
   ];
-};
+}
 
-const loadRelinkChanges = diagram => async dispatch => {
+async function readRelinkChanges(reader, diagram) {
   const { linkingObjectIds, ...builtIn } = diagram.builtIn;
   const objectIds = new Set(linkingObjectIds);
-  const objects = await dispatch(loadProjectObjects(diagram.projectId));
+  const objects = await readProjectObjects(reader, diagram.projectId);
   return [
     ...objects
       .filter(object => objectIds.has(object.id) && !object.linkedDiagramId)
@@ -61,55 +64,46 @@ const loadRelinkChanges = diagram => async dispatch => {
     updateRow('diagrams', diagram.id, { builtIn }),
     ...listTimestampChanges(diagram),
   ];
-};
+}
 
 function listDeletedAtChanges(items, deletedAt) {
   return items.map(({ table, id }) => updateRow(table, id, { deletedAt }));
 }
 
 /** Moves `item` and its contents to Recently deleted. */
-export const deleteItem = item => async (dispatch, getState) => {
-  const { library } = getState();
-  const linkChanges =
-    item.table === 'diagrams'
-      ? await dispatch(loadUnlinkChanges(library.diagrams[item.id]))
-      : [];
-  const items = listItemGroup(library, item);
-  await dispatch(
-    commitChanges([
-      ...listDeletedAtChanges(items, getTimestamp()),
-      ...linkChanges,
-    ]),
-  );
-};
+export const deleteItem = item =>
+  commitDerivedChanges(async ({ library }, reader) => {
+    const linkChanges =
+      item.table === 'diagrams'
+        ? await readUnlinkChanges(reader, library.diagrams[item.id])
+        : [];
+    const items = listItemGroup(library, item);
+    return [...listDeletedAtChanges(items, getTimestamp()), ...linkChanges];
+  });
 
 /** Restores `item`, its contents, and the project and folders that hold it. */
-export const restoreItem = item => async (dispatch, getState) => {
-  const { library } = getState();
-  const linkChanges =
-    item.table === 'diagrams'
-      ? await dispatch(loadRelinkChanges(library.diagrams[item.id]))
-      : [];
-  const items = [
-    ...listAncestorItems(library, item),
-    ...listItemGroup(library, item),
-  ];
-  await dispatch(
-    commitChanges([...listDeletedAtChanges(items, null), ...linkChanges]),
-  );
-};
+export const restoreItem = item =>
+  commitDerivedChanges(async ({ library }, reader) => {
+    const linkChanges =
+      item.table === 'diagrams'
+        ? await readRelinkChanges(reader, library.diagrams[item.id])
+        : [];
+    const items = [
+      ...listAncestorItems(library, item),
+      ...listItemGroup(library, item),
+    ];
+    return [...listDeletedAtChanges(items, null), ...linkChanges];
+  });
 
 const purgeItems =
   listItems =>
   async (dispatch, getState, { fileSystem }) => {
     const { library } = getState();
-    const changes = listItems(library).map(({ table, id }) =>
-      deleteRow(table, id),
+    await dispatch(
+      commitDerivedChanges(state =>
+        listItems(state.library).map(({ table, id }) => deleteRow(table, id)),
+      ),
     );
-    if (changes.length === 0) {
-      return;
-    }
-    await dispatch(commitChanges(changes));
     const remainingDiagrams = getState().library.diagrams;
     // The system clears the cache directory of any file that this fails to delete.
     await Promise.allSettled(

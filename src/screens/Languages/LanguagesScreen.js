@@ -82,7 +82,7 @@ export function LanguagesScreen({ navigation, route }) {
         isDestructive: true,
       }));
     if (isConfirmed) {
-      await dispatch(removeLanguage(project, language, affectedTexts));
+      await dispatch(removeLanguage(project, language));
       reloadBundle();
     }
   });

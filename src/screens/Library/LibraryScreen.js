@@ -8,6 +8,7 @@ import { useOverlays } from '../../context/OverlayContext';
 import { formatFolderPath } from '../../features/library/folderTree';
 import { useFocusedLibrary } from '../../features/library/useFocusedLibrary';
 import { useItemActions } from '../../features/library/useItemActions';
+import { UnsavedEditsBanner } from '../../features/storage/UnsavedEditsBanner';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { EmptyLibrary } from './components/EmptyLibrary';
@@ -61,6 +62,7 @@ export function LibraryScreen({ navigation }) {
   if (rows.isLibraryEmpty) {
     return (
       <Screen header={header}>
+        <UnsavedEditsBanner />
         <EmptyLibrary actions={actions} />
       </Screen>
     );
@@ -69,6 +71,7 @@ export function LibraryScreen({ navigation }) {
   const folderRows = isWide && !query ? [] : rows.folderRows;
   return (
     <Screen header={header}>
+      <UnsavedEditsBanner />
       <View style={styles.panes}>
         {isWide && (
           <FolderSidebar

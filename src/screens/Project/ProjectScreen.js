@@ -11,6 +11,7 @@ import { groupByProject } from '../../features/library/librarySelectors';
 import { useFocusedLibrary } from '../../features/library/useFocusedLibrary';
 import { useItemActions } from '../../features/library/useItemActions';
 import { useScreenActions } from '../../features/library/useScreenActions';
+import { UnsavedEditsBanner } from '../../features/storage/UnsavedEditsBanner';
 import { DiagramGrid } from './components/DiagramGrid';
 import { ProjectChips } from './components/ProjectChips';
 import { useDiagramMenu } from './useDiagramMenu';
@@ -84,6 +85,7 @@ export function ProjectScreen({ navigation, route }) {
         />
       }
     >
+      <UnsavedEditsBanner />
       {diagrams.length > 0 ? (
         <>
           <DiagramGrid
