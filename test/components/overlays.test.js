@@ -62,14 +62,20 @@ test('hides the page from screen readers while an overlay is open', () => {
   expect(screen.queryByText('Page')).not.toBeOnTheScreen();
 });
 
-test('resolves undefined when the backdrop of a confirmation is pressed', async () => {
+test('resolves undefined when the backdrop of a sheet is pressed', async () => {
   const result = renderOverlay(overlays =>
-    overlays.showConfirmation({ title: 'Delete?', confirmLabel: 'Delete' }),
+    overlays.showMenu({ items: [{ label: 'Copy' }] }),
   );
 
   fireEvent.press(screen.getByTestId('backdrop'));
 
   await expect(result).resolves.toBeUndefined();
+});
+
+test('gives a dialog no backdrop that a double tap could dismiss', () => {
+  renderOverlay(showNamePrompt);
+
+  expect(screen.queryByTestId('backdrop')).not.toBeOnTheScreen();
 });
 
 test('runs the chosen menu item', async () => {

@@ -40,6 +40,23 @@ describe.each(PLATFORMS)('index.js on %s', platform => {
     expect(screen.queryByText(RECOVERY_TITLE)).toBeNull();
   });
 
+  it('creates a project that is there after a restart', async () => {
+    const screen = await launchApp();
+    for (const name of ['New Project', 'Create']) {
+      testingLibrary.fireEvent.press(
+        await screen.findByRole('button', { name }),
+      );
+    }
+    await screen.findByText('New diagram', {}, { timeout: 10000 });
+    screen.unmount();
+
+    const restartedScreen = await launchApp();
+
+    expect(
+      await restartedScreen.findByText(/^0 diagrams/, {}, { timeout: 10000 }),
+    ).toBeTruthy();
+  });
+
   it('opens the recovery screen when the database is corrupt', async () => {
     device.nativeModules.SQLite.open.mockImplementation(
       (options, onSuccess, onError) => onError(),

@@ -20,10 +20,10 @@ export function useEntranceProgress() {
 }
 
 /**
- * Covers its parent with a backdrop; the backdrop, the back button and the screen reader's escape
- * call `onClose`. It is a plain view, since iOS cannot present a second Modal or a share sheet over a Modal that is closing.
+ * Covers its parent with a backdrop. The back button and the screen reader's escape call `onClose`.
+ * It is a plain view, since iOS cannot present a second Modal or a share sheet over a Modal that is closing.
  */
-export function ModalLayer({ onClose, style, children }) {
+export function ModalLayer({ closesOnBackdrop, onClose, style, children }) {
   const styles = useStyles();
   const progress = useEntranceProgress();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -35,12 +35,14 @@ export function ModalLayer({ onClose, style, children }) {
       style={[styles.layer, style]}
     >
       <Animated.View style={[styles.backdrop, fadeStyle]}>
-        <Pressable
-          testID="backdrop"
-          accessible={false}
-          onPress={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
+        {closesOnBackdrop && (
+          <Pressable
+            testID="backdrop"
+            accessible={false}
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </Animated.View>
       {children}
     </View>

@@ -4,7 +4,6 @@ import { ScrollView, View } from 'react-native';
 import { MAX_FORM_WIDTH, RADII } from '../../constants/dimensions';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { groupItems } from '../../diagram/collections';
-import { foldText } from '../../diagram/text/foldText';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { ObjectSymbol } from '../canvas/ObjectSymbol';
 import { EmptyState } from '../common/EmptyState';
@@ -12,6 +11,7 @@ import { SearchField } from '../common/SearchField';
 import { SectionHeading } from '../common/SectionHeading';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { filterByQuery } from '../fields/filterByQuery';
 import { Sheet, SHEET_PADDING } from './Sheet';
 
 const MIN_TILE_WIDTH = 112;
@@ -54,11 +54,11 @@ export function PaletteSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const terms = foldText(query).split(/\s+/);
-  const matchingItems = items.filter(({ nameKey, groupKey }) => {
-    const text = foldText(`${t(nameKey)} ${t(groupKey)}`);
-    return terms.every(term => text.includes(term));
-  });
+  const matchingItems = filterByQuery(
+    items,
+    query,
+    ({ nameKey, groupKey }) => `${t(nameKey)} ${t(groupKey)}`,
+  );
   const groups = [...groupItems(matchingItems, item => item.groupKey)];
   return (
     <Sheet title={title} hasOwnList onClose={onClose}>

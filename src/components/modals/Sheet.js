@@ -75,6 +75,7 @@ export function Sheet({
     : [styles.bottom, hasOwnList && styles.fill];
   return (
     <ModalLayer
+      closesOnBackdrop
       onClose={onClose}
       style={[styles.layer, !isAtSide && { paddingTop: insets.top + 12 }]}
     >

@@ -11,6 +11,7 @@ import { ScrollPage } from '../../components/common/ScrollPage';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
+import { ProgressSummary } from '../../components/fields/ProgressSummary';
 import { LanguageListEditor } from '../../components/languages/LanguageListEditor';
 import { useOverlays } from '../../context/OverlayContext';
 import {
@@ -24,11 +25,14 @@ import { loadBundle } from '../../features/storage/storageThunks';
 import { useBundle } from '../../features/storage/useBundle';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getLanguageName } from '../../i18n/modelLanguages';
-import { TranslationProgress } from './components/TranslationProgress';
 
 function TranslateRow({ language, projectTexts, onPress }) {
   const { t } = useTranslation();
   const name = getLanguageName(language);
+  const totalCount = projectTexts.length;
+  const translatedCount = projectTexts.filter(
+    ({ text }) => text[language],
+  ).length;
   return (
     <Touchable
       aria-label={t('languages.translateInto', { name })}
@@ -38,11 +42,9 @@ function TranslateRow({ language, projectTexts, onPress }) {
       <Icon name="translate" />
       <View style={styles.texts}>
         <Text variant="bodyMedium">{name}</Text>
-        <TranslationProgress
-          translatedCount={
-            projectTexts.filter(({ text }) => text[language]).length
-          }
-          totalCount={projectTexts.length}
+        <ProgressSummary
+          label={t('languages.progress', { translatedCount, totalCount })}
+          ratio={translatedCount / Math.max(1, totalCount)}
         />
       </View>
       <Icon name="chevron-right" color="textMuted" />

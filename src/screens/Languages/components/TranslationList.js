@@ -1,12 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { SectionedList } from '../../../components/cards/SectionedList';
-import { Chip } from '../../../components/common/Chip';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { NotSavedBanner } from '../../../components/common/NotSavedBanner';
-import { FORM_COLUMN_STYLE } from '../../../constants/dimensions';
+import { InputList } from '../../../components/fields/InputList';
 import { groupItems } from '../../../diagram/collections';
 import {
   getLanguageOrder,
@@ -15,9 +11,7 @@ import {
 import { saveTranslation } from '../../../features/languages/languagesThunks';
 import { listProjectTexts } from '../../../features/languages/listProjectTexts';
 import { useAutoSave } from '../../../hooks/useAutoSave';
-import { useSequentialFocus } from '../../../hooks/useSequentialFocus';
 import { getLanguageName } from '../../../i18n/modelLanguages';
-import { TranslationProgress } from './TranslationProgress';
 import { TranslationRow } from './TranslationRow';
 
 function buildRows(bundle, language, t) {
@@ -45,24 +39,20 @@ function buildRows(bundle, language, t) {
 export function TranslationList({ bundle, language }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const allRows = useMemo(
+  const rows = useMemo(
     () => buildRows(bundle, language, t),
     [bundle, language, t],
   );
-  // A snapshot, so that a row does not leave the list at its first character.
-  const [missingRows, setMissingRows] = useState(null);
-  const rows = missingRows ?? allRows;
   const autoSave = useAutoSave((row, text) =>
     dispatch(saveTranslation(row, language, text)),
   );
-  const { listRef, getInputProps } = useSequentialFocus(rows);
   const getTranslation = row =>
     autoSave.getValue(row, row.text[language] ?? '');
-  const untranslatedRows = allRows.filter(
+  const untranslatedRows = rows.filter(
     row => getTranslation(row).trim() === '',
   );
 
-  if (allRows.length === 0) {
+  if (rows.length === 0) {
     return (
       <EmptyState
         icon="translate"
@@ -72,60 +62,25 @@ export function TranslationList({ bundle, language }) {
     );
   }
   return (
-    <>
-      {autoSave.hasFailed && <NotSavedBanner onRetry={autoSave.retryFailed} />}
-      <View style={styles.toolbar}>
-        <TranslationProgress
-          translatedCount={allRows.length - untranslatedRows.length}
-          totalCount={allRows.length}
-          style={styles.progress}
-        />
-        <Chip
-          label={t('languages.all')}
-          isSelected={!missingRows}
-          onPress={() => setMissingRows(null)}
-        />
-        <Chip
-          label={t('languages.missing')}
-          isSelected={Boolean(missingRows)}
-          onPress={() => setMissingRows(untranslatedRows)}
-        />
-      </View>
-      {rows.length === 0 ? (
-        <EmptyState
-          icon="task-alt"
-          title={t('languages.completeTitle')}
-          message={t('languages.completeMessage')}
-        />
-      ) : (
-        <SectionedList
-          ref={listRef}
-          rows={rows}
-          renderRow={(row, index) => (
-            <TranslationRow
-              // Without a key, a recycled input would keep the focus and write to another row.
-              key={row.key}
-              row={row}
-              placeholder={getLanguageName(language)}
-              value={getTranslation(row)}
-              onChangeText={text => autoSave.changeValue(row, text)}
-              {...getInputProps(index)}
-            />
-          )}
+    <InputList
+      rows={rows}
+      blankRows={untranslatedRows}
+      autoSave={autoSave}
+      progressLabel={t('languages.progress', {
+        translatedCount: rows.length - untranslatedRows.length,
+        totalCount: rows.length,
+      })}
+      completeTitle={t('languages.completeTitle')}
+      completeMessage={t('languages.completeMessage')}
+      renderRow={(row, inputProps) => (
+        <TranslationRow
+          row={row}
+          placeholder={getLanguageName(language)}
+          value={getTranslation(row)}
+          onChangeText={text => autoSave.changeValue(row, text)}
+          {...inputProps}
         />
       )}
-    </>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: {
-    ...FORM_COLUMN_STYLE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingTop: 12,
-    paddingBottom: 4,
-  },
-  progress: { flex: 1, marginRight: 8 },
-});
