@@ -1,1 +1,3 @@
-export const WIZARD_ROUTES = [];
+import { WizardScreen } from '../screens/Wizard/WizardScreen';
+
+export const WIZARD_ROUTES = [{ name: 'Wizard', component: WizardScreen }];

@@ -174,6 +174,7 @@ export const bpmnChoreography = defineNotation({
     end: { objectType: 'choreographyEndEvent' },
     lane: null,
     pool: null,
+    participantKeys: ['initiator', 'recipient'],
     edgeType: 'sequence',
     isAlternating: false,
   },

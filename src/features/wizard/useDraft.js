@@ -1,0 +1,70 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useOverlays } from '../../context/OverlayContext';
+import { updateSettings } from '../settings/settingsThunks';
+
+const SAVE_INTERVAL_MS = 300;
+
+const getSettingName = diagramId => `wizardDraft:${diagramId}`;
+
+export const selectDraft = (state, diagramId) =>
+  state.settings[getSettingName(diagramId)] ?? null;
+
+/** Stores the values of `form` while `hasContent(values)`, so that they outlive the process. Returns `clearDraft`. */
+export function useDraft(diagramId, form, hasContent) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { showToast } = useOverlays();
+  const timer = useRef(null);
+  const isCleared = useRef(false);
+  const hasFailed = useRef(false);
+
+  async function saveDraft() {
+    clearTimeout(timer.current);
+    timer.current = null;
+    const values = form.getValues();
+    const draft = !isCleared.current && hasContent(values) ? values : null;
+    try {
+      await dispatch(updateSettings({ [getSettingName(diagramId)]: draft }));
+      hasFailed.current = false;
+    } catch {
+      if (draft && !hasFailed.current) {
+        showToast({ message: t('wizard.draftNotSaved'), tone: 'error' });
+      }
+      hasFailed.current = true;
+    }
+  }
+
+  const savePendingDraft = useEffectEvent(() => {
+    if (timer.current !== null || hasFailed.current) {
+      saveDraft();
+    }
+  });
+
+  useEffect(() => {
+    const unsubscribe = form.subscribe({
+      formState: { values: true },
+      callback: () => {
+        timer.current ??= setTimeout(
+          () => savePendingDraft(),
+          SAVE_INTERVAL_MS,
+        );
+      },
+    });
+    const subscription = AppState.addEventListener('change', () =>
+      savePendingDraft(),
+    );
+    return () => {
+      unsubscribe();
+      subscription.remove();
+      savePendingDraft();
+    };
+  }, [form]);
+
+  return function clearDraft() {
+    isCleared.current = true;
+    saveDraft();
+  };
+}
