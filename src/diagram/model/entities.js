@@ -1,5 +1,6 @@
 import { v4 as createId } from 'uuid';
 import { indexById } from '../collections';
+import { sortByOrder } from './queries';
 
 export { createId };
 
@@ -82,5 +83,10 @@ export function createAttributeDefinition(fields) {
 
 /** A model is one diagram with its content. A bundle is { project, attributeDefinitions, models }. */
 export function createModel(diagram, objects = [], edges = []) {
-  return { diagram, objects: indexById(objects), edges: indexById(edges) };
+  // Edits keep the order of the keys, so later queries need not sort again.
+  return {
+    diagram,
+    objects: indexById(sortByOrder(objects)),
+    edges: indexById(sortByOrder(edges)),
+  };
 }

@@ -2,6 +2,8 @@
 import { groupItems } from '../collections';
 
 const EMPTY_LIST = Object.freeze([]);
+// An operation makes only a few look-ups between two writes, and grouping costs several scans.
+const MAX_SCAN_COUNT = 4;
 // Keyed by `model.objects` and `model.edges`, so that an edit to one keeps the index of the other.
 const indexCache = new WeakMap();
 
@@ -9,28 +11,37 @@ export function compareOrder(a, b) {
   return a.order - b.order;
 }
 
-function getObjectIndex({ objects }) {
-  let index = indexCache.get(objects);
+/** Returns `entities` itself when it is in `order` already, which costs far less to check than to sort. */
+export function sortByOrder(entities) {
+  const isSorted = entities.every(
+    (entity, index) => index === 0 || entities[index - 1].order <= entity.order,
+  );
+  return isSorted ? entities : [...entities].sort(compareOrder);
+}
+
+function getIndex(entitiesById) {
+  let index = indexCache.get(entitiesById);
   if (!index) {
-    const list = Object.values(objects).sort(compareOrder);
-    index = { list, byParentId: groupItems(list, object => object.parentId) };
-    indexCache.set(objects, index);
+    index = {
+      list: sortByOrder(Object.values(entitiesById)),
+      groupsByField: {},
+      scanCount: 0,
+    };
+    indexCache.set(entitiesById, index);
   }
   return index;
 }
 
-function getEdgeIndex({ edges }) {
-  let index = indexCache.get(edges);
-  if (!index) {
-    const list = Object.values(edges).sort(compareOrder);
-    index = {
-      list,
-      bySourceId: groupItems(list, edge => edge.sourceId),
-      byTargetId: groupItems(list, edge => edge.targetId),
-    };
-    indexCache.set(edges, index);
+/** Lists the entities whose `field` is `value`. */
+function listMatches(entitiesById, field, value) {
+  const index = getIndex(entitiesById);
+  const { list, groupsByField } = index;
+  if (index.scanCount < MAX_SCAN_COUNT) {
+    index.scanCount++;
+    return list.filter(entity => entity[field] === value);
   }
-  return index;
+  groupsByField[field] ??= groupItems(list, entity => entity[field]);
+  return groupsByField[field].get(value) ?? EMPTY_LIST;
 }
 
 /** Called after a draft's `objects` or `edges` record was mutated. */
@@ -39,24 +50,24 @@ export function invalidateIndex(entitiesById) {
 }
 
 export function listObjects(model) {
-  return getObjectIndex(model).list;
+  return getIndex(model.objects).list;
 }
 
 export function listEdges(model) {
-  return getEdgeIndex(model).list;
+  return getIndex(model.edges).list;
 }
 
 /** A `parentId` of null lists the top level. */
 export function listChildren(model, parentId) {
-  return getObjectIndex(model).byParentId.get(parentId) ?? EMPTY_LIST;
+  return listMatches(model.objects, 'parentId', parentId);
 }
 
 export function listOutgoingEdges(model, objectId) {
-  return getEdgeIndex(model).bySourceId.get(objectId) ?? EMPTY_LIST;
+  return listMatches(model.edges, 'sourceId', objectId);
 }
 
 export function listIncomingEdges(model, objectId) {
-  return getEdgeIndex(model).byTargetId.get(objectId) ?? EMPTY_LIST;
+  return listMatches(model.edges, 'targetId', objectId);
 }
 
 /** Breadth first, without the object itself. */

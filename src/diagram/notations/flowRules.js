@@ -21,6 +21,13 @@ export function getScopeId(notation, model, object) {
   return parent?.id ?? null;
 }
 
+export function isInSameScope(notation, model, source, target) {
+  return (
+    source.parentId === target.parentId ||
+    getScopeId(notation, model, source) === getScopeId(notation, model, target)
+  );
+}
+
 export function hasEdge(model, source, target, edgeType) {
   return listOutgoingEdges(model, source.id).some(
     edge => edge.targetId === target.id && edge.edgeType === edgeType,
@@ -42,9 +49,7 @@ function validateFlow(notation, model, source, target, edgeType) {
   if (targetRole === 'boundary') {
     return 'flows.refusals.entersBoundary';
   }
-  if (
-    getScopeId(notation, model, source) !== getScopeId(notation, model, target)
-  ) {
+  if (!isInSameScope(notation, model, source, target)) {
     return 'flows.refusals.leavesScope';
   }
   // Several answers to one question may lead to the same step.

@@ -1,4 +1,3 @@
-import { groupItems } from '../collections';
 import { listEdges, listObjects } from '../model/queries';
 import { getRole, getScopeId, isFlowNode } from './flowRules';
 
@@ -6,106 +5,126 @@ export function createWarning(element, messageKey, values = {}) {
   return { elementId: element.id, messageKey, values };
 }
 
-/** Returns the flow nodes of `model`, with look-ups of the edges whose role is `flow`. */
-export function buildFlowGraph(notation, model) {
-  const flows = listEdges(model).filter(
-    edge => notation.edgeTypes[edge.edgeType].role === 'flow',
-  );
-  const flowsBySourceId = groupItems(flows, edge => edge.sourceId);
-  const flowsByTargetId = groupItems(flows, edge => edge.targetId);
-  return {
-    nodes: listObjects(model).filter(object => isFlowNode(notation, object)),
-    listOutgoing: node => flowsBySourceId.get(node.id) ?? [],
-    listIncoming: node => flowsByTargetId.get(node.id) ?? [],
-    getTarget: edge => model.objects[edge.targetId],
-    getRole: node => getRole(notation, node),
-    getScopeId: node => getScopeId(notation, model, node),
-  };
+/**
+ * Returns a vertex for each flow node of `model`, joined by the edges whose role is `flow`:
+ * { object, role, scopeId, incomingCount, outgoingEdges, successors, boundaries }.
+ * `successors` and `boundaries` hold vertices.
+ */
+export function listFlowVertices(notation, model) {
+  const verticesById = new Map();
+  const vertices = listObjects(model).map(object => ({
+    object,
+    role: getRole(notation, object),
+    scopeId: getScopeId(notation, model, object),
+    incomingCount: 0,
+    outgoingEdges: [],
+    successors: [],
+    boundaries: [],
+  }));
+  for (const vertex of vertices) {
+    verticesById.set(vertex.object.id, vertex);
+  }
+  for (const vertex of vertices) {
+    if (vertex.role === 'boundary') {
+      verticesById.get(vertex.object.builtIn.hostId)?.boundaries.push(vertex);
+    }
+  }
+  for (const edge of listEdges(model)) {
+    if (notation.edgeTypes[edge.edgeType].role === 'flow') {
+      const source = verticesById.get(edge.sourceId);
+      const target = verticesById.get(edge.targetId);
+      source.outgoingEdges.push(edge);
+      source.successors.push(target);
+      target.incomingCount++;
+    }
+  }
+  return vertices.filter(({ object }) => isFlowNode(notation, object));
 }
 
-/** Returns the nodes whose pool, subprocess or top level contains a node that satisfies `predicate`. */
-function listNodesInScopesWith(graph, predicate) {
-  const scopeIds = new Set(graph.nodes.filter(predicate).map(graph.getScopeId));
-  return graph.nodes.filter(node => scopeIds.has(graph.getScopeId(node)));
+/** Returns the ids of the pools and subprocesses that contain `vertices`; null stands for the top level. */
+function getScopeIds(vertices) {
+  return new Set(vertices.map(({ scopeId }) => scopeId));
 }
 
-/** Reports only the first node of each unreachable fragment, since one new edge repairs it. */
-function listUnreachableWarnings(graph, isStart, isEntry) {
-  const boundariesByHostId = groupItems(
-    graph.nodes,
-    node => node.builtIn.hostId,
-  );
-  const visitedIds = new Set();
+/** Returns only the first vertex of each unreachable fragment, since one new edge repairs it. */
+function listUnreachableVertices(vertices, isStart, isEntry) {
+  const visitedVertices = new Set();
   const visitFrom = origin => {
     const stack = [origin];
     while (stack.length > 0) {
-      const node = stack.pop();
-      if (!visitedIds.has(node.id)) {
-        visitedIds.add(node.id);
-        stack.push(
-          ...graph.listOutgoing(node).map(graph.getTarget),
-          ...(boundariesByHostId.get(node.id) ?? []),
-        );
+      const vertex = stack.pop();
+      if (!visitedVertices.has(vertex)) {
+        visitedVertices.add(vertex);
+        for (const successor of vertex.successors) {
+          stack.push(successor);
+        }
+        for (const boundary of vertex.boundaries) {
+          stack.push(boundary);
+        }
       }
     }
   };
-  graph.nodes.filter(node => isStart(node) || isEntry(node)).forEach(visitFrom);
+  const isUnvisited = vertex => !visitedVertices.has(vertex);
+  const starts = vertices.filter(({ object }) => isStart(object));
+  starts.forEach(visitFrom);
+  const remainingVertices = vertices.filter(isUnvisited);
+  remainingVertices.filter(({ object }) => isEntry(object)).forEach(visitFrom);
 
-  const candidates = listNodesInScopesWith(graph, isStart).filter(
-    node => graph.getRole(node) !== 'boundary',
+  const scopeIds = getScopeIds(starts);
+  const candidates = remainingVertices.filter(
+    ({ role, scopeId }) => role !== 'boundary' && scopeIds.has(scopeId),
   );
-  const sources = candidates.filter(
-    node => graph.listIncoming(node).length === 0,
-  );
-  const warnings = [];
+  const sources = candidates.filter(({ incomingCount }) => incomingCount === 0);
+  const unreachableVertices = [];
   // Candidates that are still unvisited after the sources lie on or after a cycle.
-  for (const node of [...sources, ...candidates]) {
-    if (!visitedIds.has(node.id)) {
-      warnings.push(createWarning(node, 'flows.warnings.unreachable'));
-      visitFrom(node);
+  for (const vertex of sources.concat(candidates)) {
+    if (isUnvisited(vertex)) {
+      unreachableVertices.push(vertex);
+      visitFrom(vertex);
     }
   }
-  return warnings;
+  return unreachableVertices;
 }
 
-function hasTooFewBranches(graph, node, canMerge) {
-  const isMerge = canMerge(node) && graph.listIncoming(node).length > 1;
+function hasTooFewBranches(vertex, canMerge) {
+  const { object, role, incomingCount, outgoingEdges } = vertex;
   return (
-    ['decision', 'parallel'].includes(graph.getRole(node)) &&
-    graph.listOutgoing(node).length < 2 &&
-    !isMerge
+    (role === 'decision' || role === 'parallel') &&
+    outgoingEdges.length < 2 &&
+    !(incomingCount > 1 && canMerge(object))
   );
 }
 
-function listDeadEnds(graph, isExit) {
-  const isEnd = node => graph.getRole(node) === 'end';
-  return listNodesInScopesWith(graph, isEnd).filter(
-    node =>
-      !isEnd(node) && graph.listOutgoing(node).length === 0 && !isExit(node),
+function listDeadEnds(vertices, isExit) {
+  const scopeIds = getScopeIds(vertices.filter(({ role }) => role === 'end'));
+  return vertices.filter(
+    ({ object, role, scopeId, outgoingEdges }) =>
+      outgoingEdges.length === 0 &&
+      role !== 'end' &&
+      scopeIds.has(scopeId) &&
+      !isExit(object),
   );
 }
 
-function listUnlabeledBranches(graph, needsBranchLabel) {
-  return graph.nodes
+function listUnlabeledBranches(vertices, needsBranchLabel) {
+  return vertices
     .filter(
-      node =>
-        graph.getRole(node) === 'decision' &&
-        graph.listOutgoing(node).length > 1,
+      ({ role, outgoingEdges }) =>
+        role === 'decision' && outgoingEdges.length > 1,
     )
-    .flatMap(node =>
-      graph
-        .listOutgoing(node)
-        .filter(
-          edge =>
-            Object.keys(edge.label).length === 0 &&
-            needsBranchLabel(edge, node),
-        ),
+    .flatMap(({ object, outgoingEdges }) =>
+      outgoingEdges.filter(
+        edge =>
+          Object.keys(edge.label).length === 0 &&
+          needsBranchLabel(edge, object),
+      ),
     );
 }
 
 /**
  * Lists unreachable nodes, dead ends, splits with too few branches and unlabeled branches.
  * A scope without a start has no unreachable node, and one without an end has no dead end.
+ * - `vertices`: the result of listFlowVertices, if the caller has it.
  * - `isStart(object)`: for a notation without an object type of role `start`.
  * - `isEntry(object)`, `isExit(object)`: the flow may also begin or stop at `object`.
  * - `canMerge(object)`: with several incoming flows, this split needs no second branch.
@@ -115,6 +134,7 @@ export function listFlowWarnings(
   notation,
   model,
   {
+    vertices = listFlowVertices(notation, model),
     isStart = object => getRole(notation, object) === 'start',
     isEntry = () => false,
     isExit = () => false,
@@ -122,17 +142,20 @@ export function listFlowWarnings(
     needsBranchLabel = () => true,
   } = {},
 ) {
-  const graph = buildFlowGraph(notation, model);
-  const lacksBranches = node => hasTooFewBranches(graph, node, canMerge);
+  const lacksBranches = vertex => hasTooFewBranches(vertex, canMerge);
+  const warnWith = messageKey => vertex =>
+    createWarning(vertex.object, messageKey);
   return [
-    ...listUnreachableWarnings(graph, isStart, isEntry),
-    ...graph.nodes
+    ...listUnreachableVertices(vertices, isStart, isEntry).map(
+      warnWith('flows.warnings.unreachable'),
+    ),
+    ...vertices
       .filter(lacksBranches)
-      .map(node => createWarning(node, 'flows.warnings.tooFewBranches')),
-    ...listDeadEnds(graph, isExit)
-      .filter(node => !lacksBranches(node))
-      .map(node => createWarning(node, 'flows.warnings.deadEnd')),
-    ...listUnlabeledBranches(graph, needsBranchLabel).map(edge =>
+      .map(warnWith('flows.warnings.tooFewBranches')),
+    ...listDeadEnds(vertices, isExit)
+      .filter(vertex => !lacksBranches(vertex))
+      .map(warnWith('flows.warnings.deadEnd')),
+    ...listUnlabeledBranches(vertices, needsBranchLabel).map(edge =>
       createWarning(edge, 'flows.warnings.unlabeledBranch'),
     ),
   ];

@@ -1,3 +1,4 @@
+import { groupItems } from '../collections';
 import { getBoundingBox } from '../geometry';
 
 // Paint order. Containers come first, outermost first, at their nesting depth.
@@ -6,7 +7,7 @@ const NODE_LAYER = 1001;
 const EDGE_LAYER = 1002;
 const BOUNDARY_LAYER = 1003;
 
-function getObjectLayer(measurement, measurementsById) {
+function getObjectLayer(measurement, containersById) {
   const { role } = measurement.objectType;
   if (role === 'boundary') {
     return BOUNDARY_LAYER;
@@ -17,8 +18,8 @@ function getObjectLayer(measurement, measurementsById) {
   if (!measurement.metrics.padding) {
     return NODE_LAYER;
   }
-  const parent = measurementsById.get(measurement.object.parentId);
-  return parent ? getObjectLayer(parent, measurementsById) + 1 : 0;
+  const parent = containersById.get(measurement.object.parentId);
+  return parent ? getObjectLayer(parent, containersById) + 1 : 0;
 }
 
 function buildObjectItem(measurement, { x, y, width, height, label }, layer) {
@@ -52,30 +53,36 @@ function buildEdgeItem(
   };
 }
 
+/** There are few layers, so grouping is much faster than sorting the items. */
+function sortByLayer(items) {
+  const groups = [...groupItems(items, ({ layer }) => layer).values()];
+  return [].concat(...groups.sort(([a], [b]) => a.layer - b.layer));
+}
+
 /**
  * Joins the results of measureModel and computeLayout into { width, height, items, itemsById }.
  * `items` is in paint order. drawItem gives an item's primitives, so items off screen cost none.
  */
 export function buildScene({ objects, edges }, layout) {
-  const measurementsById = new Map(
-    objects.map(measurement => [measurement.object.id, measurement]),
+  const containersById = new Map(
+    objects
+      .filter(({ metrics }) => metrics.padding)
+      .map(measurement => [measurement.object.id, measurement]),
   );
-  const items = [
-    ...objects.map(measurement =>
-      buildObjectItem(
-        measurement,
-        layout.nodes.get(measurement.object.id),
-        getObjectLayer(measurement, measurementsById),
-      ),
+  const objectItems = objects.map(measurement =>
+    buildObjectItem(
+      measurement,
+      layout.nodes.get(measurement.object.id),
+      getObjectLayer(measurement, containersById),
     ),
-    ...edges.map(measurement =>
-      buildEdgeItem(measurement, layout.edges.get(measurement.id)),
-    ),
-  ].sort((a, b) => a.layer - b.layer);
-  return {
-    width: layout.width,
-    height: layout.height,
-    items,
-    itemsById: new Map(items.map(item => [item.id, item])),
-  };
+  );
+  const edgeItems = edges.map(measurement =>
+    buildEdgeItem(measurement, layout.edges.get(measurement.id)),
+  );
+  const items = sortByLayer(objectItems.concat(edgeItems));
+  const itemsById = new Map();
+  for (const item of items) {
+    itemsById.set(item.id, item);
+  }
+  return { width: layout.width, height: layout.height, items, itemsById };
 }

@@ -8,6 +8,7 @@ import { measureModel } from './measureModel';
 export function createSceneUpdater() {
   let previous = null;
   let abortController = null;
+  let currentLanguageOrder = null;
 
   function abortUpdate() {
     abortController?.abort();
@@ -21,7 +22,11 @@ export function createSceneUpdater() {
     abortUpdate();
     abortController = new AbortController();
     const { signal } = abortController;
-    const measurements = measureModel(model, languageOrder);
+    // Cached measurements compare this array, which is fastest by reference.
+    if (!isDeepEqual(languageOrder, currentLanguageOrder)) {
+      currentLanguageOrder = languageOrder;
+    }
+    const measurements = measureModel(model, currentLanguageOrder);
     const graph = buildLayoutGraph(measurements);
     const layout = isDeepEqual(graph, previous?.graph)
       ? previous.layout

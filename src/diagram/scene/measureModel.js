@@ -1,4 +1,4 @@
-import { listAncestors, listEdges } from '../model/queries';
+import { listAncestors, listEdges, listObjects } from '../model/queries';
 import { getNotation } from '../notations/registry';
 import { listVisibleObjects } from './listVisibleObjects';
 import { measureEdge } from './measureEdge';
@@ -22,26 +22,25 @@ function createConnector(model, notation, { object, objectType }) {
 
 /** An edge to a hidden object ends on the collapsed ancestor; one that lies wholly inside it is omitted. */
 function listVisibleEdges(model, objects, languageOrder) {
+  const edges = listEdges(model).map(edge =>
+    measureEdge(model, edge, languageOrder),
+  );
+  if (objects.length === listObjects(model).length) {
+    return edges;
+  }
   const visibleIds = new Set(objects.map(({ object }) => object.id));
   const getVisibleId = objectId =>
     visibleIds.has(objectId)
       ? objectId
       : listAncestors(model, objectId).find(({ id }) => visibleIds.has(id)).id;
-  const edges = [];
-  for (const edge of listEdges(model)) {
+  return edges.flatMap(edge => {
     const sourceId = getVisibleId(edge.sourceId);
     const targetId = getVisibleId(edge.targetId);
     if (sourceId === edge.sourceId && targetId === edge.targetId) {
-      edges.push(measureEdge(model, edge, languageOrder));
-    } else if (sourceId !== targetId) {
-      edges.push({
-        ...measureEdge(model, edge, languageOrder),
-        sourceId,
-        targetId,
-      });
+      return edge;
     }
-  }
-  return edges;
+    return sourceId === targetId ? [] : { ...edge, sourceId, targetId };
+  });
 }
 
 /** Returns the visible objects and edges with their text wrapped and their shapes sized. */

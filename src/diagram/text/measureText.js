@@ -34,9 +34,11 @@ function getFallbackWidth(codePoint) {
 export function measureText(text, { font, fontSize }) {
   const widths = widthTables[font];
   let total = 0;
-  for (const character of text) {
-    const codePoint = character.codePointAt(0);
+  // A string iterator would allocate an object for each character.
+  for (let index = 0; index < text.length;) {
+    const codePoint = text.codePointAt(index);
     total += widths.get(codePoint) ?? getFallbackWidth(codePoint);
+    index += codePoint > 0xffff ? 2 : 1;
   }
   return (total * fontSize) / 1000;
 }

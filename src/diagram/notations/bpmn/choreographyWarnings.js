@@ -1,6 +1,6 @@
 import {
-  buildFlowGraph,
   createWarning,
+  listFlowVertices,
   listFlowWarnings,
 } from '../flowWarnings';
 import { needsBranchLabel } from './sharedTypes';
@@ -18,34 +18,38 @@ const listParticipantKeys = activity =>
   listParticipants(activity).map(name => name.toLowerCase());
 
 /**
- * Returns a Map from a node's id to the participants of every activity that directly precedes it,
- * looking through gateways and events. Each list only shrinks, so a node is revisited at most twice.
+ * Returns a Map from a vertex to the participants of every activity that directly precedes it,
+ * looking through gateways and events. Each list only shrinks, so a vertex is revisited at most twice.
  */
-function findInformedParticipants(graph) {
-  const informedById = new Map();
-  const pending = graph.nodes
+function findInformedParticipants(vertices) {
+  const informedByVertex = new Map();
+  const pending = vertices
     .filter(
-      node =>
-        isChoreographyActivity(node) && listParticipants(node).every(Boolean),
+      ({ object }) =>
+        isChoreographyActivity(object) &&
+        listParticipants(object).every(Boolean),
     )
-    .map(node => ({ node, participants: listParticipantKeys(node) }));
+    .map(vertex => ({
+      vertex,
+      participants: listParticipantKeys(vertex.object),
+    }));
   while (pending.length > 0) {
-    const { node, participants } = pending.pop();
-    for (const successor of graph.listOutgoing(node).map(graph.getTarget)) {
-      const previous = informedById.get(successor.id);
+    const { vertex, participants } = pending.pop();
+    for (const successor of vertex.successors) {
+      const previous = informedByVertex.get(successor);
       const informed = (previous ?? participants).filter(name =>
         participants.includes(name),
       );
-      informedById.set(successor.id, informed);
+      informedByVertex.set(successor, informed);
       if (
         informed.length !== previous?.length &&
-        !isChoreographyActivity(successor)
+        !isChoreographyActivity(successor.object)
       ) {
-        pending.push({ node: successor, participants: informed });
+        pending.push({ vertex: successor, participants: informed });
       }
     }
   }
-  return informedById;
+  return informedByVertex;
 }
 
 function validateParticipants(activity, informedParticipants) {
@@ -62,14 +66,15 @@ function validateParticipants(activity, informedParticipants) {
 }
 
 export function listChoreographyWarnings(notation, model) {
-  const graph = buildFlowGraph(notation, model);
-  const informedById = findInformedParticipants(graph);
-  const participantWarnings = graph.nodes
-    .filter(isChoreographyActivity)
-    .flatMap(activity => {
+  const vertices = listFlowVertices(notation, model);
+  const informedByVertex = findInformedParticipants(vertices);
+  const participantWarnings = vertices
+    .filter(({ object }) => isChoreographyActivity(object))
+    .flatMap(vertex => {
+      const activity = vertex.object;
       const messageKey = validateParticipants(
         activity,
-        informedById.get(activity.id),
+        informedByVertex.get(vertex),
       );
       return messageKey
         ? [
@@ -80,7 +85,7 @@ export function listChoreographyWarnings(notation, model) {
         : [];
     });
   return [
-    ...listFlowWarnings(notation, model, { needsBranchLabel }),
+    ...listFlowWarnings(notation, model, { vertices, needsBranchLabel }),
     ...participantWarnings,
   ];
 }

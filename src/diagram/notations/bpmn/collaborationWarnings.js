@@ -1,10 +1,6 @@
-import {
-  listEdges,
-  listIncomingEdges,
-  listObjects,
-  listOutgoingEdges,
-} from '../../model/queries';
-import { getScopeId } from '../flowRules';
+import { groupItems } from '../../collections';
+import { listEdges, listObjects } from '../../model/queries';
+import { isInSameScope } from '../flowRules';
 import { createWarning, listFlowWarnings } from '../flowWarnings';
 import {
   isCompensation,
@@ -22,15 +18,7 @@ import {
 import { isBoundaryEvent, isEvent, isEventSubprocess } from './predicates';
 import { getFlowType, needsBranchLabel } from './sharedTypes';
 
-function hasMessageFlow(model, { id }) {
-  const isMessage = edge => edge.edgeType === 'message';
-  return (
-    listIncomingEdges(model, id).some(isMessage) ||
-    listOutgoingEdges(model, id).some(isMessage)
-  );
-}
-
-function validateEvent(model, event) {
+function validateEvent(model, event, messageEndIds) {
   const definition = getEventDefinition(event);
   const owner =
     model.objects[
@@ -56,17 +44,13 @@ function validateEvent(model, event) {
   ) {
     return 'bpmn.warnings.cancelOutsideTransaction';
   }
-  return definition === 'none' && hasMessageFlow(model, event)
+  return definition === 'none' && messageEndIds.has(event.id)
     ? 'bpmn.warnings.messageEventNeeded'
     : null;
 }
 
-function validateDefaultFlows(model, object) {
-  const defaultFlows = listOutgoingEdges(model, object.id).filter(
-    edge =>
-      edge.edgeType === 'sequence' && getFlowType(edge, model) === 'default',
-  );
-  return defaultFlows.length > 1 ? 'bpmn.warnings.severalDefaults' : null;
+function validateDefaultFlows(defaultFlows) {
+  return defaultFlows?.length > 1 ? 'bpmn.warnings.severalDefaults' : null;
 }
 
 /** An edge that was valid when drawn can break when an end is moved or its type is changed. */
@@ -75,8 +59,7 @@ function validateExistingEdge(notation, model, edge) {
   const target = model.objects[edge.targetId];
   switch (edge.edgeType) {
     case 'sequence':
-      return getScopeId(notation, model, source) ===
-        getScopeId(notation, model, target)
+      return isInSameScope(notation, model, source, target)
         ? validateSequenceVariants(source, target)
         : 'flows.refusals.leavesScope';
     case 'message':
@@ -100,17 +83,30 @@ export function listCollaborationWarnings(notation, model) {
       isOutsideFlow(object) || isLinkEvent(object, { isThrowing: true }),
     needsBranchLabel,
   });
+  const edges = listEdges(model);
+  const messageEndIds = new Set(
+    edges
+      .filter(({ edgeType }) => edgeType === 'message')
+      .flatMap(({ sourceId, targetId }) => [sourceId, targetId]),
+  );
+  const defaultFlowsBySourceId = groupItems(
+    edges.filter(
+      edge =>
+        edge.edgeType === 'sequence' && getFlowType(edge, model) === 'default',
+    ),
+    ({ sourceId }) => sourceId,
+  );
   const addWarning = (element, messageKey) =>
     messageKey && warnings.push(createWarning(element, messageKey));
   for (const object of listObjects(model)) {
     addWarning(
       object,
       isEvent(object)
-        ? validateEvent(model, object)
-        : validateDefaultFlows(model, object),
+        ? validateEvent(model, object, messageEndIds)
+        : validateDefaultFlows(defaultFlowsBySourceId.get(object.id)),
     );
   }
-  for (const edge of listEdges(model)) {
+  for (const edge of edges) {
     addWarning(edge, validateExistingEdge(notation, model, edge));
   }
   return warnings;

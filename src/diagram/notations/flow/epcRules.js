@@ -1,7 +1,7 @@
 import { hasEdge, validateFlowConnection } from '../flowRules';
 import {
-  buildFlowGraph,
   createWarning,
+  listFlowVertices,
   listFlowWarnings,
 } from '../flowWarnings';
 
@@ -56,13 +56,13 @@ export function validateEpcConnection(
   return isDuplicate ? 'flows.refusals.alreadyConnected' : null;
 }
 
-/** Returns the nodes that follow a node satisfying `isOrigin`, directly or through connectors. */
-function findSuccessors(graph, isOrigin) {
+/** Returns the vertices that follow an object satisfying `isOrigin`, directly or through connectors. */
+function findSuccessors(vertices, isOrigin) {
   const successors = new Set();
-  const stack = graph.nodes.filter(isOrigin);
+  const stack = vertices.filter(({ object }) => isOrigin(object));
   while (stack.length > 0) {
-    for (const target of graph.listOutgoing(stack.pop()).map(graph.getTarget)) {
-      if (isConnector(target) && !successors.has(target)) {
+    for (const target of stack.pop().successors) {
+      if (isConnector(target.object) && !successors.has(target)) {
         stack.push(target);
       }
       successors.add(target);
@@ -74,42 +74,41 @@ function findSuccessors(graph, isOrigin) {
 /** Returns the object type that keeps events and functions alternating after `object`. */
 export function getAlternatingType(notation, model, object) {
   const isAfterEvent = isConnector(object)
-    ? [...findSuccessors(buildFlowGraph(notation, model), isEvent)].some(
-        ({ id }) => id === object.id,
+    ? [...findSuccessors(listFlowVertices(notation, model), isEvent)].some(
+        vertex => vertex.object.id === object.id,
       )
     : !isFunction(object);
   return isAfterEvent ? 'epcFunction' : 'epcEvent';
 }
 
 export function listEpcWarnings(notation, model) {
-  const graph = buildFlowGraph(notation, model);
-  const eventSuccessors = findSuccessors(graph, isEvent);
-  const functionSuccessors = findSuccessors(graph, isFunction);
-  const isSplit = node => graph.listOutgoing(node).length > 1;
-  const isJoin = node => graph.listIncoming(node).length > 1;
+  const vertices = listFlowVertices(notation, model);
+  const eventSuccessors = findSuccessors(vertices, isEvent);
+  const functionSuccessors = findSuccessors(vertices, isFunction);
+  const isSplit = vertex => vertex.outgoingEdges.length > 1;
   const predicatesByMessageKey = {
-    'flows.epc.warnings.eventAfterEvent': node =>
-      isEvent(node) && eventSuccessors.has(node),
-    'flows.epc.warnings.functionAfterFunction': node =>
-      isFunction(node) && functionSuccessors.has(node),
-    'flows.epc.warnings.decisionAfterEvent': node =>
-      isConnector(node) &&
-      node.builtIn.operator !== 'and' &&
-      isSplit(node) &&
-      eventSuccessors.has(node),
-    'flows.epc.warnings.missingConnector': node =>
-      !isConnector(node) && (isSplit(node) || isJoin(node)),
-    'flows.epc.warnings.missingTrigger': node =>
-      node.objectType === 'epcFunction' &&
-      graph.listIncoming(node).length === 0,
+    'flows.epc.warnings.eventAfterEvent': vertex =>
+      isEvent(vertex.object) && eventSuccessors.has(vertex),
+    'flows.epc.warnings.functionAfterFunction': vertex =>
+      isFunction(vertex.object) && functionSuccessors.has(vertex),
+    'flows.epc.warnings.decisionAfterEvent': vertex =>
+      isConnector(vertex.object) &&
+      vertex.object.builtIn.operator !== 'and' &&
+      isSplit(vertex) &&
+      eventSuccessors.has(vertex),
+    'flows.epc.warnings.missingConnector': vertex =>
+      !isConnector(vertex.object) &&
+      (isSplit(vertex) || vertex.incomingCount > 1),
+    'flows.epc.warnings.missingTrigger': ({ object, incomingCount }) =>
+      object.objectType === 'epcFunction' && incomingCount === 0,
   };
   return [
     ...Object.entries(predicatesByMessageKey).flatMap(
       ([messageKey, predicate]) =>
-        graph.nodes
+        vertices
           .filter(predicate)
-          .map(node => createWarning(node, messageKey)),
+          .map(({ object }) => createWarning(object, messageKey)),
     ),
-    ...listFlowWarnings(notation, model),
+    ...listFlowWarnings(notation, model, { vertices }),
   ];
 }
