@@ -9,6 +9,7 @@ export function applyQueryControls(fakes, search) {
   fakes.fileSystem.setDiskFull(query.get('disk') === 'full');
   fakes.fileSystem.setPermissionDenied(query.get('permission') === 'denied');
   fakes.network.setOnline(query.get('network') !== 'offline');
+  fakes.screenReader.setEnabled(query.get('screenReader') === 'on');
   fakes.share.setCancelled(isSheetCancelled);
   fakes.share.setMailRefused(query.get('mail') === 'refused');
 }

@@ -6,6 +6,7 @@ import {
   createFakeKeychain,
   createFakeLocale,
   createFakeNetwork,
+  createFakeScreenReader,
   createFakeSplashScreen,
 } from './device';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -35,6 +36,7 @@ export function createFakeServices() {
     locale: createFakeLocale(),
     network,
     printer: createFakePrinter(fileSystem),
+    screenReader: createFakeScreenReader(),
     share: createFakeShare(fileSystem),
     splashScreen: createFakeSplashScreen(),
     viewCapture: createFakeViewCapture(fileSystem),

@@ -44,6 +44,21 @@ export function createFakeDisplay() {
   };
 }
 
+export function createFakeScreenReader() {
+  const { subscribe, setValue } = createObservableValue(false);
+  let focusedView = null;
+
+  return {
+    subscribe,
+    moveFocus(view) {
+      focusedView = view;
+    },
+
+    getFocusedView: () => focusedView,
+    setEnabled: setValue,
+  };
+}
+
 export function createFakeHaptics() {
   const playedFeedback = [];
 

@@ -1,9 +1,8 @@
-import { EXAMPLES } from '../../src/diagram/examples';
 import { createEdgeChain } from '../../src/diagram/examples/createEdgeChain';
-import { createTestBundle } from '../../test/helpers/bundles';
-import { getControl, openApp, openScreen, tapControl } from '../helpers/app';
+import { getControl, tapControl } from '../helpers/app';
 import { tapElement } from '../helpers/canvas';
 import { captureScreen } from '../helpers/captureScreen';
+import { findExample, openDiagram } from '../helpers/editor';
 import { test } from '../helpers/fixtures';
 
 const RETURNS = {
@@ -27,18 +26,10 @@ const RETURNS = {
 };
 
 async function openEditor(page, diagram, selectedLabel) {
-  const diagrams = [{ ...diagram, id: 'diagram' }, { id: 'other' }];
-  await openApp(page, {
-    bundles: [createTestBundle({ diagrams, languages: ['en', 'de'] })],
-  });
-  await openScreen(page, 'Editor', { diagramId: 'diagram' });
+  await openDiagram(page, diagram);
   if (selectedLabel) {
     await tapElement(page, selectedLabel);
   }
-}
-
-function findExample(diagramType) {
-  return EXAMPLES.find(({ type }) => type === diagramType);
 }
 
 test('empty diagram', async ({ page }) => {

@@ -10,6 +10,7 @@ import { keychain } from './keychain';
 import { locale } from './locale';
 import { network } from './network';
 import { printer } from './printer';
+import { createScreenReader } from './screenReader';
 import { share } from './share';
 import { createSplashScreen } from './splashScreen';
 import { openSqlConnection } from './sqlConnection';
@@ -31,6 +32,7 @@ export function createNativeServices() {
     network,
     openSqlConnection,
     printer,
+    screenReader: createScreenReader(),
     share,
     splashScreen: createSplashScreen(),
     viewCapture,

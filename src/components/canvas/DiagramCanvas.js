@@ -2,12 +2,8 @@ import { useImperativeHandle, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { getClearArea } from '../../diagram/scene/camera';
-import {
-  centerItem,
-  fitScene,
-  revealItem,
-  zoomToItem,
-} from '../../diagram/scene/framing';
+import { centerItem, fitScene, revealItem } from '../../diagram/scene/framing';
+import { spotlightItem, toggleZoom } from './presentationFraming';
 import { SceneViewport } from './SceneViewport';
 import { ZOOM_PILL_INSET, ZoomPill } from './ZoomPill';
 
@@ -15,16 +11,16 @@ import { ZOOM_PILL_INSET, ZoomPill } from './ZoomPill';
 const MIN_HEIGHT_FOR_PILL = 160;
 
 function createCommands(setRequest) {
-  const createElementCommand = getCamera => elementId => {
+  const createElementCommand = (getCamera, options) => elementId => {
     if (elementId) {
-      setRequest({ getCamera, elementId });
+      setRequest({ getCamera, elementId, ...options });
     }
   };
   return {
     fitToScreen: () => setRequest({ getCamera: fitScene }),
     revealElement: createElementCommand(revealItem),
     centerElement: createElementCommand(centerItem),
-    zoomToElement: createElementCommand(zoomToItem),
+    spotlightElement: createElementCommand(spotlightItem, { isHeld: true }),
   };
 }
 
@@ -34,6 +30,7 @@ export function DiagramCanvas({
   scene,
   contentInsets: { top = 0, right = 0, bottom = 0, left = 0 } = {},
   isPresenting = false,
+  hasSidebar = false,
   ...viewportProps
 }) {
   const styles = useStyles();
@@ -53,14 +50,30 @@ export function DiagramCanvas({
     }
   };
 
+  const handleDoubleTap = (elementId, point) =>
+    setRequest({
+      getCamera: (currentView, camera) =>
+        toggleZoom(currentView, camera, elementId, point),
+    });
+
   const hasPill = !isPresenting && height >= MIN_HEIGHT_FOR_PILL;
   const topInset = hasPill ? Math.max(top, ZOOM_PILL_INSET) : top;
   const focusId = viewportProps.selectedId ?? viewportProps.highlightedId;
   const view = useMemo(() => {
     const insets = { top: topInset, right, bottom, left };
     const clearArea = getClearArea(size, insets);
-    return { scene, size, clearArea, focusId, isPresenting };
-  }, [scene, size, topInset, right, bottom, left, focusId, isPresenting]);
+    return { scene, size, clearArea, focusId, isPresenting, hasSidebar };
+  }, [
+    scene,
+    size,
+    topInset,
+    right,
+    bottom,
+    left,
+    focusId,
+    isPresenting,
+    hasSidebar,
+  ]);
 
   return (
     <View testID="canvas" style={styles.canvas} onLayout={handleLayout}>
@@ -69,6 +82,7 @@ export function DiagramCanvas({
           key={Boolean(measuredSize)}
           view={view}
           request={request}
+          onDoubleTap={isPresenting ? handleDoubleTap : undefined}
           renderControls={scale =>
             hasPill && <ZoomPill scale={scale} onPress={commands.fitToScreen} />
           }

@@ -21,13 +21,6 @@ import { useCameraGesture } from './useCameraGesture';
 import { useFraming } from './useFraming';
 import { usePressGesture } from './usePressGesture';
 
-/** A tap on the canvas must not also press a control that it brings up under the finger. */
-function consumeTouch(event) {
-  if (event.cancelable) {
-    event.preventDefault();
-  }
-}
-
 /** Places each new scene so that the selection, or else the middle of the screen, stays still. */
 function usePlacement({ scene, clearArea }, selectedId, camera) {
   const [placement, setPlacement] = useState(() => createPlacement(scene));
@@ -102,7 +95,6 @@ export function SceneViewport({
           aria-label={t('canvas.diagram')}
           accessibilityHint={t('canvas.diagramHint')}
           collapsable={false}
-          onTouchEnd={consumeTouch}
           style={StyleSheet.absoluteFill}
         >
           {!view.isPresenting && <DotGrid liveCamera={liveCamera} />}

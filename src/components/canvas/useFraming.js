@@ -19,8 +19,8 @@ function isNewArrangement(previousScene, scene) {
 }
 
 /**
- * Moves the camera when `view` changes, and carries out `request` ({ getCamera, elementId })
- * once its element is in the scene.
+ * Moves the camera when `view` changes, and carries out `request` ({ getCamera, elementId, isHeld })
+ * once its element is in the scene. A held request applies again while its element has the focus.
  */
 export function useFraming(
   { getDestination, moveCamera },
@@ -28,17 +28,25 @@ export function useFraming(
 ) {
   const previousRef = useRef(null);
   const appliedRequestRef = useRef(null);
-  // Toolbars come and go one layout after `isPresenting` changes, and the fit has to follow.
+  // The canvas is resized one layout after `isPresenting` or `hasSidebar` changes, and the fit has to follow.
   const isFitPendingRef = useRef(false);
+  // A live edit moves the camera. Unless the user moves it too, a presentation returns to its fit.
+  const isFitInterruptedRef = useRef(false);
 
   const chooseCamera = previous => {
     const camera = getDestination();
     const previousCamera = addOrigin(camera, previous.origin);
     const isModeChanged = previous.view.isPresenting !== view.isPresenting;
+    const isSidebarChanged = previous.view.hasSidebar !== view.hasSidebar;
+    const wasFitted =
+      isSameCamera(previousCamera, fitScene(previous.view)) ||
+      (isFitInterruptedRef.current &&
+        isSameCamera(previousCamera, previous.camera));
     const staysFitted =
-      (view.isPresenting || isFitPendingRef.current) &&
+      (view.isPresenting || isSidebarChanged || isFitPendingRef.current) &&
       !view.focusId &&
-      isSameCamera(previousCamera, fitScene(previous.view));
+      wasFitted;
+    isFitInterruptedRef.current = view.isPresenting && wasFitted;
     isFitPendingRef.current =
       isModeChanged || (staysFitted && previous.view.size === view.size);
     if (
@@ -58,19 +66,25 @@ export function useFraming(
 
   const applyRequest = camera => {
     const item = view.scene.itemsById.get(request?.elementId);
-    if (request === appliedRequestRef.current || (request.elementId && !item)) {
+    const isDue =
+      request !== appliedRequestRef.current ||
+      (request?.isHeld &&
+        view.isPresenting &&
+        request.elementId === view.focusId);
+    if (!isDue || (request.elementId && !item)) {
       return camera;
     }
     appliedRequestRef.current = request;
+    isFitInterruptedRef.current = false;
     return request.getCamera(view, camera, item);
   };
 
   const updateCamera = useEffectEvent(() => {
     const previous = previousRef.current;
-    previousRef.current = { view, origin };
     const camera = applyRequest(
       previous ? chooseCamera(previous) : fitScene(view),
     );
+    previousRef.current = { view, origin, camera };
     moveCamera(subtractOrigin(camera, origin), {
       isAnimated:
         previous?.view.size.width === view.size.width &&

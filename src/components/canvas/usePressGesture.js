@@ -11,7 +11,8 @@ const DOUBLE_TAP_DELAY_MS = 250;
 
 /**
  * Returns the gesture that calls `callbacks` ({ onTap, onLongPress, onDoubleTap }) with the id of
- * the touched element, or null. Touches are ignored while the shared value `isSuppressed` is true.
+ * the touched element, or null. `onDoubleTap` also receives the scene point.
+ * Touches are ignored while the shared value `isSuppressed` is true.
  */
 export function usePressGesture({
   placement,
@@ -25,7 +26,12 @@ export function usePressGesture({
     const { scene, origin } = placement;
     const point = convertToScene(screenPoint, addOrigin(camera, origin));
     const targetSize = TOUCH_TARGET_SIZE / camera.scale;
-    callbacks[callbackName]?.(findElementAt(scene, point, targetSize));
+    const elementId = findElementAt(scene, point, targetSize);
+    if (callbackName === 'onDoubleTap') {
+      callbacks.onDoubleTap?.(elementId, point);
+    } else {
+      callbacks[callbackName]?.(elementId);
+    }
   });
 
   return useMemo(() => {

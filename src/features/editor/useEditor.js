@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useOverlays } from '../../context/OverlayContext';
 import { findElement } from '../../diagram/model/queries';
@@ -14,6 +16,7 @@ import { useWarnings } from './useWarnings';
 
 /** Returns the state and actions for editing an open diagram. Nothing in it depends on the canvas. */
 export function useEditor(diagramId) {
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   const { hideToast } = useOverlays();
   const editor = useEditorState(diagramId);
@@ -66,12 +69,18 @@ export function useEditor(diagramId) {
     if (!isUntouched) {
       dispatch(undoEdit(diagramId));
     }
+    AccessibilityInfo.announceForAccessibility(
+      t('editor.announcements.undone'),
+    );
   }
 
   function redoStep() {
     hideToast();
     leaveMode();
     dispatch(redoEdit(diagramId));
+    AccessibilityInfo.announceForAccessibility(
+      t('editor.announcements.redone'),
+    );
   }
 
   return {

@@ -6,6 +6,7 @@
 // - isProvisional: Return added the object and its type and lane are unchanged, so it needs a label to stay
 // - hasDefaultType: the object was just added, with a type that the user did not pick
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
 import { createId } from '../../diagram/model/entities';
@@ -17,6 +18,7 @@ import {
 import { listIncomingFlows } from '../../diagram/operations/roles';
 import { setLabel } from '../../diagram/operations/setLabel';
 import { discardEdit } from './editorThunks';
+import { getElementName } from './getElementName';
 import { createInput, replaceInputText } from './labelInput';
 
 /** Returns the functions that open, change and close the label bar. `editor` is the result of useEditorState. */
@@ -87,7 +89,11 @@ export function useLabelMode(editor) {
       const branch = listIncomingFlows(getModel(), id).find(
         edge => !previousEdges[edge.id] && isBranch(getModel(), edge),
       );
+      const name = getElementName(t, getModel(), id, editor.languageOrder);
       haptics.playFeedback('add');
+      AccessibilityInfo.announceForAccessibility(
+        t('editor.announcements.added', { name }),
+      );
       startLabeling(id, {
         ...options,
         anchorId: branch?.sourceId ?? options.anchorId,

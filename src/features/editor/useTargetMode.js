@@ -2,6 +2,7 @@
 // and 'changeSource' or 'changeTarget' for an edge.
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useOverlays } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
 import { createId } from '../../diagram/model/entities';
@@ -13,6 +14,7 @@ import {
 } from '../../diagram/operations/connect';
 import { moveAfter } from '../../diagram/operations/moveAfter';
 import { EdgeSymbol } from './EdgeSymbol';
+import { getElementName } from './getElementName';
 import {
   getRequestedEnds,
   isUnintendedLoop,
@@ -39,11 +41,20 @@ export function useTargetMode(editor, { startLabeling }) {
     }
   }
 
+  function describeConnection({ sourceId, targetId }) {
+    const getName = id => getElementName(t, model, id, editor.languageOrder);
+    return t('editor.announcements.connected', {
+      source: getName(sourceId),
+      target: getName(targetId),
+    });
+  }
+
   /** Stays in the mode after a refusal, so that the user can tap another target. */
-  function completeTargeting(operation, options) {
+  function completeTargeting(operation, announcement, options) {
     const { result, refusalKey } = runEdit(operation, options);
     if (!refusalKey) {
       haptics.playFeedback('connect');
+      AccessibilityInfo.announceForAccessibility(announcement);
       updateState({ targetMode: null });
     }
     return result;
@@ -53,6 +64,7 @@ export function useTargetMode(editor, { startLabeling }) {
     const mergeKey = createId();
     const edge = completeTargeting(
       draft => connectObjects(draft, sourceId, targetId, fields),
+      describeConnection({ sourceId, targetId }),
       { mergeKey },
     );
     if (edge && isBranch(editor.getModel(), edge)) {
@@ -87,7 +99,10 @@ export function useTargetMode(editor, { startLabeling }) {
   function chooseTarget(tappedId) {
     const { type, elementId } = targetMode;
     if (type === 'moveAfter') {
-      completeTargeting(draft => moveAfter(draft, elementId, tappedId));
+      completeTargeting(
+        draft => moveAfter(draft, elementId, tappedId),
+        t('editor.announcements.moved'),
+      );
       return;
     }
     const ends = getRequestedEnds(model, targetMode, tappedId);
@@ -98,7 +113,10 @@ export function useTargetMode(editor, { startLabeling }) {
     } else if (type === 'connect') {
       chooseEdgeItem(ends);
     } else {
-      completeTargeting(draft => changeEdgeEnds(draft, elementId, ends));
+      completeTargeting(
+        draft => changeEdgeEnds(draft, elementId, ends),
+        describeConnection(ends),
+      );
     }
   }
 

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { isOpenContainer } from '../../diagram/operations/addNext';
@@ -16,6 +16,7 @@ import { useInspector } from '../Inspector/useInspector';
 export function useElementActions(editor) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isPresenting, isOutlineOpen } = useRoute().params;
   const { model, notation } = editor;
   const showInspector = useInspector(editor.diagramId);
   const store = useStore();
@@ -29,7 +30,7 @@ export function useElementActions(editor) {
   }
 
   function openLink(diagramId) {
-    navigation.push('Editor', { diagramId });
+    navigation.push('Editor', { diagramId, isPresenting, isOutlineOpen });
   }
 
   async function inspectElement(elementId) {

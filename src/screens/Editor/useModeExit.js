@@ -1,10 +1,18 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useOverlays } from '../../context/OverlayContext';
+import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useBackHandler } from '../../hooks/useBackHandler';
 
-/** Android's back button leaves a mode before the screen. Leaving the screen ends its mode and its toast. */
-export function useModeExit({ labelMode, targetMode, leaveMode }) {
+/**
+ * Android's back button leaves the innermost mode before the screen; in a linked diagram it goes
+ * back and keeps presenting. Leaving the screen ends its editing mode and its toast.
+ */
+export function useModeExit(
+  { labelMode, targetMode, leaveMode },
+  { isPresenting, hasPreviousDiagram, stopPresenting },
+  { walk, stopWalk },
+) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { hideToast } = useOverlays();
@@ -13,7 +21,18 @@ export function useModeExit({ labelMode, targetMode, leaveMode }) {
     hideToast();
   });
 
-  useBackHandler(leaveMode, isFocused && Boolean(labelMode || targetMode));
+  const leaveInnermostMode =
+    ((labelMode || targetMode) && leaveMode) ||
+    (walk && stopWalk) ||
+    (isPresenting && !hasPreviousDiagram && stopPresenting);
+  useBackHandler(leaveInnermostMode, isFocused && Boolean(leaveInnermostMode));
+
+  // Before the app can be killed, this discards an untouched object and stores a typed lane name.
+  useAppStateChange(appState => {
+    if (appState !== 'active' && labelMode) {
+      leaveMode();
+    }
+  });
 
   useEffect(() => {
     const unsubscribeFunctions = ['blur', 'beforeRemove'].map(eventName =>

@@ -45,8 +45,10 @@ it('changes at once under reduced motion', async () => {
 });
 
 it('zooms to an element gradually', async () => {
-  const { callMethod } = await renderCanvas(createChainModel(3));
-  await callMethod('zoomToElement', 'Step 1');
+  const { callMethod } = await renderCanvas(createChainModel(3), {
+    size: { width: 1040, height: 700 },
+  });
+  await callMethod('spotlightElement', 'Step 1');
   await advanceTime(80);
   expect(getZoomPercent()).toBeGreaterThan(100);
   expect(getZoomPercent()).toBeLessThan(200);

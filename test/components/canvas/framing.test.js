@@ -152,9 +152,11 @@ describe('ref', () => {
     expect(getZoomPercent()).toBe(100);
   });
 
-  it('zoomToElement enlarges the object', async () => {
-    const { callMethod } = await renderCanvas(createChainModel(3));
-    await callMethod('zoomToElement', 'Step 3');
+  it('spotlightElement enlarges the object on a large canvas', async () => {
+    const { callMethod } = await renderCanvas(createChainModel(3), {
+      size: { width: 1040, height: 700 },
+    });
+    await callMethod('spotlightElement', 'Step 3');
     expect(isElementCentered('Step 3')).toBe(true);
     expect(getZoomPercent()).toBe(200);
   });
@@ -179,6 +181,14 @@ describe('ref', () => {
     await resizeCanvas({ width: 320, height: 400 });
     expect(isElementCentered('Step 9')).toBe(true);
   });
+});
+
+it('fits a fitted diagram again when a sidebar narrows the canvas', async () => {
+  const { updateProps } = await renderCanvas(createChainModel(3));
+  await resizeCanvas({ width: 400, height: 600 });
+  await updateProps({ hasSidebar: true });
+  await resizeCanvas({ width: 130, height: 600 });
+  expect(listHiddenLabels()).toEqual([]);
 });
 
 it('keeps the zoom and the center when the canvas rotates', async () => {

@@ -16,6 +16,7 @@ import {
   loopTypeField,
   multiInstanceField,
 } from './fields';
+import { findLinkTarget } from './findLinkTarget';
 import { isActivity, isGroup, isProcessParameter } from './predicates';
 import {
   activityShape,
@@ -160,6 +161,7 @@ export const objectTypes = {
   },
   bpmnIntermediateEvent: {
     ...intermediateEventType,
+    findContinuation: findLinkTarget,
     getNameKey(event) {
       const nameKeys = isThrowingEvent(event)
         ? THROW_EVENT_NAME_KEYS

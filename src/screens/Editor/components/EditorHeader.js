@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Header } from '../../../components/common/Header';
 import { resolveText } from '../../../diagram/model/localizedText';
+import { selectSaveStatus } from '../../../features/editor/editorSelectors';
 import { useWindowClass } from '../../../hooks/useWindowClass';
 
 // In a narrow window a longer subtitle would be cut off before the save status.
 const MAX_NARROW_SUBTITLE_LENGTH = 18;
 
-export function EditorHeader({ editor, diagramActions, isSaved }) {
+export function EditorHeader({ editor, diagramActions, outline, onPresent }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isWide } = useWindowClass();
+  const { isWide, isTablet } = useWindowClass();
+  const isSaved = useSelector(state => selectSaveStatus(state) !== 'failed');
   const { model, notation, languageOrder } = editor;
   const name = resolveText(model.diagram.name, languageOrder);
   const type = t(isWide ? notation.nameKey : notation.shortNameKey);
@@ -18,6 +21,15 @@ export function EditorHeader({ editor, diagramActions, isSaved }) {
     ? t('editor.header.saved')
     : t('editor.header.notSaved');
   const subtitle = `${type} · ${status}`;
+  const viewActions = [
+    {
+      icon: 'format-list-bulleted',
+      label: t('outline.title'),
+      isSelected: outline.isOpen,
+      onPress: outline.toggleOutline,
+    },
+    { icon: 'slideshow', label: t('presentation.start'), onPress: onPresent },
+  ];
   const actions = [
     {
       icon: 'undo',
@@ -32,6 +44,7 @@ export function EditorHeader({ editor, diagramActions, isSaved }) {
       onPress: editor.redoStep,
     },
     diagramActions.captureAction,
+    ...(isTablet ? viewActions : []),
     {
       icon: 'ios-share',
       label: t('editor.header.export'),
@@ -39,6 +52,7 @@ export function EditorHeader({ editor, diagramActions, isSaved }) {
     },
   ];
   const menuItems = [
+    ...viewActions,
     {
       icon: 'rule',
       label: t('editor.header.check'),

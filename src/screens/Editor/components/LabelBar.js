@@ -6,7 +6,11 @@ import { TextField } from '../../../components/common/TextField';
 import { FONTS } from '../../../constants/fonts';
 import { resolveText } from '../../../diagram/model/localizedText';
 import { findElement } from '../../../diagram/model/queries';
+import { useWindowClass } from '../../../hooks/useWindowClass';
 import { LabelChips } from './LabelChips';
+
+// In a narrower row, or with larger text, worded buttons would leave no room for the input.
+const MIN_WIDTH_FOR_BUTTON_TEXT = 360;
 
 const FIELD_NAME_KEYS = {
   label: 'editor.labelBar.label',
@@ -23,12 +27,22 @@ function getImpliedText({ model, languageOrder, labelMode }) {
   return resolveText(findElement(model, elementId).label, languageOrder).text;
 }
 
+function BarButton({ label, icon, trailingIcon, isIconOnly, ...props }) {
+  const contentProps = isIconOnly
+    ? { icon, style: styles.iconButton }
+    : { label, trailingIcon };
+  return <Button isCompact aria-label={label} {...contentProps} {...props} />;
+}
+
 /**
  * Sits on the keyboard. Its one input stays mounted from step to step, so that the keyboard stays
  * open. `isCompact` puts the chips into the input's row.
  */
 export function LabelBar({ editor, isCompact }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowClass();
+  const rowWidth = isCompact ? width / 2 : width;
+  const isIconOnly = rowWidth / fontScale < MIN_WIDTH_FOR_BUTTON_TEXT;
   const inputRef = useRef(null);
   const { model, labelMode, labelActions } = editor;
   const { field, elementId, input } = labelMode;
@@ -65,15 +79,17 @@ export function LabelBar({ editor, isCompact }) {
           style={styles.fill}
           inputStyle={field === 'label' && impliedText && styles.fallback}
         />
-        <Button
+        <BarButton
           variant={hasNext ? 'tonal' : 'filled'}
-          isCompact
+          icon="check"
+          isIconOnly={isIconOnly}
           label={t('common.done')}
           onPress={labelActions.finishLabeling}
         />
         {hasNext && (
-          <Button
-            isCompact
+          <BarButton
+            icon="keyboard-return"
+            isIconOnly={isIconOnly}
             label={t('editor.labelBar.next')}
             trailingIcon="keyboard-return"
             onPress={() => {
@@ -98,6 +114,7 @@ const styles = StyleSheet.create({
   },
   compactContent: { flexDirection: 'row', paddingVertical: 4 },
   inputRow: { flexDirection: 'row', gap: 8, paddingHorizontal: 12 },
+  iconButton: { gap: 0 },
   fill: { flex: 1 },
   fallback: { fontFamily: FONTS.italic },
 });

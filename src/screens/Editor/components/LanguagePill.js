@@ -8,7 +8,9 @@ import { selectProject } from '../../../features/library/librarySelectors';
 import { getLanguageName } from '../../../i18n/modelLanguages';
 
 /** Switches the model language. With only one, it leads to the screen that adds more. */
-export function LanguagePill({ projectId, activeLanguage }) {
+export function LanguagePill({ editor }) {
+  const { projectId } = editor.model.diagram;
+  const [activeLanguage] = editor.languageOrder;
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();

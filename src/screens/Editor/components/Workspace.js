@@ -1,36 +1,39 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch, useSelector } from 'react-redux';
-import { NotSavedBanner } from '../../../components/common/NotSavedBanner';
 import { createThemedStyles } from '../../../context/ThemeContext';
-import { selectSaveStatus } from '../../../features/editor/editorSelectors';
-import { retrySave } from '../../../features/editor/editorThunks';
 import { useEditor } from '../../../features/editor/useEditor';
-import { useContentInsets } from '../../../hooks/useContentInsets';
+import { useOutlineVisibility } from '../../../features/outline/useOutlineVisibility';
+import { DisplayOffer } from '../../../features/presentation/DisplayOffer';
+import { useExternalDisplay } from '../../../features/presentation/useExternalDisplay';
+import { usePresentation } from '../../../features/presentation/usePresentation';
+import { useWalkThrough } from '../../../features/presentation/useWalkThrough';
+import { WalkPanel } from '../../../features/presentation/WalkPanel';
+import { UnsavedEditsBanner } from '../../../features/storage/UnsavedEditsBanner';
 import { useWindowClass } from '../../../hooks/useWindowClass';
 import { useDiagramActions } from '../useDiagramActions';
-import { useElementActions } from '../useElementActions';
 import { useModeExit } from '../useModeExit';
-import { CanvasArea } from './CanvasArea';
+import { DiagramArea } from './DiagramArea';
 import { Dock } from './Dock';
 import { EditorHeader } from './EditorHeader';
+import { Footer } from './Footer';
 import { LabelBar } from './LabelBar';
 
-/** Arranges the header, canvas, dock and label bar of an open diagram. */
+/** Arranges the header, diagram, dock and footer of an open diagram. */
 export function Workspace({ diagramId, focusObjectId }) {
   const styles = useStyles();
-  const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
-  const keyboardInset = useContentInsets().bottom;
   const { isLandscape, isTablet } = useWindowClass();
-  const isSaved = useSelector(state => selectSaveStatus(state) !== 'failed');
   const editor = useEditor(diagramId);
   const diagramActions = useDiagramActions(editor);
-  const elementActions = useElementActions(editor);
+  const outline = useOutlineVisibility();
+  const presentation = usePresentation(editor);
+  const { isPresenting, startPresenting } = presentation;
+  const walkThrough = useWalkThrough(editor, isPresenting);
+  const { isOffered, dismissOffer } = useExternalDisplay(presentation);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  useModeExit(editor);
+  useModeExit(editor, presentation, walkThrough);
 
   const focusElement = useEffectEvent(editor.focusElement);
   useEffect(() => {
@@ -42,9 +45,8 @@ export function Workspace({ diagramId, focusObjectId }) {
   const isLabeling = editor.labelMode !== null;
   // The keyboard leaves a phone in landscape room for one row and the edited object.
   const isCompact = isLabeling && isLandscape && !isTablet;
-  const hasSideDock = isLandscape && !isCompact;
-  const hasFooter = isLabeling || !isLandscape;
-  const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
+  const hasToolbars = !isPresenting && !isCompact;
+  const hasSideDock = hasToolbars && isLandscape;
   const dock = (
     <Dock
       editor={editor}
@@ -52,16 +54,25 @@ export function Workspace({ diagramId, focusObjectId }) {
       onShowAll={diagramActions.showPalette}
     />
   );
+  const footerContent =
+    (isLabeling && <LabelBar editor={editor} isCompact={isCompact} />) ||
+    (walkThrough.walk && (
+      <WalkPanel editor={editor} walkThrough={walkThrough} />
+    )) ||
+    (hasToolbars && !isLandscape && dock);
 
   return (
     <View style={styles.page}>
-      {isCompact ? (
-        <View style={[styles.statusBar, { height: insets.top }]} />
-      ) : (
+      {hasToolbars ? (
         <EditorHeader
           editor={editor}
           diagramActions={diagramActions}
-          isSaved={isSaved}
+          outline={outline}
+          onPresent={startPresenting}
+        />
+      ) : (
+        <View
+          style={[!isPresenting && styles.statusBar, { height: insets.top }]}
         />
       )}
       <View style={styles.body}>
@@ -69,40 +80,33 @@ export function Workspace({ diagramId, focusObjectId }) {
         <View
           style={[
             styles.fill,
-            sidePadding,
-            hasSideDock && styles.besideDock,
-            !hasFooter && { paddingBottom: insets.bottom },
+            { paddingRight: insets.right },
+            !hasSideDock && { paddingLeft: insets.left },
+            !footerContent && { paddingBottom: insets.bottom },
           ]}
         >
-          {!isSaved && <NotSavedBanner onRetry={() => dispatch(retrySave())} />}
-          <View style={styles.fill}>
-            <CanvasArea
-              editor={editor}
-              diagramActions={diagramActions}
-              elementActions={elementActions}
-              footerHeight={hasFooter ? footerHeight : 0}
-            />
-          </View>
+          <UnsavedEditsBanner />
+          {isOffered && hasToolbars && (
+            <DisplayOffer onAccept={startPresenting} onDismiss={dismissOffer} />
+          )}
+          <DiagramArea
+            editor={editor}
+            diagramActions={diagramActions}
+            outline={outline}
+            presentation={presentation}
+            walkThrough={walkThrough}
+            footerHeight={footerContent ? footerHeight : 0}
+          />
         </View>
       </View>
-      {hasFooter && (
-        <View
-          style={[
-            styles.footer,
-            sidePadding,
-            { paddingBottom: isLabeling ? keyboardInset : insets.bottom },
-          ]}
+      {footerContent && (
+        <Footer
+          isOnKeyboard={isLabeling}
+          isDark={isPresenting && !isLabeling}
+          onHeightChange={setFooterHeight}
         >
-          <View
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            {isLabeling ? (
-              <LabelBar editor={editor} isCompact={isCompact} />
-            ) : (
-              dock
-            )}
-          </View>
-        </View>
+          {footerContent}
+        </Footer>
       )}
     </View>
   );
@@ -113,10 +117,4 @@ const useStyles = createThemedStyles(colors => ({
   statusBar: { backgroundColor: colors.headerBackground },
   body: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  besideDock: { paddingLeft: 0 },
-  footer: {
-    borderTopWidth: 1,
-    borderTopColor: colors.dividerStroke,
-    backgroundColor: colors.surfaceBackground,
-  },
 }));

@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OutlineRow } from './OutlineRow';
+import { useOutlineRows } from './useOutlineRows';
+
+// The last visible rows may be cut off, or lie behind the action bar.
+const COVERED_ROW_COUNT = 2;
+const END_PADDING = 8;
+
+const getRowKey = ({ kind, elementId }) => `${kind}:${elementId}`;
+const getRowKind = ({ kind }) => kind;
+
+/** The diagram as a list that keeps the selection in view. `bottomInset` is the height that controls cover. */
+export function OutlineList({ editor, elementActions, bottomInset }) {
+  const { selectedId } = editor;
+  const { rows, warningsById } = useOutlineRows(editor);
+  const listRef = useRef(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [height, setHeight] = useState(0);
+
+  const revealSelection = useEffectEvent(() => {
+    const index = rows.findIndex(({ elementId }) => elementId === selectedId);
+    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+    const isInView =
+      index > startIndex && index <= endIndex - COVERED_ROW_COUNT;
+    if (index >= 0 && !isInView) {
+      listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
+    }
+  });
+  useEffect(() => {
+    if (isLoaded && selectedId) {
+      revealSelection();
+    }
+  }, [isLoaded, selectedId, height, bottomInset]);
+
+  return (
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={styles.list}
+    >
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={getRowKey}
+        getItemType={getRowKind}
+        renderItem={({ item }) => (
+          <OutlineRow
+            editor={editor}
+            elementActions={elementActions}
+            row={item}
+            warnings={warningsById.get(item.elementId)}
+          />
+        )}
+        keyboardShouldPersistTaps="always"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingTop: END_PADDING,
+          paddingBottom: bottomInset + END_PADDING,
+        }}
+        onLoad={() => setIsLoaded(true)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

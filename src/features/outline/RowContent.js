@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import { ObjectSymbol } from '../../components/canvas/ObjectSymbol';
+import { Badge } from '../../components/common/Badge';
+import { Icon } from '../../components/common/Icon';
+import { Text } from '../../components/common/Text';
+
+const EDGE_ICONS = {
+  next: 'south',
+  join: 'subdirectory-arrow-right',
+  loop: 'replay',
+  relation: 'east',
+};
+
+function RowTitle({ kind, title, isFallback }) {
+  if (kind === 'branch') {
+    return <Badge label={title} style={styles.badge} />;
+  }
+  return kind === 'object' ? (
+    <Text variant="bodyBold" isItalic={isFallback} numberOfLines={3}>
+      {title}
+    </Text>
+  ) : (
+    <Text variant="label" color="iconForeground" numberOfLines={3}>
+      {title}
+    </Text>
+  );
+}
+
+/** The symbol and texts of an outline row. `texts` is the result of describeRow. */
+export function RowContent({ model, row, texts }) {
+  const { kind, elementId, isIncoming } = row;
+  const { title, isFallback, detail, warningText } = texts;
+  return (
+    <>
+      {kind === 'object' && (
+        <ObjectSymbol
+          diagramType={model.diagram.type}
+          fields={model.objects[elementId]}
+          width={32}
+          height={26}
+        />
+      )}
+      {kind in EDGE_ICONS && (
+        <Icon name={isIncoming ? 'west' : EDGE_ICONS[kind]} size={18} />
+      )}
+      <View style={styles.texts}>
+        <RowTitle kind={kind} title={title} isFallback={isFallback} />
+        {detail ? (
+          <Text
+            variant="secondary"
+            color="textMuted"
+            isItalic={isFallback && kind !== 'object'}
+            numberOfLines={2}
+          >
+            {detail}
+          </Text>
+        ) : null}
+        {warningText ? (
+          <View style={styles.warning}>
+            <Icon name="warning-amber" size={16} color="accentText" />
+            <Text variant="caption" color="accentText" style={styles.texts}>
+              {warningText}
+            </Text>
+          </View>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+  badge: { alignSelf: 'flex-start', maxWidth: '100%' },
+  warning: { flexDirection: 'row', gap: 4, paddingTop: 2 },
+});

@@ -1,0 +1,115 @@
+import { resolveText } from '../../diagram/model/localizedText';
+import { getEdgeType, getObjectType } from '../../diagram/notations/registry';
+import { getModelNotation, hasRole } from '../../diagram/operations/roles';
+import { getReadingGraph } from '../../diagram/reading/getReadingGraph';
+import { getElementName } from '../editor/getElementName';
+
+const MAX_SPOKEN_PREDECESSOR_COUNT = 3;
+
+const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
+
+/** Says in words what indentation and order show. */
+function listContextParts({ t, model, getName }, object) {
+  const { id, parentId, builtIn } = object;
+  const entries = getReadingGraph(model)
+    .listEntries(id)
+    .slice(0, MAX_SPOKEN_PREDECESSOR_COUNT);
+  const parentKey = getModelNotation(model).isTree
+    ? 'outline.below'
+    : 'outline.inside';
+  return [
+    parentId && t(parentKey, { name: getName(parentId) }),
+    model.objects[builtIn.hostId] &&
+      t('outline.attachedTo', { name: getName(builtIn.hostId) }),
+    ...entries.map(({ sourceId }) =>
+      t('outline.after', { name: getName(sourceId) }),
+    ),
+  ];
+}
+
+/** The texts that a shape shows besides its label, such as the members of a class. */
+function listFieldTexts(model, object) {
+  return getObjectType(model, object)
+    .fields.filter(({ type }) => type === 'text' || type === 'lines')
+    .filter(({ isVisible }) => isVisible?.(object, model) ?? true)
+    .flatMap(({ key }) => object.builtIn[key] ?? []);
+}
+
+function describeObject(context, object, label) {
+  const { t, model, getName } = context;
+  const typeName = t(getObjectType(model, object).getNameKey(object));
+  const parent = model.objects[object.parentId];
+  const state = object.builtIn.isCollapsed && t('outline.collapsed');
+  const laneName =
+    parent && hasRole(model, parent, 'lane') && getName(parent.id);
+  const facts = [state, ...listFieldTexts(model, object)];
+  return {
+    title: label || typeName,
+    detail: joinParts([laneName, label && typeName, ...facts], ' · '),
+    spokenParts: [
+      typeName,
+      label,
+      ...listContextParts(context, object),
+      ...facts,
+    ],
+  };
+}
+
+function getEdgeTitle({ t, model, getName }, row, edge) {
+  const type = t(getEdgeType(model, edge).nameKey);
+  const name = getName(row.isIncoming ? edge.sourceId : edge.targetId);
+  if (row.kind === 'join') {
+    return t('outline.continuesAt', { name });
+  }
+  if (row.kind === 'loop') {
+    return t('outline.returnsTo', { name });
+  }
+  return row.isIncoming
+    ? t('outline.relationFrom', { type, name })
+    : t('outline.relationTo', { type, name });
+}
+
+function describeEdge(context, row, edge, label) {
+  const { t, model, getName } = context;
+  const name = getName(row.isIncoming ? edge.targetId : edge.sourceId);
+  if (row.kind === 'branch') {
+    const title =
+      label || t('outline.branchNumber', { number: row.branchNumber });
+    return { title, spokenParts: [title, t('outline.branchOf', { name })] };
+  }
+  const title = getEdgeTitle(context, row, edge);
+  const endLabels = getEdgeType(model, edge).getEndLabels(edge);
+  const detail = joinParts(
+    [label, endLabels.some(Boolean) && endLabels.join(' → ').trim()],
+    ' · ',
+  );
+  return { title, detail, spokenParts: [name, title, detail] };
+}
+
+/** Returns the texts of an outline row: { title, isFallback, detail, warningText, spokenLabel }. */
+export function describeRow(t, { model, languageOrder }, row, warnings) {
+  const getName = id => getElementName(t, model, id, languageOrder);
+  const context = { t, model, getName };
+  const object = model.objects[row.elementId];
+  const edge = model.edges[row.elementId];
+  const { text, isFallback } = resolveText(
+    (object ?? edge).label,
+    languageOrder,
+  );
+  const label = text.replace(/\s+/g, ' ');
+  const { title, detail, spokenParts } = object
+    ? describeObject(context, object, label)
+    : describeEdge(context, row, edge, label);
+  const warningText = warnings
+    .map(({ messageKey, values }) => t(messageKey, values))
+    .join(' ');
+  const spokenWarning =
+    warningText && t('outline.warning', { message: warningText });
+  return {
+    title,
+    isFallback,
+    detail,
+    warningText,
+    spokenLabel: joinParts([...spokenParts, spokenWarning], ', '),
+  };
+}
