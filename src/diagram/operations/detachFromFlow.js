@@ -1,5 +1,6 @@
 import { removeEdge } from '../model/draft';
 import { changeEdgeEnds } from './changeEdgeEnds';
+import { retargetFlows } from './refitEdges';
 import { RefusalError } from './refusal';
 import { listIncomingFlows, listOutgoingFlows } from './roles';
 
@@ -14,17 +15,22 @@ function removeEdgeWithoutText(draft, edge) {
   removeEdge(draft, edge.id);
 }
 
-function redirectFlow(draft, flow, targetId) {
-  const isDuplicate =
-    !hasText(flow) &&
-    listOutgoingFlows(draft, flow.sourceId).some(
-      other => other.targetId === targetId,
-    );
-  if (isDuplicate || flow.sourceId === targetId) {
-    removeEdgeWithoutText(draft, flow);
-  } else {
-    changeEdgeEnds(draft, flow.id, { targetId });
+/** Removes each flow that would become a loop or repeat another one. */
+function redirectFlows(draft, flows, targetId) {
+  const connectedIds = new Set(
+    listIncomingFlows(draft, targetId).map(({ sourceId }) => sourceId),
+  );
+  const keptFlows = [];
+  for (const flow of flows) {
+    const isDuplicate = !hasText(flow) && connectedIds.has(flow.sourceId);
+    if (isDuplicate || flow.sourceId === targetId) {
+      removeEdgeWithoutText(draft, flow);
+    } else {
+      keptFlows.push(flow);
+      connectedIds.add(flow.sourceId);
+    }
   }
+  retargetFlows(draft, keptFlows, targetId);
 }
 
 /** Takes a step with at most one successor out of its flow, and joins its predecessors to that successor. */
@@ -39,8 +45,6 @@ export function detachFromFlow(draft, objectId) {
     changeEdgeEnds(draft, outgoingFlow.id, { sourceId: incomingFlow.sourceId });
   } else {
     removeEdgeWithoutText(draft, outgoingFlow);
-    incomingFlows.forEach(flow =>
-      redirectFlow(draft, flow, outgoingFlow.targetId),
-    );
+    redirectFlows(draft, incomingFlows, outgoingFlow.targetId);
   }
 }

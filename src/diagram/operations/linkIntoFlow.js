@@ -2,6 +2,7 @@
 import { changeEdgeEnds } from './changeEdgeEnds';
 import { canConnect, connectObjects, validateEdge } from './connect';
 import { filterBuiltIn, listVariantKeys } from './paletteItems';
+import { retargetFlows } from './refitEdges';
 import { RefusalError } from './refusal';
 import {
   getModelNotation,
@@ -49,9 +50,7 @@ export function linkAfter(draft, anchor, objectId) {
 
 /** Leads every flow that enters `anchor` through the object. */
 export function linkBefore(draft, anchor, objectId) {
-  for (const flow of listIncomingFlows(draft, anchor.id)) {
-    changeEdgeEnds(draft, flow.id, { targetId: objectId });
-  }
+  retargetFlows(draft, listIncomingFlows(draft, anchor.id), objectId);
   connectObjects(draft, objectId, anchor.id);
 }
 

@@ -1,8 +1,10 @@
 // Follow-on effect: an edge that a change makes invalid takes a type that fits, or the change is refused.
+import { groupItems, indexById } from '../collections';
 import { updateEdge } from '../model/draft';
 import { listEdges } from '../model/queries';
 import { listFittingEdgeItems, validateEdge } from './connect';
 import { RefusalError } from './refusal';
+import { hasLayoutKind, listIncidentEdges } from './roles';
 
 // Keyed by the list of edges, which every edit to an edge replaces. Reusing a record reuses its index.
 const reducedRecordCache = new WeakMap();
@@ -23,21 +25,28 @@ export function omitEdge(model, edgeId) {
   return { ...model, edges: records.get(edgeId) };
 }
 
+function getPairKey({ sourceId, targetId }) {
+  return [sourceId, targetId].sort().join(' ');
+}
+
 /**
- * Returns `edge`, or a copy of the one other type that fits `model`.
- * Where several types fit, each states something else, so it refuses rather than guesses.
+ * Like omitEdge, but keeps only the edges between the ends of `edge`, so its cost does not grow with
+ * the diagram. Only the rules against cycles, in layered diagrams, read any other edge.
  */
-export function fitEdge(model, edge) {
-  const { id, sourceId, targetId } = edge;
-  const refusalKey = validateEdge(omitEdge(model, id), edge);
+function isolatePair(model, edgesByPair, edge) {
+  const parallelEdges = (edgesByPair.get(getPairKey(edge)) ?? [])
+    .filter(({ id }) => id !== edge.id)
+    .map(({ id }) => model.edges[id]);
+  return { ...model, edges: indexById(parallelEdges) };
+}
+
+/** `model` must not contain `edge`. */
+function fitNewEdge(model, edge) {
+  const refusalKey = validateEdge(model, edge);
   if (!refusalKey) {
     return edge;
   }
-  const { items } = listFittingEdgeItems(
-    omitEdge(model, id),
-    sourceId,
-    targetId,
-  );
+  const { items } = listFittingEdgeItems(model, edge.sourceId, edge.targetId);
   if (items.length !== 1) {
     throw new RefusalError(refusalKey);
   }
@@ -45,17 +54,44 @@ export function fitEdge(model, edge) {
 }
 
 /**
- * Calls `changeObjects()`, then refits `edges`. An edge that was already invalid,
- * as an imported one can be, is left alone, so that it does not block the change.
+ * Returns `edge`, or a copy of the one other type that fits `model`.
+ * Where several types fit, each states something else, so it refuses rather than guesses.
+ */
+export function fitEdge(model, edge) {
+  return fitNewEdge(omitEdge(model, edge.id), edge);
+}
+
+/** Leads `flows` of a flow diagram to `targetId`, and fits each as fitEdge does. */
+export function retargetFlows(draft, flows, targetId) {
+  const edgesByPair = groupItems(
+    listIncidentEdges(draft, [draft.objects[targetId]]).concat(
+      flows.map(flow => ({ ...flow, targetId })),
+    ),
+    getPairKey,
+  );
+  for (const flow of flows) {
+    const edge = { ...flow, targetId };
+    const pairModel = isolatePair(draft, edgesByPair, edge);
+    updateEdge(draft, edge.id, fitNewEdge(pairModel, edge));
+  }
+}
+
+/**
+ * Calls `changeObjects()`, then refits `edges`, which must hold all edges between any pair that one of them joins.
+ * An edge that was already invalid, as an imported one can be, is left alone, so that it does not block the change.
  */
 export function keepEdgesValid(draft, edges, changeObjects) {
-  const validEdges = edges.filter(
-    edge => !validateEdge(omitEdge(draft, edge.id), edge),
-  );
+  const edgesByPair = groupItems(edges, getPairKey);
+  const getPairModel = edge => isolatePair(draft, edgesByPair, edge);
+  const isValid = edge => !validateEdge(getPairModel(edge), edge);
+  const validEdges = edges.filter(isValid);
   changeObjects();
   for (const edge of validEdges) {
-    const fittedEdge = fitEdge(draft, edge);
-    if (fittedEdge !== edge) {
+    if (!isValid(edge)) {
+      // Another type could close a cycle.
+      const fittedEdge = hasLayoutKind(draft, 'layered')
+        ? fitEdge(draft, edge)
+        : fitNewEdge(getPairModel(edge), edge);
       updateEdge(draft, edge.id, fittedEdge);
     }
   }
