@@ -1,3 +1,8 @@
+import { groupItems } from '../../diagram/collections';
+import {
+  runStepsInSlices,
+  visitInBatches,
+} from '../../diagram/layout/flow/runSteps';
 import { getText, resolveText } from '../../diagram/model/localizedText';
 import { listEdges, listObjects } from '../../diagram/model/queries';
 import { getEdgeType, getObjectType } from '../../diagram/notations/registry';
@@ -28,35 +33,35 @@ function listDetails(element, elementType, definitions, languageOrder) {
   return details.filter(({ text }) => text);
 }
 
-/** Folds every text of a project once, so that a keystroke costs one substring search for each entry. */
-export function buildSearchIndex(
-  { models, attributeDefinitions },
-  languageOrder,
-) {
-  const definitions = attributeDefinitions.filter(({ dataType }) =>
-    TEXT_DATA_TYPES.includes(dataType),
+function* listEntries({ models, attributeDefinitions }, languageOrder) {
+  const definitionsByType = groupItems(
+    attributeDefinitions.filter(({ dataType }) =>
+      TEXT_DATA_TYPES.includes(dataType),
+    ),
+    ({ objectType }) => objectType,
   );
-  return models.flatMap(model => {
+  const entries = [];
+  for (const model of models) {
     const { diagram } = model;
     const section = { title: getText(diagram.name, languageOrder) };
 
-    function buildEntry(element, elementType, typeNameKey) {
+    const addEntry = (element, elementType, typeNameKey) => {
       const label = resolveText(element.label, languageOrder);
-      const ownDefinitions = definitions.filter(
-        ({ objectType }) => objectType === element.objectType,
-      );
       const details = listDetails(
         element,
         elementType,
-        ownDefinitions,
+        definitionsByType.get(element.objectType) ?? [],
         languageOrder,
       );
+      if (!label.text && details.length === 0) {
+        return;
+      }
       // A folded query has no line break, so it cannot match across two texts.
       const foldedText = [label]
         .concat(details)
-        .map(({ text }) => text && foldText(text))
+        .map(({ text }) => foldText(text))
         .join('\n');
-      return {
+      entries.push({
         key: element.id,
         section,
         diagram,
@@ -65,21 +70,27 @@ export function buildSearchIndex(
         label,
         details,
         foldedText,
-      };
-    }
+      });
+    };
 
-    const objectEntries = listObjects(model).map(object => {
+    yield* visitInBatches(listObjects(model), object => {
       const objectType = getObjectType(model, object);
-      return buildEntry(object, objectType, objectType.getNameKey(object));
+      addEntry(object, objectType, objectType.getNameKey(object));
     });
-    const edgeEntries = listEdges(model).map(edge => {
+    yield* visitInBatches(listEdges(model), edge => {
       const edgeType = getEdgeType(model, edge);
-      return buildEntry(edge, edgeType, edgeType.nameKey);
+      addEntry(edge, edgeType, edgeType.nameKey);
     });
-    return objectEntries
-      .concat(edgeEntries)
-      .filter(({ foldedText }) => foldedText);
-  });
+  }
+  return entries;
+}
+
+/**
+ * Folds every text of a project once, so that a keystroke costs one substring search for each entry.
+ * It works in time slices, and resolves the index.
+ */
+export function buildSearchIndex(bundle, languageOrder) {
+  return runStepsInSlices(listEntries(bundle, languageOrder));
 }
 
 export function searchEntries(index, query) {

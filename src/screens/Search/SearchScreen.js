@@ -9,21 +9,12 @@ import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
 import { Text } from '../../components/common/Text';
 import { FORM_COLUMN_STYLE } from '../../constants/dimensions';
-import { useLanguageOrder } from '../../features/languages/useLanguageOrder';
-import {
-  buildSearchIndex,
-  searchEntries,
-} from '../../features/search/searchIndex';
-import { useBundle } from '../../features/storage/useBundle';
+import { searchEntries } from '../../features/search/searchIndex';
+import { useSearchIndex } from '../../features/search/useSearchIndex';
 import { ResultRow } from './components/ResultRow';
 
-function SearchResults({ bundle, query, onOpen }) {
+function SearchResults({ index, query, onOpen }) {
   const { t } = useTranslation();
-  const languageOrder = useLanguageOrder(bundle.project.id);
-  const index = useMemo(
-    () => buildSearchIndex(bundle, languageOrder),
-    [bundle, languageOrder],
-  );
   const results = useMemo(() => searchEntries(index, query), [index, query]);
   if (query === '') {
     return (
@@ -69,7 +60,7 @@ function SearchResults({ bundle, query, onOpen }) {
 
 export function SearchScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { bundle, error, reloadBundle } = useBundle(route.params.projectId);
+  const { index, error, reloadIndex } = useSearchIndex(route.params.projectId);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   const openResult = ({ diagram, element }) =>
@@ -91,14 +82,14 @@ export function SearchScreen({ navigation, route }) {
         </Header>
       }
     >
-      {bundle ? (
+      {index ? (
         <SearchResults
-          bundle={bundle}
+          index={index}
           query={deferredQuery}
           onOpen={openResult}
         />
       ) : (
-        <PendingState error={error} onRetry={reloadBundle} />
+        <PendingState error={error} onRetry={reloadIndex} />
       )}
     </Screen>
   );
