@@ -54,12 +54,10 @@ function describeElement(element, elementType, context) {
     description: getText(element.description, languageOrder),
     fields: elementType.fields
       .filter(field => field.isVisible?.(element, model) ?? true)
-      .map(field => ({
-        type: field.type,
-        name: t(field.nameKey),
-        value: formatFieldValue(field, element, context),
-      }))
-      .filter(({ value }) => value),
+      .flatMap(field => {
+        const value = formatFieldValue(field, element, context);
+        return value ? { type: field.type, name: t(field.nameKey), value } : [];
+      }),
   };
 }
 
@@ -120,6 +118,12 @@ function describeEdge(edge, context) {
   };
 }
 
+/** Each row needs several of a few keys, and an i18next look-up is slow. */
+function cacheTranslations(t) {
+  const textsByKey = {};
+  return key => (textsByKey[key] ??= t(key));
+}
+
 /**
  * Returns { name, notationName, objects, edges }: one model of `bundle` as the text that documents print.
  * `fields`, `attributes` and `successors` are [{ name, value }]; a field at its default value is left out.
@@ -128,6 +132,7 @@ function describeEdge(edge, context) {
 export function describeModel(model, bundle, options) {
   const context = {
     ...options,
+    t: cacheTranslations(options.t),
     model,
     models: bundle.models,
     definitionsByType: groupItems(

@@ -10,6 +10,9 @@ const MAX_CODE_POINT = 0x10ffff;
 
 /** Replaces the predefined entities and numeric character references in `text`. */
 export function decodeReferences(text) {
+  if (!text.includes('&')) {
+    return text;
+  }
   return text.replace(REFERENCE_PATTERN, (reference, entityName, digits) => {
     if (entityName) {
       return PREDEFINED_ENTITIES[entityName];

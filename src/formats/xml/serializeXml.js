@@ -4,6 +4,8 @@ import { XMLBuilder } from 'fast-xml-parser';
 // The group matches a valid pair: Babel's output for the `u` flag mishandles lone low surrogates.
 const ILLEGAL_CHARACTER_PATTERN =
   /([\ud800-\udbff][\udc00-\udfff])|[^\t\n\r\u0020-\ud7ff\ue000-\ufffd]/g;
+// Printable ASCII other than the characters in REFERENCES.
+const PLAIN_TEXT_PATTERN = /^[ !#-%'-;=?-~]*$/;
 const REFERENCES = {
   '&': '&amp;',
   '<': '&lt;',
@@ -15,7 +17,11 @@ const REFERENCES = {
 };
 
 function escapeValue(value, pattern) {
-  return String(value)
+  const text = String(value);
+  if (PLAIN_TEXT_PATTERN.test(text)) {
+    return text;
+  }
+  return text
     .replace(
       ILLEGAL_CHARACTER_PATTERN,
       (match, surrogatePair) => surrogatePair ?? '\ufffd',
@@ -45,13 +51,16 @@ function toBuilderNode(node) {
   if (typeof node === 'string') {
     return { '#text': node };
   }
+  const attributes = {};
+  for (const name of Object.keys(node.attributes)) {
+    const value = node.attributes[name];
+    if (value !== null && value !== undefined) {
+      attributes[name] = value;
+    }
+  }
   return {
     [node.name]: node.children.filter(Boolean).map(toBuilderNode),
-    ':@': Object.fromEntries(
-      Object.entries(node.attributes).filter(
-        ([, value]) => value !== null && value !== undefined,
-      ),
-    ),
+    ':@': attributes,
   };
 }
 
