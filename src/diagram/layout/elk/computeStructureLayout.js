@@ -4,7 +4,7 @@ import { computeLayeredLayout } from './layered/computeLayeredLayout';
 import { computeMindMapLayout } from './tree/computeMindMapLayout';
 import { computeTreeLayout } from './tree/computeTreeLayout';
 
-// Each works from left to right and resolves to { nodes, edges }, or to null when it is aborted.
+// Each works from left to right and resolves to { nodes, edges }, or ends early when it is aborted.
 const LAYOUTS_BY_KIND = {
   layered: computeLayeredLayout,
   tree: computeTreeLayout,
@@ -20,8 +20,18 @@ export async function computeStructureLayout(graph, options = {}) {
   if (graph.nodes.length === 0) {
     return { width: 0, height: 0, nodes: new Map(), edges: new Map() };
   }
-  const layout = await LAYOUTS_BY_KIND[graph.kind](orientGraph(graph), options);
-  return options.signal?.aborted
-    ? null
-    : normalizeLayout(layout, graph.direction);
+  try {
+    const layout = await LAYOUTS_BY_KIND[graph.kind](
+      orientGraph(graph),
+      options,
+    );
+    return options.signal?.aborted
+      ? null
+      : normalizeLayout(layout, graph.direction);
+  } catch (error) {
+    if (options.signal?.aborted) {
+      return null;
+    }
+    throw error;
+  }
 }

@@ -1,7 +1,8 @@
 // On both axes, odd grid lines hold tiles or a group's border, and even ones are the gaps between them.
 import { groupItems } from '../../../collections';
+import { computeElkLayout } from '../computeElkLayout';
 import { SIZE_KEYS } from '../coordinates';
-import { formatPadding, runElk } from '../runElk';
+import { formatPadding } from '../runElk';
 
 export const GRID_GAP = 16;
 // Further cells add rows but no columns, which bounds the time of the elkjs call.
@@ -37,7 +38,7 @@ async function countColumns(cellCount, aspectRatio) {
   if (cellCount <= 1) {
     return 1;
   }
-  const { children } = await runElk({
+  const { children } = await computeElkLayout({
     id: 'root',
     layoutOptions: {
       'elk.algorithm': 'box',

@@ -30,7 +30,7 @@ export async function computeLayeredLayout(graph, options) {
           },
           options,
         )
-      : await computeNestedLayout(graph);
+      : await computeNestedLayout(graph, options);
   if (
     layout &&
     graph.options?.hasStraightEdges &&

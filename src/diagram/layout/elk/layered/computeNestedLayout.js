@@ -1,8 +1,8 @@
 // In a nested graph elkjs cannot keep the model's order, and routes edges through container titles.
 // So each container is laid out by a call of its own, and then counts as one node with fixed ports.
 import { SPACING } from '../../spacing';
+import { computeElkLayout } from '../computeElkLayout';
 import { getLayoutBounds, translateLayout } from '../coordinates';
-import { runElk } from '../runElk';
 import { buildElkGraph } from './buildElkGraph';
 import { getTitleSize } from './obstacles';
 import { readElkLayout } from './readElkLayout';
@@ -98,7 +98,7 @@ function insertContent(container, level, layout) {
   });
 }
 
-async function computeLevel(levels, parentId) {
+async function computeLevel(levels, parentId, options) {
   const level = levels.get(parentId);
   const nodes = [];
   for (const node of level.nodes) {
@@ -107,13 +107,16 @@ async function computeLevel(levels, parentId) {
         ? encloseLevel(
             node,
             levels.get(node.id),
-            await computeLevel(levels, node.id),
+            await computeLevel(levels, node.id, options),
           )
         : node,
     );
   }
   const graph = { ...level, nodes };
-  const layout = readElkLayout(graph, await runElk(buildElkGraph(graph)));
+  const layout = readElkLayout(
+    graph,
+    await computeElkLayout(buildElkGraph(graph), options),
+  );
   nodes
     .filter(node => node.content)
     .forEach(container => insertContent(container, level, layout));
@@ -121,8 +124,8 @@ async function computeLevel(levels, parentId) {
 }
 
 /** Resolves to { nodes, edges }. It recurses over containers, whose number ELK_MAX_NODE_COUNT limits. */
-export async function computeNestedLayout(graph) {
-  const layout = await computeLevel(splitIntoLevels(graph), null);
+export async function computeNestedLayout(graph, options) {
+  const layout = await computeLevel(splitIntoLevels(graph), null, options);
   removeJogs(graph, layout);
   return layout;
 }

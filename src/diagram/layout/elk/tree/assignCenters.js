@@ -1,13 +1,14 @@
 import { computeFlowLayout } from '../../flow/computeFlowLayout';
 import { SPACING } from '../../spacing';
-import { ELK_MAX_NODE_COUNT, runElk } from '../runElk';
+import { computeElkLayout } from '../computeElkLayout';
+import { ELK_MAX_NODE_COUNT } from '../runElk';
 
 const SLOT_WIDTH = 40;
 // A parent this near to a child's center moves onto it, which removes a small step from their line.
 const SNAP_DISTANCE = 3;
 
-async function computeElkFrames(slots) {
-  const { children } = await runElk({
+async function computeElkFrames(slots, options) {
+  const elkGraph = {
     id: 'root',
     layoutOptions: {
       'elk.algorithm': 'mrtree',
@@ -26,7 +27,8 @@ async function computeElkFrames(slots) {
       sources: [`n${parent.index}`],
       targets: [`n${index}`],
     })),
-  });
+  };
+  const { children } = await computeElkLayout(elkGraph, options);
   return new Map(children.map(child => [child.id, child]));
 }
 
@@ -78,7 +80,7 @@ export async function assignCenters(slots, options) {
   const frames =
     slots.length > ELK_MAX_NODE_COUNT
       ? await computeFlowFrames(slots, options)
-      : await computeElkFrames(slots);
+      : await computeElkFrames(slots, options);
   if (!frames) {
     return;
   }
