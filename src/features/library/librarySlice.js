@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 import { indexById, mapValues } from '../../diagram/collections';
 import { sessionEdited } from '../editor/editorSlice';
 import { changesCommitted, libraryLoaded } from '../storage/storageActions';
@@ -26,19 +26,39 @@ function resolveOrphans({ folders, projects, diagrams, attributeDefinitions }) {
   }
 }
 
+function mergeFields(entity, { sourceData, ...fields }) {
+  return { ...entity, ...fields };
+}
+
 function applyChanges(state, allChanges) {
   const changes = allChanges.filter(({ table }) => table in initialState);
   for (const { type, table, id, values } of changes) {
     if (type === 'delete') {
       delete state[table][id];
     } else if (type !== 'update' || state[table][id]) {
-      const { sourceData, ...fields } = values;
-      state[table][id] = { ...state[table][id], ...fields };
+      state[table][id] = mergeFields(state[table][id], values);
     }
   }
   if (changes.some(({ type }) => type === 'delete')) {
     resolveOrphans(state);
   }
+}
+
+/**
+ * Applies the updates of one edit outside Immer, which would traverse every project and diagram.
+ * Freezing the result tells it not to.
+ */
+function applyEditChanges(library, changes) {
+  const result = { ...library };
+  for (const { table, id, values } of changes) {
+    if (result[table][id]) {
+      if (result[table] === library[table]) {
+        result[table] = { ...library[table] };
+      }
+      result[table][id] = mergeFields(result[table][id], values);
+    }
+  }
+  return Object.freeze(result);
 }
 
 export const librarySlice = createSlice({
@@ -54,7 +74,7 @@ export const librarySlice = createSlice({
         applyChanges(state, payload),
       )
       .addCase(sessionEdited, (state, { payload }) =>
-        applyChanges(state, payload.changes),
+        applyEditChanges(original(state), payload.changes),
       );
   },
 });
