@@ -2,14 +2,26 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 const MAX_PARAMETER_COUNT = 999;
 const MAX_ROW_BYTE_COUNT = 2 * 1024 * 1024;
-const UNSUPPORTED_SQL_PATTERN =
-  /\bON CONFLICT\b.*\bDO\b|\bRETURNING\b|\bjsonb?(_\w+)?\s*\(|->|\bOVER\s*\(|\b(DROP|RENAME) COLUMN\b/is;
+const UNSUPPORTED_SQL_PATTERNS = [
+  /\bON CONFLICT\b.*\bDO\b/is,
+  /\b(RETURNING|TRUE|FALSE|STRICT|GENERATED ALWAYS|NULLS (FIRST|LAST))\b/i,
+  /\b(jsonb?(_\w+)?|OVER|FILTER|IIF|CONCAT|UNIXEPOCH)\s*\(/i,
+  /\b(DROP|RENAME) COLUMN\b/i,
+  /->/,
+];
 
 let sqlJsPromise = null;
 
+function assertRowSize(values) {
+  const byteCount = new TextEncoder().encode(values.join('')).length;
+  if (byteCount > MAX_ROW_BYTE_COUNT) {
+    throw new Error(`Row byteCount ${byteCount} exceeds ${MAX_ROW_BYTE_COUNT}`);
+  }
+}
+
 /** sql.js is far newer than Android 7's SQLite 3.9, so this rejects what a phone would. */
 function assertAndroidCompatible(sql, parameters) {
-  if (UNSUPPORTED_SQL_PATTERN.test(sql)) {
+  if (UNSUPPORTED_SQL_PATTERNS.some(pattern => pattern.test(sql))) {
     throw new Error(`SQLite 3.9 does not support sql: ${sql}`);
   }
   if (parameters.length > MAX_PARAMETER_COUNT) {
@@ -17,10 +29,7 @@ function assertAndroidCompatible(sql, parameters) {
       `parameters.length ${parameters.length} exceeds ${MAX_PARAMETER_COUNT}`,
     );
   }
-  const byteCount = new TextEncoder().encode(parameters.join('')).length;
-  if (byteCount > MAX_ROW_BYTE_COUNT) {
-    throw new Error(`Row byteCount ${byteCount} exceeds ${MAX_ROW_BYTE_COUNT}`);
-  }
+  assertRowSize(parameters);
 }
 
 /**
@@ -42,6 +51,7 @@ export async function createSqlConnection(fileBytes) {
       while (statement.step()) {
         rows.push(statement.getAsObject());
       }
+      rows.forEach(row => assertRowSize(Object.values(row)));
       return rows;
     } finally {
       statement.free();
