@@ -1,4 +1,5 @@
 import Flatbush from 'flatbush';
+import { groupItems } from '../../src/diagram/collections';
 import {
   getBoundingBox,
   getCenter,
@@ -90,12 +91,9 @@ function listAncestorIds(nodesById, nodeId) {
 
 /** Lists the shapes, labels and edge segments as { type, name, bounds }, in that order. */
 function listParts(graph, layout, nodesById) {
+  const membersById = groupItems(graph.nodes, node => node.overlayId);
   const shapes = graph.nodes
-    .filter(
-      node =>
-        node.role !== 'overlay' ||
-        !graph.nodes.some(other => other.overlayId === node.id),
-    )
+    .filter(node => !membersById.has(node.id))
     .map(node => ({
       type: 'shape',
       name: `node ${node.id}`,
@@ -114,9 +112,10 @@ function listParts(graph, layout, nodesById) {
   );
   const segments = graph.edges.flatMap(edge => {
     const { points } = layout.edges.get(edge.id);
-    const ancestorIds = [edge.sourceId, edge.targetId].flatMap(id =>
-      listAncestorIds(nodesById, id),
-    );
+    // An overlay lies wherever its members do.
+    const ancestorIds = [edge.sourceId, edge.targetId]
+      .flatMap(id => membersById.get(id)?.map(member => member.id) ?? id)
+      .flatMap(id => listAncestorIds(nodesById, id));
     return points.slice(1).map((end, index) => ({
       type: 'segment',
       name: `edge ${edge.id}`,

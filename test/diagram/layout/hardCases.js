@@ -137,6 +137,10 @@ export const HARD_CASES = {
       ['data b', attachment],
     ],
   },
+  'edges to a container and to its first child': {
+    nodes: { box: 'container', a: { parentId: 'box' } },
+    paths: ['first a', 'first box last', 'a last'],
+  },
   'fork and join bars': {
     nodes: { fork: bar, join: bar },
     paths: [

@@ -62,8 +62,14 @@ export function* routeEdges(flowGraph, grid) {
     }
   });
 
+  const { edges } = flowGraph;
+  yield* visitInBatches(
+    edges.filter(edge => edge.isInsideRun),
+    edge => routeStraight(flowGraph, grid, edge, RIGHT, LEFT),
+  );
   const pending = [];
-  yield* visitInBatches(flowGraph.edges, edge => {
+  const otherEdges = edges.filter(edge => !edge.isInsideRun);
+  yield* visitInBatches(otherEdges, edge => {
     routeAlignedEdge(flowGraph, grid, edge);
     if (!edge.route) {
       const { source, target } = edge;
