@@ -9,11 +9,17 @@ import {
   setDefaultLanguage,
 } from '../../src/features/languages/languagesThunks';
 import { listProjectTexts } from '../../src/features/languages/listProjectTexts';
+import { copyDiagram } from '../../src/features/library/copyThunks';
 import {
   deleteItem,
   purgeDeletedItems,
   restoreItem,
 } from '../../src/features/library/deletionThunks';
+import {
+  addFolder,
+  moveItem,
+  renameDiagram,
+} from '../../src/features/library/libraryThunks';
 import { loadBundle } from '../../src/features/storage/storageThunks';
 import {
   blockWrites,
@@ -156,3 +162,48 @@ test.each([FOLDER_ITEM, PROJECT_ITEM, DIAGRAM_ITEM])(
     ).toMatchObject({ deletedAt: null });
   },
 );
+
+test('a copy keeps a language that is just being added to its project', async () => {
+  await Promise.all([
+    dispatch(copyDiagram('details', 'project')),
+    dispatch(addLanguage('project', 'fr')),
+  ]);
+
+  expect((await readProject()).languages).toEqual(['en', 'de', 'fr']);
+});
+
+test('renaming a diagram keeps a translation that is just being written', async () => {
+  const projectText = findText('details/name');
+
+  await Promise.all([
+    dispatch(saveTranslation(projectText, 'de', 'Einzelheiten')),
+    dispatch(renameDiagram(projectText.diagram, 'en', 'Weighing')),
+  ]);
+
+  expect((await context.readStoredModel('details')).diagram.name).toEqual({
+    en: 'Weighing',
+    de: 'Einzelheiten',
+  });
+});
+
+describe('a move', () => {
+  const archiveItem = { table: 'folders', id: 'archive' };
+
+  beforeEach(() => dispatch(addFolder({ id: 'archive', name: 'Archive' })));
+
+  test('is refused when it would close a cycle with a pending one', async () => {
+    dispatch(moveItem(FOLDER_ITEM, 'archive'));
+
+    await expect(dispatch(moveItem(archiveItem, 'folder'))).rejects.toThrow(
+      'inside the moved folder',
+    );
+  });
+
+  test('is refused when its target is just being deleted', async () => {
+    dispatch(deleteItem(archiveItem));
+
+    await expect(dispatch(moveItem(PROJECT_ITEM, 'archive'))).rejects.toThrow(
+      'is deleted',
+    );
+  });
+});

@@ -3,7 +3,7 @@ import { ImportError } from '../../formats/ImportError';
 import { importFile } from '../../formats/importFile';
 import { assertFileSize } from '../../formats/limits';
 import { mergeBundle } from '../library/mergeBundle';
-import { commitChanges } from '../storage/storageThunks';
+import { commitDerivedChanges } from '../storage/storageThunks';
 
 async function readBytes(fileSystem, { path, size }) {
   assertFileSize(size);
@@ -43,10 +43,15 @@ export const storeFile =
     const bytes = await readBytes(fileSystem, file);
     const content = importFile(bytes, { fileName: file.name, language });
     const isMerged = projectId !== null && content.format !== 'laneway';
-    const { changes, models } = isMerged
-      ? mergeBundle(getState(), projectId, content.bundles[0])
-      : planInsertion(content, folderId);
-    await dispatch(commitChanges(changes));
+    let plan;
+    await dispatch(
+      commitDerivedChanges(state => {
+        plan = isMerged
+          ? mergeBundle(state, projectId, content.bundles[0])
+          : planInsertion(content, folderId);
+        return plan.changes;
+      }),
+    );
     return {
       fileName: file.name,
       isMerged,
@@ -54,7 +59,7 @@ export const storeFile =
       projectIds: isMerged
         ? [projectId]
         : content.bundles.map(({ project }) => project.id),
-      diagrams: models.map(({ diagram, objects, edges }) => ({
+      diagrams: plan.models.map(({ diagram, objects, edges }) => ({
         id: diagram.id,
         objectCount: Object.keys(objects).length,
         edgeCount: Object.keys(edges).length,

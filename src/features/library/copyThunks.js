@@ -3,7 +3,7 @@ import { copyBundle } from '../../diagram/model/copy';
 import { getTimestamp } from '../../diagram/model/entities';
 import { fitName } from '../../diagram/model/names';
 import { listObjects } from '../../diagram/model/queries';
-import { commitChanges, loadBundle, loadModel } from '../storage/storageThunks';
+import { commitDerivedChanges, loadBundle } from '../storage/storageThunks';
 import { selectAttributeDefinitions, selectProject } from './librarySelectors';
 import { addBundle } from './libraryThunks';
 import { mergeBundle } from './mergeBundle';
@@ -21,11 +21,9 @@ export const copyProject = (projectId, nameSuffix) => async dispatch => {
 };
 
 /** Copies a diagram into `targetProjectId`, with the attribute definitions of its object types. */
-export const copyDiagram =
-  (diagramId, targetProjectId, nameSuffix = '') =>
-  async (dispatch, getState) => {
-    const model = await dispatch(loadModel(diagramId));
-    const state = getState();
+export const copyDiagram = (diagramId, targetProjectId, nameSuffix = '') =>
+  commitDerivedChanges(async (state, reader) => {
+    const model = await reader.readModel(diagramId);
     const { projectId } = model.diagram;
     const name = mapValues(model.diagram.name, text =>
       fitName(text, nameSuffix),
@@ -40,5 +38,5 @@ export const copyDiagram =
       ),
       models: [{ ...model, diagram: { ...model.diagram, name } }],
     });
-    await dispatch(commitChanges(changes));
-  };
+    return changes;
+  });

@@ -12,7 +12,7 @@ import {
 } from '../../diagram/model/entities';
 import { setText } from '../../diagram/model/localizedText';
 import { createInitialModel } from '../../diagram/notations/createInitialModel';
-import { commitChanges } from '../storage/storageThunks';
+import { commitChanges, commitDerivedChanges } from '../storage/storageThunks';
 import { listFolderPath } from './folderTree';
 import { PARENT_REFERENCES } from './libraryItems';
 import { getNextOrder } from './librarySelectors';
@@ -52,23 +52,23 @@ export const renameItem = ({ table, id }, name) =>
   commitChanges([updateRow(table, id, { name, updatedAt: getTimestamp() })]);
 
 export const renameDiagram = (diagram, language, name) =>
-  commitChanges([
+  commitDerivedChanges(({ library }) => [
     updateRow('diagrams', diagram.id, {
-      name: setText(diagram.name, language, name),
+      name: setText(library.diagrams[diagram.id].name, language, name),
     }),
     ...listTimestampChanges(diagram),
   ]);
 
 /** Moves a folder or a project into `folderId`, or to the top level for null. */
-export const moveItem =
-  ({ table, id }, folderId) =>
-  async (dispatch, getState) => {
-    const path = listFolderPath(getState().library.folders, folderId);
+export const moveItem = ({ table, id }, folderId) =>
+  commitDerivedChanges(({ library }) => {
+    const path = listFolderPath(library.folders, folderId);
     if (path.some(folder => folder.id === id)) {
       throw new Error(`folderId ${folderId} is inside the moved folder ${id}`);
     }
+    if (path.some(({ deletedAt }) => deletedAt)) {
+      throw new Error(`folderId ${folderId} is deleted`);
+    }
     const { column } = PARENT_REFERENCES[table];
-    await dispatch(
-      commitChanges([updateRow(table, id, { [column]: folderId })]),
-    );
-  };
+    return [updateRow(table, id, { [column]: folderId })];
+  });

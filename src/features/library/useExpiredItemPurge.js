@@ -1,19 +1,19 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { purgeExpiredItems } from './deletionThunks';
+
+function runPurge(dispatch) {
+  dispatch(purgeExpiredItems()).catch(console.warn);
+}
 
 /** Purges at launch and on each return to the foreground, which also retries a failed purge. */
 export function useExpiredItemPurge() {
   const dispatch = useDispatch();
-  useEffect(() => {
-    const runPurge = () => dispatch(purgeExpiredItems()).catch(console.warn);
-    runPurge();
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        runPurge();
-      }
-    });
-    return () => subscription.remove();
-  }, [dispatch]);
+  useEffect(() => runPurge(dispatch), [dispatch]);
+  useAppStateChange(appState => {
+    if (appState === 'active') {
+      runPurge(dispatch);
+    }
+  });
 }
