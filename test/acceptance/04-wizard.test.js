@@ -3,6 +3,8 @@ import { listConnections } from '../helpers/canvas';
 import { pressControl } from '../helpers/renderApp';
 import { enterSteps, openWizard } from '../screens/Wizard/wizardScreenKit';
 
+jest.useFakeTimers();
+
 async function runWizard() {
   const context = await openWizard(createStepChain(['Receive']), {
     focusObjectId: 'Receive',

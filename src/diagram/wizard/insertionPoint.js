@@ -1,3 +1,4 @@
+import { listObjects } from '../model/queries';
 import { isFlowNode } from '../notations/flowRules';
 import { listUpstreamObjects } from '../operations/linkIntoFlow';
 import {
@@ -59,11 +60,12 @@ export function findInsertionPoint(model, selectedId) {
   };
 }
 
-/** Returns [who, recipient] for a notation with `participantKeys`: those of the nearest earlier task, if any. */
+/** Returns [who, recipient] for a notation with `participantKeys`: those of the nearest earlier task, or else of the first. */
 export function getDefaultParticipants(model, anchor, words) {
   const { participantKeys } = getModelNotation(model).wizard;
+  const upstreamObjects = anchor ? listUpstreamObjects(model, anchor) : [];
   return (
-    (anchor ? listUpstreamObjects(model, anchor) : [])
+    [...upstreamObjects, ...listObjects(model)]
       .map(({ builtIn }) => participantKeys.map(key => builtIn[key]))
       .find(names => names.every(Boolean)) ?? words.participants
   );

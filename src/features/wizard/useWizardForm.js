@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useOverlays } from '../../context/OverlayContext';
+import { listObjects } from '../../diagram/model/queries';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useEdit } from '../editor/useEdit';
 import { useLanguageOrder } from '../languages/useLanguageOrder';
@@ -64,7 +65,10 @@ export function useWizardForm(
     } else {
       isFinished.current = true;
       clearDraft();
-      navigation.popTo('Editor', { diagramId, focusObjectId: newIds[0] });
+      // The canvas fits the first content of a diagram by itself.
+      const wasEmpty = listObjects(model).length === 0;
+      const focusObjectId = wasEmpty ? undefined : newIds[0];
+      navigation.popTo('Editor', { diagramId, focusObjectId }, { merge: true });
     }
   }
 

@@ -3,6 +3,8 @@ import { flushPromises, pressControl, typeText } from '../../helpers/renderApp';
 import { queryButton } from '../Editor/editorTestKit';
 import { enterSteps, getInput, openWizard } from './wizardScreenKit';
 
+jest.useFakeTimers();
+
 test('keeps keystrokes that arrive before the input was cleared', async () => {
   const { finishAndReadFlows } = await openWizard();
   const { onChangeText, onSubmitEditing } = getInput().props;

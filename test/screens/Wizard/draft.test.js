@@ -16,6 +16,8 @@ import {
   pressCaptureButton,
 } from './wizardScreenKit';
 
+jest.useFakeTimers();
+
 beforeEach(() => AppState.addEventListener.mockClear());
 
 async function enterBackground() {

@@ -4,6 +4,8 @@ import { pressControl, typeText } from '../../helpers/renderApp';
 import { queryButton } from '../Editor/editorTestKit';
 import { enterSteps, getInput, openWizard } from './wizardScreenKit';
 
+jest.useFakeTimers();
+
 const MIND_MAP = {
   type: 'mindMap',
   objects: [{ id: 'root', objectType: 'mindNode', label: 'Launch' }],

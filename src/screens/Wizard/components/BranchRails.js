@@ -3,13 +3,14 @@ import { createThemedStyles } from '../../../context/ThemeContext';
 
 // Deeper rails are closer together, which leaves the steps their width.
 const WIDE_RAIL_COUNT = 2;
+const MAX_RAIL_COUNT = 12;
 
 /** Indents a row, with a vertical line for each branch that it is in. */
 export function BranchRails({ row, activeBranchId, children }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {row.branchIds.map((branchId, depth) => (
+      {row.branchIds.slice(-MAX_RAIL_COUNT).map((branchId, depth) => (
         <View
           key={branchId}
           style={[

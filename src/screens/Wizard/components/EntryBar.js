@@ -86,10 +86,10 @@ export function EntryBar({ wizard }) {
       >
         {hasWhoRow && <ChipRow>{whoChips}</ChipRow>}
         <ChipRow trailing={<EntryAction actions={actions} values={values} />}>
+          {!hasWhoRow && whoChips}
           {(hasWhoRow || !values.nameField) && (
             <KindChips wizard={wizard} values={values} />
           )}
-          {!hasWhoRow && whoChips}
         </ChipRow>
       </View>
       <EntryInput

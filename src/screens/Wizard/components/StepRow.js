@@ -5,6 +5,7 @@ import { Card } from '../../../components/cards/Card';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
+import { DragHandle } from '../../../components/fields/DragHandle';
 import { TOUCH_TARGET_SIZE } from '../../../constants/dimensions';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import {
@@ -12,7 +13,6 @@ import {
   KIND_NAME_KEYS,
 } from '../../../features/wizard/getRowName';
 import { useWindowClass } from '../../../hooks/useWindowClass';
-import { DragHandle } from './DragHandle';
 
 // In a narrower row, the symbol alone tells the kind.
 const MIN_KIND_ROW_WIDTH = 340;
@@ -57,8 +57,8 @@ export function StepRow({ wizard, steps, row, isEdited, targetIds }) {
         <ObjectSymbol
           diagramType={model.diagram.type}
           fields={mapping[step.kind]}
-          width={30}
-          height={26}
+          width={34}
+          height={30}
         />
         <View style={styles.texts}>
           <Text variant="bodyBold" numberOfLines={3}>
@@ -82,6 +82,8 @@ export function StepRow({ wizard, steps, row, isEdited, targetIds }) {
       {!isTarget && (
         <DragHandle
           label={t('wizard.list.move', { name })}
+          isFirst={step.id === steps[0].id}
+          isLast={step.id === steps.at(-1).id}
           onMove={offset => actions.moveStepBy(step.id, offset)}
         />
       )}
@@ -103,7 +105,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingLeft: 10,
+    paddingLeft: 8,
     paddingVertical: 4,
   },
   texts: { flex: 1 },
