@@ -69,10 +69,17 @@ function encloseOpenBranches(split) {
   });
 }
 
+/** If a path leaves a container and enters it again, a new constraint inside could close a cycle. */
+function isInReenteredContainer({ node: { scope } }) {
+  return (
+    scope.entry !== null && scope.entry.outgoing.some(({ isBack }) => isBack)
+  );
+}
+
 /** Adjusts the column constraints of the branches that leave `vertex`. */
 export function adjustBranches(vertex) {
   shortenReworkBranch(vertex);
-  if (vertex.outgoing.length > 2) {
+  if (vertex.outgoing.length > 2 && !isInReenteredContainer(vertex)) {
     encloseOpenBranches(vertex);
   }
 }

@@ -42,8 +42,9 @@ function* placePath(first, entryEdge, side) {
     }
     node = next?.isClaimed ? null : next;
   }
-  placeAttachments(path, entryEdge ? side : ABOVE);
-  return splits.flatMap(split => listBranches(split, side));
+  const branches = splits.flatMap(split => listBranches(split, side));
+  placeAttachments(path, branches, entryEdge ? side : ABOVE);
+  return branches;
 }
 
 /** Places everything reachable from `first`. A branch that begins later lies closer in. */

@@ -1,6 +1,6 @@
 import { FACING, checkPortSegment } from './checkPortSegment';
 import { BLOCK_SIZE, createSpan, indexSpan, isChannel } from './gridLines';
-import { getTurn, sharesPort } from './routeCost';
+import { getTurn, sharesPort } from './crossingCost';
 import { DOWN, RIGHT, LEFT, getSideKey } from './terminals';
 
 const NO_PORTS = Object.freeze([]);

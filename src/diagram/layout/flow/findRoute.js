@@ -40,6 +40,8 @@ export function createSearch({ edges, isProcess }, grid, edge) {
         : MAX_WORK_COUNT.smallGraph,
     xChannels: null,
     yChannels: null,
+    // The first container or bar that blocked a route.
+    obstacle: null,
   };
 }
 
@@ -99,6 +101,11 @@ function tryChannels(search, tryTemplate, isVertical, minCost) {
     index++
   ) {
     tryTemplate(search, channels[index]);
+  }
+  const { obstacle } = search;
+  if (obstacle && canImprove(search, minCost)) {
+    tryTemplate(search, isVertical ? obstacle.right + 1 : obstacle.bottom + 1);
+    tryTemplate(search, isVertical ? obstacle.left - 1 : obstacle.top - 1);
   }
 }
 

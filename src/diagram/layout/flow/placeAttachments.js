@@ -42,11 +42,6 @@ function countLinkCrossings(attachment, occupancy, row) {
   }, 0);
 }
 
-/** Whether a branch that has no row yet will leave `node` toward `side`. */
-function expectsBranch(node, side) {
-  return node.isGateway || (side > 0 && node.boundaries.length > 0);
-}
-
 /** Returns the column of the owner, or of the node inside it that `attachment` is joined to. */
 function getOwnerColumn({ owner, edges }) {
   const edge = edges.find(({ tail, head }) => tail === owner || head === owner);
@@ -77,7 +72,7 @@ function listColumns(attachment) {
   );
 }
 
-function selectCell(attachment, nodesByColumn, preferredSide) {
+function selectCell(attachment, expectsBranch, preferredSide) {
   const { owner } = attachment;
   const columns = listColumns(attachment);
   const occupancy = getOccupancy(attachment.parent);
@@ -97,11 +92,10 @@ function selectCell(attachment, nodesByColumn, preferredSide) {
     for (const { column, cost: columnCost } of columns) {
       let cost = rowCost + columnCost;
       if (cost < best.cost) {
-        const node = nodesByColumn.get(column);
         cost +=
           countBlockCrossings(occupancy, createCellBlock(column), row) *
             COST.crossing +
-          (node && expectsBranch(node, side) ? COST.branchColumn : 0);
+          (expectsBranch(column, side) ? COST.branchColumn : 0);
         best = cost < best.cost ? { column, row, cost } : best;
       }
     }
@@ -123,9 +117,9 @@ function selectCell(attachment, nodesByColumn, preferredSide) {
   return best;
 }
 
-function placeAttachment(attachment, nodesByColumn, preferredSide) {
+function placeAttachment(attachment, expectsBranch, preferredSide) {
   const occupancy = getOccupancy(attachment.parent);
-  const { column, row } = selectCell(attachment, nodesByColumn, preferredSide);
+  const { column, row } = selectCell(attachment, expectsBranch, preferredSide);
   attachment.column = column;
   attachment.lastColumn = column;
   attachment.row = row;
@@ -141,9 +135,10 @@ function placeAttachment(attachment, nodesByColumn, preferredSide) {
 
 /**
  * Puts the attachments of the placed nodes of `path` into free cells near their
- * owners. Owners take turns, so that each keeps the cells beside itself.
+ * owners, clear of the `branches` that have no row yet. Owners take turns, so
+ * that each keeps the cells beside itself.
  */
-export function placeAttachments(path, preferredSide) {
+export function placeAttachments(path, branches, preferredSide) {
   const queue = path
     .filter(node => node.attachments.length > 0)
     .map(owner => ({ owner, index: 0 }));
@@ -151,11 +146,18 @@ export function placeAttachments(path, preferredSide) {
     return;
   }
   const nodesByColumn = new Map(path.map(node => [node.lastColumn, node]));
+  const branchSides = new Set(branches.map(branch => branch.side));
+  const expectsBranch = (column, side) => {
+    const node = nodesByColumn.get(column);
+    return node?.isGateway
+      ? branchSides.has(side)
+      : side > 0 && node?.boundaries.length > 0;
+  };
   for (let position = 0; position < queue.length; position++) {
     const { owner, index } = queue[position];
     if (index < owner.attachments.length) {
       const attachment = owner.attachments[index];
-      placeAttachment(attachment, nodesByColumn, preferredSide);
+      placeAttachment(attachment, expectsBranch, preferredSide);
       queue.push({ owner, index: index + 1 }, { owner: attachment, index: 0 });
     }
   }

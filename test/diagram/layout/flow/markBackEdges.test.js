@@ -27,3 +27,14 @@ it('keeps the content of a container in order when a loop returns to the contain
   });
   expect(sortIds(result, 'next b a', 'x')).toBe('a b next');
 });
+
+it('orders a container that is entered at a child and again through a loop', async () => {
+  const inBox = { parentId: 'box' };
+  const result = await layOutGraph({
+    nodes: { box: 'container', split: inBox, open: inBox, join: inBox },
+    paths: ['first split join', 'split open', 'split join', 'box next box'],
+  });
+  expect(sortIds(result, 'next join split first', 'x')).toBe(
+    'first split join next',
+  );
+});
