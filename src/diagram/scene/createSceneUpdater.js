@@ -1,8 +1,12 @@
 import { computeLayout } from '../layout/computeLayout';
+import { runStepsAtOnce, runStepsInSlices } from '../layout/flow/runSteps';
+import { listObjects } from '../model/queries';
 import { buildLayoutGraph } from './buildLayoutGraph';
 import { buildScene } from './buildScene';
 import { isDeepEqual } from './isDeepEqual';
-import { measureModel } from './measureModel';
+import { measureModelInSteps } from './measureModel';
+
+const MAX_UNINTERRUPTED_OBJECT_COUNT = 500;
 
 /** Returns { updateScene, abortUpdate }, which compute the scenes of successive versions of a model. */
 export function createSceneUpdater() {
@@ -26,7 +30,14 @@ export function createSceneUpdater() {
     if (!isDeepEqual(languageOrder, currentLanguageOrder)) {
       currentLanguageOrder = languageOrder;
     }
-    const measurements = measureModel(model, currentLanguageOrder);
+    const steps = measureModelInSteps(model, currentLanguageOrder);
+    const measurements =
+      listObjects(model).length > MAX_UNINTERRUPTED_OBJECT_COUNT
+        ? await runStepsInSlices(steps, signal)
+        : runStepsAtOnce(steps);
+    if (signal.aborted) {
+      return null;
+    }
     const graph = buildLayoutGraph(measurements);
     const layout = isDeepEqual(graph, previous?.graph)
       ? previous.layout

@@ -1,3 +1,4 @@
+import { runStepsAtOnce, visitInBatches } from '../layout/flow/runSteps';
 import { listAncestors, listEdges, listObjects } from '../model/queries';
 import { getNotation } from '../notations/registry';
 import { listVisibleObjects } from './listVisibleObjects';
@@ -21,10 +22,7 @@ function createConnector(model, notation, { object, objectType }) {
 }
 
 /** An edge to a hidden object ends on the collapsed ancestor; one that lies wholly inside it is omitted. */
-function listVisibleEdges(model, objects, languageOrder) {
-  const edges = listEdges(model).map(edge =>
-    measureEdge(model, edge, languageOrder),
-  );
+function listVisibleEdges(model, objects, edges) {
   if (objects.length === listObjects(model).length) {
     return edges;
   }
@@ -43,12 +41,17 @@ function listVisibleEdges(model, objects, languageOrder) {
   });
 }
 
-/** Returns the visible objects and edges with their text wrapped and their shapes sized. */
-export function measureModel(model, languageOrder) {
+/** The steps of measureModel, for runStepsInSlices. */
+export function* measureModelInSteps(model, languageOrder) {
   const notation = getNotation(model.diagram.type);
-  const objects = listVisibleObjects(model).map(object =>
-    measureObject(model, object, languageOrder),
-  );
+  const objects = [];
+  const edges = [];
+  yield* visitInBatches(listVisibleObjects(model), (object, index) => {
+    objects[index] = measureObject(model, object, languageOrder);
+  });
+  yield* visitInBatches(listEdges(model), (edge, index) => {
+    edges[index] = measureEdge(model, edge, languageOrder);
+  });
   const connectors = notation.isTree
     ? objects
         .filter(({ object }) => object.parentId)
@@ -58,6 +61,11 @@ export function measureModel(model, languageOrder) {
     notation,
     direction: model.diagram.layoutDirection,
     objects,
-    edges: connectors.concat(listVisibleEdges(model, objects, languageOrder)),
+    edges: connectors.concat(listVisibleEdges(model, objects, edges)),
   };
+}
+
+/** Returns the visible objects and edges with their text wrapped and their shapes sized. */
+export function measureModel(model, languageOrder) {
+  return runStepsAtOnce(measureModelInSteps(model, languageOrder));
 }

@@ -55,6 +55,18 @@ it('resolves a superseded update to null', async () => {
   expect([...scene.itemsById.keys()]).toEqual(['C']);
 });
 
+it('stops measuring a large model when it is aborted', async () => {
+  const labels = Array.from({ length: 600 }, (_, index) => `Step ${index}`);
+  const { updateScene, abortUpdate } = createSceneUpdater();
+  computeLayout.mockClear();
+  const scenePromise = updateScene(createTestModel(createStepChain(labels)), [
+    'en',
+  ]);
+  abortUpdate();
+  expect(await scenePromise).toBeNull();
+  expect(computeLayout).not.toHaveBeenCalled();
+});
+
 it('signals a running layout to stop', async () => {
   const { updateScene, abortUpdate } = createSceneUpdater();
   const scenePromise = updateScene(MODEL, ['en']);

@@ -43,6 +43,42 @@ it('measures only the edited object again', () => {
   expect(after[1].content.text).toBe('Pack');
 });
 
+it('measures an edge label again in another language', () => {
+  const { objects, edges } = createStepChain(['A', 'B']);
+  const model = createTestModel({
+    objects,
+    edges: [{ ...edges[0], label: { en: 'Yes', de: 'Ja' } }],
+  });
+  measureModel(model, ['en', 'de']);
+  expect(measureModel(model, ['de', 'en']).edges[0].label.lines).toEqual([
+    'Ja',
+  ]);
+});
+
+it('restyles an unchanged edge when its source changes type', () => {
+  const model = createTestModel({
+    type: 'bpmnCollaboration',
+    objects: [
+      { id: 'a', objectType: 'bpmnGateway' },
+      { id: 'b', objectType: 'bpmnTask' },
+    ],
+    edges: [
+      {
+        edgeType: 'sequence',
+        sourceId: 'a',
+        targetId: 'b',
+        builtIn: { flowType: 'conditional' },
+      },
+    ],
+  });
+  measureModel(model, ['en']);
+  const draft = createDraft(model);
+  updateObject(draft, 'a', { objectType: 'bpmnTask' });
+  expect(measureModel(draft, ['en']).edges[0].style.sourceMarker).toBe(
+    'hollowDiamond',
+  );
+});
+
 it('derives the connectors of a tree from parentId', () => {
   const model = createTestModel({
     type: 'mindMap',

@@ -121,6 +121,16 @@ describe('refusals', () => {
     );
   });
 
+  test.each([
+    ['empty elements', '<b/>'],
+    ['empty elements with ">" in an attribute', '<b c="1 > 0" />'],
+    ['tags in comments', '<!-- <b> -->'],
+    ['tags in CDATA sections', '<![CDATA[<b>]]>'],
+    ['processing instructions', '<?b c?>'],
+  ])('does not count %s as nesting', (description, markup) => {
+    expect(parseText(`<a>${markup.repeat(200)}</a>`).name).toBe('a');
+  });
+
   test('refuses a file over the size limit', () => {
     expect(() => parseXml(new Uint8Array(MAX_FILE_BYTES + 1))).toThrow(
       matchImportError('tooLarge', { limit: 25 }),
