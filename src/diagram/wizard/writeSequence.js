@@ -63,13 +63,26 @@ function writeEvent(writer, step, tails) {
   return [enterStep(writer, { ...step, label }, [{ ...tail, label: '' }])];
 }
 
+/** Ends each path in an event, and returns those that stop at a connector instead. */
+function closeWithEvents(writer, tails) {
+  const { draft, wizard } = writer;
+  return tails
+    .map(tail => alignTail(writer, tail, 'event'))
+    .filter(
+      ({ sourceId }) =>
+        draft.objects[sourceId].objectType !== wizard.end.objectType,
+    );
+}
+
 function writeEnd(writer, step, tails) {
-  const isImplied = !step.label && !writer.targetIds.has(step.id);
-  if (writer.wizard.isAlternating && isImplied) {
-    tails.forEach(tail => alignTail(writer, tail, 'event'));
-  } else {
+  const isImplied =
+    writer.wizard.isAlternating &&
+    !step.label &&
+    !writer.targetIds.has(step.id);
+  const openTails = isImplied ? closeWithEvents(writer, tails) : tails;
+  if (openTails.length > 0) {
     const label = step.label || writer.words.end;
-    writeEvent(writer, { ...step, label }, tails);
+    writeEvent(writer, { ...step, label }, openTails);
   }
   return [];
 }

@@ -6,6 +6,7 @@ import { readLines } from './readLines';
 const MAX_TEXT_LENGTH = 100000;
 const MAX_DEPTH = 12;
 const HEADING_LEVEL_COUNT = 6;
+const LATER_NUMBER_PATTERN = /^\(?([2-9]|[1-9]\d+)\D*$/;
 
 function assertWithinLimit(value, limit, messageKey, line) {
   if (value > limit) {
@@ -26,6 +27,7 @@ function parseLine({ lineNumber, indent, content }, ordinals) {
       ? marker.headingLevel - HEADING_LEVEL_COUNT - 1
       : indent,
     style: marker?.style ?? null,
+    canStartList: marker !== null && !LATER_NUMBER_PATTERN.test(marker.text),
     markerEnd: indent + (marker?.text.length ?? 0),
     item: { label: extractLabel(content, marker), children: [] },
   };
@@ -45,7 +47,7 @@ function getDepth(openLines, line) {
   // Word drops the indentation, so that only a new marker style shows a deeper level.
   return openLines.filter(
     ({ indent }) =>
-      indent < line.indent || (indent === line.indent && line.style),
+      indent < line.indent || (indent === line.indent && line.canStartList),
   ).length;
 }
 

@@ -134,6 +134,19 @@ describe('in an EPC', () => {
     ]);
   });
 
+  test('ends in an event after a join of events', () => {
+    const branches = ['Paid', 'Packed'].map(label =>
+      createBranch('', [buildStep(label, { kind: 'event' })]),
+    );
+    const flows = captureFlows('epc', [
+      createStep({ kind: 'parallel', branches }),
+    ]);
+    expect(flows.slice(-2)).toEqual([
+      'epcConnector > Continue',
+      'Continue > End',
+    ]);
+  });
+
   test('makes a question after an event a function', () => {
     const steps = [buildDecision('Urgent?', { Yes: [], No: [] })];
     const model = applySteps(createTestModel({ type: 'epc' }), steps);

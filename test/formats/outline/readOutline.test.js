@@ -104,6 +104,14 @@ test('keeps a quantity that happens to continue the numbering', () => {
   ]);
 });
 
+test('continues a numbered list after a remark', () => {
+  expect(readLabels('1. Ask\nSee annex\n2. Wait')).toEqual([
+    'Ask',
+    'See annex',
+    'Wait',
+  ]);
+});
+
 test('reads an excerpt of section numbers', () => {
   expect(readLabels('1.2.3 Pack\n1.2.4 Ship')).toEqual(['Pack', 'Ship']);
 });

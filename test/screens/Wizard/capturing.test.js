@@ -115,6 +115,17 @@ test('Who offers existing lanes and sticks until changed', async () => {
   expect(queryButton('Bill, Task, Finance')).toBeOnTheScreen();
 });
 
+test('a low window lists the lanes after a tap on Who', async () => {
+  await openWizard(
+    { objects: [{ id: 'lane', objectType: 'flowLane', label: 'Sales' }] },
+    { windowSize: { width: 375, height: 667 } },
+  );
+  expect(queryButton('Sales')).toBeNull();
+  await pressControl('Add who does this step');
+  await pressControl('Sales');
+  expect(queryButton('Who: Sales')).toBeOnTheScreen();
+});
+
 test('a choreography takes a sender and a receiver', async () => {
   const { readObject } = await openWizard({ type: 'bpmnChoreography' });
   await pressControl('From: Participant A');

@@ -71,10 +71,11 @@ export function EntryBar({ wizard }) {
     Boolean(values.nameField || values.editedId || values.isPickingTarget),
   );
   const isSideBySide = isLandscape && isWide && !isTablet;
+  const isLow = height < MIN_TWO_ROW_HEIGHT;
   const whoChips = (point.hasLanes || Boolean(mapping.participantKeys)) && (
-    <WhoChips wizard={wizard} values={values} />
+    <WhoChips wizard={wizard} values={values} isCollapsed={isLow} />
   );
-  const hasWhoRow = whoChips && height >= MIN_TWO_ROW_HEIGHT;
+  const hasWhoRow = whoChips && !isLow;
   return (
     <View
       style={isSideBySide ? styles.sideBySide : styles.stacked}

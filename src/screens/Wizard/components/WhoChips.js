@@ -32,8 +32,11 @@ function ParticipantChips({ actions, values, disabled }) {
   );
 }
 
-/** Chooses the lane of the next steps or, where tasks have participants, their sender and receiver. */
-export function WhoChips({ wizard, values }) {
+/**
+ * Chooses the lane of the next steps or, where tasks have participants, their sender and receiver.
+ * `isCollapsed` lists the lanes only after a tap.
+ */
+export function WhoChips({ wizard, values, isCollapsed }) {
   const { t } = useTranslation();
   const { mapping, diagramNames, actions } = wizard;
   const { nameField, who } = values;
@@ -43,6 +46,9 @@ export function WhoChips({ wizard, values }) {
       <ParticipantChips actions={actions} values={values} disabled={disabled} />
     );
   }
+  const names =
+    isCollapsed && !nameField ? [] : listNames(diagramNames, values);
+  const shownName = isCollapsed && who;
 
   function chooseName(name) {
     if (nameField) {
@@ -63,13 +69,18 @@ export function WhoChips({ wizard, values }) {
       ) : (
         <Chip
           icon="person-add-alt"
-          aria-label={t('wizard.who.new')}
-          label={t('editor.labelBar.who')}
+          aria-label={
+            shownName
+              ? t('editor.labelBar.whoNamed', { name: shownName })
+              : t('wizard.who.new')
+          }
+          label={shownName || t('editor.labelBar.who')}
+          style={styles.opener}
           disabled={disabled}
           onPress={() => actions.openNameField('who')}
         />
       )}
-      {listNames(diagramNames, values).map(name => (
+      {names.map(name => (
         <Chip
           key={name}
           label={name}
@@ -83,4 +94,7 @@ export function WhoChips({ wizard, values }) {
   );
 }
 
-const styles = StyleSheet.create({ name: { maxWidth: 180 } });
+const styles = StyleSheet.create({
+  name: { maxWidth: 180 },
+  opener: { maxWidth: 132 },
+});
