@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { NotSavedBanner } from '../../components/common/NotSavedBanner';
 import { selectSaveStatus } from '../editor/editorSelectors';
@@ -7,5 +8,10 @@ import { retrySave } from '../editor/editorThunks';
 export function UnsavedEditsBanner() {
   const dispatch = useDispatch();
   const hasFailed = useSelector(state => selectSaveStatus(state) === 'failed');
-  return hasFailed && <NotSavedBanner onRetry={() => dispatch(retrySave())} />;
+  // A banner on a covered screen would repeat the screen reader's announcement.
+  const isFocused = useIsFocused();
+  return (
+    hasFailed &&
+    isFocused && <NotSavedBanner onRetry={() => dispatch(retrySave())} />
+  );
 }
