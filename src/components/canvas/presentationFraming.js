@@ -10,6 +10,8 @@ import { listItemsInArea } from '../../diagram/scene/spatialIndex';
 // The scene area that a walk-through shows: the current object and its neighbors.
 const SPOTLIGHT_SIZE = { width: 520, height: 320 };
 const MIN_MAGNIFICATION = 1.5;
+// Below this scale a room cannot read along while a label is typed.
+const MIN_READING_SCALE = 0.75;
 
 /** Centers `item` at a scale that grows with the canvas, and is the same for every step. */
 export function spotlightItem({ size, clearArea }, camera, item) {
@@ -63,4 +65,26 @@ export function toggleZoom(view, camera, elementId, point) {
     ? camera.scale >= zoomedCamera.scale
     : isSameCamera(camera, zoomedCamera);
   return isZoomed ? fitScene(view) : zoomedCamera;
+}
+
+/**
+ * Returns the camera for a change while an element has the focus, or null to follow it as the
+ * editor does. A fitted diagram stays whole while it can be read; then a new object comes closer.
+ */
+export function followLiveEdit(previousView, view, camera, wasFitted) {
+  const { scene, size, focusId } = view;
+  const fitCamera = fitScene(view);
+  const isRotated = size.width !== previousView.size.width;
+  const isEdited = scene !== previousView.scene;
+  if (
+    wasFitted &&
+    (isRotated || (isEdited && fitCamera.scale >= MIN_READING_SCALE))
+  ) {
+    return fitCamera;
+  }
+  const item = scene.itemsById.get(focusId);
+  const isAdded = item && !previousView.scene.itemsById.has(focusId);
+  return isAdded && camera.scale < MIN_READING_SCALE
+    ? spotlightItem(view, camera, item)
+    : null;
 }

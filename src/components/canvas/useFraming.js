@@ -9,12 +9,21 @@ import {
   followView,
   isFocusVisible,
 } from '../../diagram/scene/framing';
+import { followLiveEdit } from './presentationFraming';
 
 /** The first object, or another layout direction, leaves no position worth keeping. */
 function isNewArrangement(previousScene, scene) {
   return (
     previousScene.items.length === 0 ||
     previousScene.direction !== scene.direction
+  );
+}
+
+/** A sidebar or a banner has come or gone. Unlike a rotation, a banner keeps the width. */
+function isPanelToggled(previousView, { size, hasSidebar }) {
+  return (
+    previousView.hasSidebar !== hasSidebar ||
+    (previousView.size !== size && previousView.size.width === size.width)
   );
 }
 
@@ -37,13 +46,14 @@ export function useFraming(
     const camera = getDestination();
     const previousCamera = addOrigin(camera, previous.origin);
     const isModeChanged = previous.view.isPresenting !== view.isPresenting;
-    const isSidebarChanged = previous.view.hasSidebar !== view.hasSidebar;
     const wasFitted =
       isSameCamera(previousCamera, fitScene(previous.view)) ||
       (isFitInterruptedRef.current &&
         isSameCamera(previousCamera, previous.camera));
     const staysFitted =
-      (view.isPresenting || isSidebarChanged || isFitPendingRef.current) &&
+      (view.isPresenting ||
+        isPanelToggled(previous.view, view) ||
+        isFitPendingRef.current) &&
       !view.focusId &&
       wasFitted;
     isFitInterruptedRef.current = view.isPresenting && wasFitted;
@@ -56,11 +66,12 @@ export function useFraming(
     ) {
       return fitScene(view);
     }
-    return followView(
-      previous.view,
-      view,
-      addOrigin(camera, origin),
-      isFocusVisible(previous.view, previousCamera),
+    const sceneCamera = addOrigin(camera, origin);
+    const wasFocusVisible = isFocusVisible(previous.view, previousCamera);
+    return (
+      (view.isPresenting &&
+        followLiveEdit(previous.view, view, sceneCamera, wasFitted)) ||
+      followView(previous.view, view, sceneCamera, wasFocusVisible)
     );
   };
 

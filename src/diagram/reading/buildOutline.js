@@ -26,7 +26,8 @@ function findOpenBlock(block) {
  * - 'object', with `nextEdgeId` if a 'next' row leaves it
  * - 'next': the edge to the object of the following row
  * - 'branch': an edge that opens a branch, with its `branchNumber`
- * - 'join' or 'loop': an edge to an object that is listed later, or earlier
+ * - 'join' or 'loop': an edge to an object that is listed later, or earlier; with `hasBranchRow`
+ *   if the previous row shows the same edge
  * - 'relation': any other edge, with `isIncoming` if it is listed at its target
  */
 export function buildOutline(model) {
@@ -59,9 +60,9 @@ export function buildOutline(model) {
    * An object follows its last entry, in the innermost block that holds all of its entries.
    * Returns true if that makes the target of `edge` the next row.
    */
-  function followExit(edge) {
+  function followExit(edge, rowFields) {
     if (graph.loopEdgeIds.has(edge.id)) {
-      addRow('loop', edge);
+      addRow('loop', edge, rowFields);
       return false;
     }
     const { targetId } = edge;
@@ -71,7 +72,7 @@ export function buildOutline(model) {
     const targetBlock = isLast ? findOpenBlock(firstBlock) : null;
     targetBlock?.objects.push(model.objects[targetId]);
     if (targetBlock !== block) {
-      addRow('join', edge);
+      addRow('join', edge, rowFields);
     }
     return targetBlock === block;
   }
@@ -82,7 +83,7 @@ export function buildOutline(model) {
       if (exits.length > 1 || isBranch(model, edge)) {
         openBlock();
         addRow('branch', edge, { branchNumber: index + 1 });
-        followExit(edge);
+        followExit(edge, { hasBranchRow: true });
       } else if (followExit(edge)) {
         addRow('next', edge);
         row.nextEdgeId = edge.id;

@@ -6,7 +6,11 @@ import { Text } from '../../components/common/Text';
 import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { listObjects } from '../../diagram/model/queries';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { OutlineList } from './OutlineList';
+
+// In a narrower window, or with larger text, a worded button would cut off the title.
+const MIN_WIDTH_FOR_PILL = 360;
 
 /** The outline with its heading: beside the canvas when `isSidebar`, and otherwise instead of it. `trailing` follows the title. */
 export function OutlinePanel({
@@ -19,6 +23,7 @@ export function OutlinePanel({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width, fontScale } = useWindowClass();
   const count = listObjects(editor.model).length;
   // On a phone the keyboard leaves no room for the heading.
   const hasHeading = isSidebar || !editor.labelMode;
@@ -45,7 +50,7 @@ export function OutlinePanel({
             </Text>
           </View>
           {trailing}
-          {isSidebar ? (
+          {isSidebar || width / fontScale < MIN_WIDTH_FOR_PILL ? (
             <IconButton
               icon="close"
               label={t('outline.close')}

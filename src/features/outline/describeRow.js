@@ -80,7 +80,10 @@ function describeEdge(context, row, edge, label) {
   const title = getEdgeTitle(context, row, edge);
   const endLabels = getEdgeType(model, edge).getEndLabels(edge);
   const detail = joinParts(
-    [label, endLabels.some(Boolean) && endLabels.join(' → ').trim()],
+    [
+      !row.hasBranchRow && label,
+      endLabels.some(Boolean) && endLabels.join(' → ').trim(),
+    ],
     ' · ',
   );
   return { title, detail, spokenParts: [name, title, detail] };

@@ -31,7 +31,6 @@ export function WalkCaption({ caption, style }) {
         variant="largeTitle"
         color="headerForeground"
         isItalic={isTitleFallback}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         style={sizes.title}
       >
         {title}

@@ -131,13 +131,22 @@ describe('a live edit', () => {
     expect(listCanvasLabels()).toEqual(['Receive', 'Inspect', 'Refund']);
   });
 
-  it('is followed by a fit once nothing is selected', async () => {
+  it('keeps a small diagram whole while it grows', async () => {
     await openPresentation(THREE_STEPS);
     await tapElement('Refund');
     await pressControl('Add next');
-    await enterLines('Notify', 'Archive', '');
-    await tapBackground();
+    await enterLines('Notify', 'Archive');
     expect(['Receive', 'Archive'].map(isElementVisible)).toEqual([true, true]);
+  });
+
+  it('zooms into a large diagram until nothing is selected', async () => {
+    await openPresentation(createStepChain([...'ABCDEFGHIJKLMNOP']));
+    await tapElement('P');
+    await pressControl('Add next');
+    await enterLines('Archive', '');
+    expect(getZoomPercent()).toBe(100);
+    await tapBackground();
+    expect(['A', 'Archive'].map(isElementVisible)).toEqual([true, true]);
   });
 });
 

@@ -4,6 +4,7 @@ import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { SHADOWS } from '../../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
@@ -24,10 +25,19 @@ export function TargetPrompt({ type, name, onCancel }) {
     <View style={styles.bar}>
       <Icon name="touch-app" color="accentBright" />
       <View style={styles.texts}>
-        <Text variant="labelBold" color="headerForeground">
+        <Text
+          variant="labelBold"
+          color="headerForeground"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        >
           {prompt}
         </Text>
-        <Text variant="caption" color="headerMuted" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="headerMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        >
           {type === 'connect'
             ? t('editor.target.from', { name })
             : t('editor.target.for', { name })}
