@@ -6,7 +6,7 @@ import { openDatabase } from '../src/database/openDatabase';
 import { navigationRef } from '../src/navigation/AppNavigator';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { openPersistentConnection } from './browser/persistentSql';
-import { suppressCanvasClicks } from './browser/suppressCanvasClicks';
+import { suppressBrowserGestures } from './browser/suppressBrowserGestures';
 
 // The native projects link these files; a browser has to load them.
 const FONT_FILES = {
@@ -39,5 +39,5 @@ function Preview() {
   return areFontsLoaded && <App services={services} />;
 }
 
-suppressCanvasClicks();
+suppressBrowserGestures();
 registerRootComponent(Preview);
