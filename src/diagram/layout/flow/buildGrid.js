@@ -189,6 +189,7 @@ export function buildGrid(flowGraph) {
     rowIndices: yAxis.cellIndices,
     cells: new Map(),
     sides: new Map(),
+    hasContainers: containers.length > 0,
     pinCount: 0,
   };
   [...bands, ...containers, ...overlays].forEach(node => addFrame(grid, node));

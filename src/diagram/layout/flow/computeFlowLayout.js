@@ -12,7 +12,8 @@ import { placeLabels } from './placeLabels';
 import { routeEdges } from './routeEdges';
 import { runStepsAtOnce, runStepsInSlices } from './runSteps';
 
-const MAX_UNINTERRUPTED_NODE_COUNT = 500;
+/** Networks take several times as long per node as processes do. */
+const MAX_UNINTERRUPTED_NODE_COUNTS = { flow: 200, tree: 200, layered: 60 };
 
 function* layOutFlow(graph) {
   const flowGraph = yield* buildFlowGraph(graph);
@@ -41,7 +42,7 @@ function* layOutFlow(graph) {
  */
 export async function computeFlowLayout(graph, { signal } = {}) {
   const steps = graph.kind === 'tree' ? layOutForest(graph) : layOutFlow(graph);
-  return graph.nodes.length > MAX_UNINTERRUPTED_NODE_COUNT
+  return graph.nodes.length > MAX_UNINTERRUPTED_NODE_COUNTS[graph.kind]
     ? runStepsInSlices(steps, signal)
     : runStepsAtOnce(steps);
 }

@@ -79,8 +79,9 @@ function getPortCost({ grid, source, target }, indices) {
 }
 
 /** Returns the grid index, toward `end`, up to which other edges of the port have paid for crossings. */
-function skipSharedPart({ port, sign, position }, end) {
-  if (!port?.span) {
+function skipSharedPart(grid, { port, sign, position }, end) {
+  // Those edges may have entered a container that this one must not.
+  if (!port?.span || grid.hasContainers) {
     return position;
   }
   return sign > 0
@@ -103,10 +104,10 @@ export function computeRouteCost(search, indices) {
   let { isHorizontal } = source;
   for (let index = 0; index < segmentCount && cost < search.cost; index++) {
     const from =
-      index === 0 ? skipSharedPart(source, indices[2]) : indices[index];
+      index === 0 ? skipSharedPart(grid, source, indices[2]) : indices[index];
     const to =
       index === segmentCount - 1
-        ? skipSharedPart(target, from)
+        ? skipSharedPart(grid, target, from)
         : indices[index + 2];
     const min = from < to ? from : to;
     const max = from < to ? to : from;
