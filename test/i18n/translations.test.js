@@ -1,10 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {
-  i18n,
-  INTERFACE_LANGUAGES,
-  resolveInterfaceLanguage,
-} from '../../src/i18n';
+import { ICON_CATEGORIES } from '../../src/diagram/icons/iconLibrary';
+import { i18n, INTERFACE_LANGUAGES } from '../../src/i18n';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
 const PLURAL_SUFFIX_PATTERN = /_(one|many|other)$/;
@@ -65,6 +62,16 @@ test('has no unused key', () => {
   );
 });
 
+// French and Portuguese use the singular form for zero too, so no form may hard-code "1".
+test('has the count placeholder in every plural form', () => {
+  const textsWithoutCount = [...englishTexts].filter(
+    ([key, text]) =>
+      PLURAL_SUFFIX_PATTERN.test(key) && !text.includes('{{count'),
+  );
+
+  expect(textsWithoutCount).toEqual([]);
+});
+
 describe.each(INTERFACE_LANGUAGES)('%s', language => {
   const texts = getTexts(language);
 
@@ -84,8 +91,16 @@ describe.each(INTERFACE_LANGUAGES)('%s', language => {
 
     expect(mismatches).toEqual([]);
   });
-});
 
-test('falls back to English when no device language has a translation', () => {
-  expect(resolveInterfaceLanguage(null, ['ja-JP'])).toBe('en');
+  test('has no empty text', () => {
+    expect([...texts].filter(([, text]) => text.trim() === '')).toEqual([]);
+  });
+
+  test('has a name and a synonym for every icon', () => {
+    const incompleteIconIds = ICON_CATEGORIES.flatMap(
+      ({ iconIds }) => iconIds,
+    ).filter(iconId => !texts.get(`icons.names.${iconId}`)?.includes(', '));
+
+    expect(incompleteIconIds).toEqual([]);
+  });
 });

@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+import { i18n } from '../../../src/i18n';
+import { createTestBundle } from '../../helpers/bundles';
+import { createTestServices } from '../../helpers/createTestServices';
+import { pressControl, renderApp, startApp } from '../../helpers/renderApp';
+
+async function switchToGerman() {
+  await pressControl('Settings');
+  await pressControl('Interface');
+  await pressControl('Deutsch');
+}
+
+test('starts in the device language', async () => {
+  const { services } = await createTestServices();
+  services.locale.setLanguageTags(['fr-CA']);
+
+  await startApp(services);
+
+  expect(await screen.findByText('Aucun projet')).toBeOnTheScreen();
+});
+
+test('applies the language chosen in Settings immediately', async () => {
+  await renderApp();
+
+  await switchToGerman();
+
+  expect(await screen.findByText('Erscheinungsbild')).toBeOnTheScreen();
+});
+
+test('keeps the language chosen in Settings after a restart', async () => {
+  const { services } = await renderApp();
+  await switchToGerman();
+  screen.unmount();
+  // The instance outlives the unmount, whereas a new process starts in English.
+  await i18n.changeLanguage('en');
+
+  await startApp(services);
+
+  expect(await screen.findByText('Noch keine Projekte')).toBeOnTheScreen();
+});
+
+test('formats dates in the interface language, not the device language', async () => {
+  await renderApp({
+    bundles: [createTestBundle({ updatedAt: '2020-10-15T12:00:00.000Z' })],
+  });
+
+  await switchToGerman();
+  await pressControl('Zurück');
+
+  expect(await screen.findByText(/15\. Okt\. 2020/)).toBeOnTheScreen();
+});
