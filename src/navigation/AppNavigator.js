@@ -9,21 +9,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { OverlayProvider } from '../components/modals/OverlayProvider';
 import { useTheme } from '../context/ThemeContext';
 import { AppListeners } from './AppListeners';
-import { CONTENT_ROUTES } from './contentRoutes';
-import { EDITOR_ROUTES } from './editorRoutes';
-import { EXPORT_ROUTES } from './exportRoutes';
-import { INSPECTOR_ROUTES } from './inspectorRoutes';
-import { LIBRARY_ROUTES } from './libraryRoutes';
-import { WIZARD_ROUTES } from './wizardRoutes';
+import { ROUTES } from './routes';
 
-const ROUTES = [
-  ...LIBRARY_ROUTES,
-  ...EDITOR_ROUTES,
-  ...INSPECTOR_ROUTES,
-  ...CONTENT_ROUTES,
-  ...WIZARD_ROUTES,
-  ...EXPORT_ROUTES,
-];
 const Stack = createStackNavigator();
 
 export const navigationRef = createNavigationContainerRef();
