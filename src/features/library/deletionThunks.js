@@ -1,10 +1,12 @@
 import {
   deleteRow,
   listTimestampChanges,
+  replaceRow,
   updateRow,
 } from '../../database/changes';
 import { getTimestamp } from '../../diagram/model/entities';
 import { listObjects } from '../../diagram/model/queries';
+import { getDraftSettingName } from '../storage/getDraftSettingName';
 import { commitDerivedChanges, runWithReader } from '../storage/storageThunks';
 import { deleteThumbnailFile } from '../thumbnails/thumbnailFiles';
 import {
@@ -95,13 +97,26 @@ export const restoreItem = item =>
     return [...listDeletedAtChanges(items, null), ...linkChanges];
   });
 
+/** No foreign key removes the wizard draft of a purged diagram, since it is a setting. */
+function listPurgeChanges({ library, settings }, items) {
+  const ids = new Set(items.map(({ id }) => id));
+  const draftNames = Object.values(library.diagrams)
+    .filter(({ id, projectId }) => ids.has(id) || ids.has(projectId))
+    .map(({ id }) => getDraftSettingName(id))
+    .filter(name => settings[name]);
+  return [
+    ...items.map(({ table, id }) => deleteRow(table, id)),
+    ...draftNames.map(id => replaceRow('settings', { id, value: null })),
+  ];
+}
+
 const purgeItems =
   listItems =>
   async (dispatch, getState, { fileSystem }) => {
     const { library } = getState();
     await dispatch(
       commitDerivedChanges(state =>
-        listItems(state.library).map(({ table, id }) => deleteRow(table, id)),
+        listPurgeChanges(state, listItems(state.library)),
       ),
     );
     const remainingDiagrams = getState().library.diagrams;
