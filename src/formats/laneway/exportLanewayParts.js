@@ -1,6 +1,12 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { listObjects } from '../../diagram/model/queries';
-import { MAX_FILE_BYTES, MAX_OBJECT_COUNT } from '../limits';
+import {
+  assertFileSize,
+  assertObjectCount,
+  MAX_FILE_BYTES,
+  MAX_OBJECT_COUNT,
+} from '../limits';
+import { assertForest } from './assertReferences';
 import { exportLaneway } from './exportLaneway';
 
 function splitInHalf(items) {
@@ -17,13 +23,20 @@ function splitBundles(bundles) {
 /**
  * Returns the bytes of one Laneway file or, when the import limits would refuse that file, of
  * several that they accept. It splits between projects, and a project only if that is too large alone.
+ * Throws ImportError for one diagram that exceeds a limit, since its file could not be restored.
  */
 export function exportLanewayParts({ folders, bundles }) {
   const models = bundles.flatMap(bundle => bundle.models);
   const isIndivisible = bundles.length <= 1 && models.length <= 1;
-  if (isIndivisible || models.flatMap(listObjects).length <= MAX_OBJECT_COUNT) {
+  const objectCount = models.flatMap(listObjects).length;
+  if (isIndivisible || objectCount <= MAX_OBJECT_COUNT) {
+    assertObjectCount(objectCount);
+    models.forEach(({ diagram, objects }) =>
+      assertForest(new Map(Object.entries(objects)), diagram.id),
+    );
     const bytes = utf8fromString(exportLaneway({ folders, bundles }));
     if (isIndivisible || bytes.length <= MAX_FILE_BYTES) {
+      assertFileSize(bytes.length);
       return [bytes];
     }
   }

@@ -179,6 +179,27 @@ test('leaves out a link to a diagram that is not in the file', () => {
   expect(listObjects(bundles[0].models[0])[0].linkedDiagramId).toBeNull();
 });
 
+test.each([
+  ['20,001 objects', 20001, () => null, 'objectCount exceeds'],
+  [
+    '1,001 levels',
+    1001,
+    index => (index ? `topic${index - 1}` : null),
+    'depth',
+  ],
+])('refuses to export one diagram of %s', (_, length, getParentId, message) => {
+  const objects = Array.from({ length }, (__, index) => ({
+    id: `topic${index}`,
+    objectType: 'mindNode',
+    parentId: getParentId(index),
+  }));
+  const bundles = [
+    createTestBundle({ diagrams: [{ type: 'mindMap', objects }] }),
+  ];
+
+  expect(() => exportLanewayParts({ bundles })).toThrow(message);
+});
+
 test('splits a backup beyond the object limit into files that import', () => {
   const objects = Array.from({ length: 10001 }, (_, index) => ({
     id: `step${index}`,
