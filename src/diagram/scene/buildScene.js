@@ -40,6 +40,7 @@ function buildEdgeItem(
   measurement,
   { points, label, sourceLabel, targetLabel },
 ) {
+  const hasLabels = label || sourceLabel || targetLabel;
   return {
     id: measurement.id,
     kind: measurement.kind,
@@ -48,7 +49,9 @@ function buildEdgeItem(
     labelFrame: label,
     sourceLabelFrame: sourceLabel,
     targetLabelFrame: targetLabel,
-    bounds: getBoundingBox(points.concat(label, sourceLabel, targetLabel)),
+    bounds: getBoundingBox(
+      hasLabels ? points.concat(label, sourceLabel, targetLabel) : points,
+    ),
     measurement,
   };
 }

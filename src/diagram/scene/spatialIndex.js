@@ -1,5 +1,8 @@
 import Flatbush from 'flatbush';
 
+// Building the index costs about twenty scans, and an edit replaces a scene after two or three.
+const MAX_SCANNED_ITEM_COUNT = 2000;
+
 const indexCache = new WeakMap();
 
 /** Returns null for an empty scene, which Flatbush cannot index. */
@@ -21,6 +24,15 @@ function getIndex({ items }) {
 
 /** Returns the items whose bounds touch the rectangle, in paint order. */
 export function listItemsInArea(scene, { x, y, width, height }) {
+  if (scene.items.length <= MAX_SCANNED_ITEM_COUNT) {
+    return scene.items.filter(
+      ({ bounds }) =>
+        bounds.x <= x + width &&
+        bounds.x + bounds.width >= x &&
+        bounds.y <= y + height &&
+        bounds.y + bounds.height >= y,
+    );
+  }
   const indexes = getIndex(scene)?.search(x, y, x + width, y + height) ?? [];
   return Array.from(
     new Uint32Array(indexes).sort(),

@@ -1,7 +1,10 @@
-const createTypeTest =
-  (...objectTypes) =>
-  object =>
-    objectTypes.includes(object.objectType);
+// Warnings run these tests for every element. On Hermes, reading a property is faster than calling `includes`.
+function createTypeTest(...objectTypes) {
+  const matches = Object.fromEntries(
+    objectTypes.map(objectType => [objectType, true]),
+  );
+  return object => matches[object.objectType] === true;
+}
 
 export const isPool = createTypeTest('bpmnPool');
 export const isLane = createTypeTest('bpmnLane');
