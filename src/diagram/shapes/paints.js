@@ -52,28 +52,40 @@ export function getSwatchColor(swatchName) {
   return SWATCHES[swatchName].light[0];
 }
 
-function measureColorDistance(a, b) {
-  const readChannel = (hex, offset) =>
-    parseInt(hex.slice(offset, offset + 2), 16);
-  return Math.hypot(
-    ...[1, 3, 5].map(offset => readChannel(a, offset) - readChannel(b, offset)),
-  );
-}
+// Each swatch with the hue, in degrees, at which it ends.
+const HUE_LIMITS = [
+  ['red', 15],
+  ['orange', 40],
+  ['gold', 68],
+  ['green', 160],
+  ['teal', 195],
+  ['blue', 245],
+  ['violet', 330],
+  ['red', 360],
+];
+// A color whose channels differ by less is a grey.
+const MIN_CHROMA = 10;
 
 const swatchNamesByColor = new Map(
   SWATCH_NAMES.map(name => [getSwatchColor(name), name]),
 );
 
-/** Returns the swatch nearest to `color`, which is '#RRGGBB'. */
-export function getSwatchName(color) {
-  const getDistance = name =>
-    Math.min(
-      ...SWATCHES[name].light.map(hex => measureColorDistance(hex, color)),
-    );
-  return (
-    swatchNamesByColor.get(color) ??
-    SWATCH_NAMES.reduce((nearest, name) =>
-      getDistance(name) < getDistance(nearest) ? name : nearest,
-    )
+function findSwatchByHue(color) {
+  const [red, green, blue] = [1, 3, 5].map(offset =>
+    parseInt(color.slice(offset, offset + 2), 16),
   );
+  if (Math.max(red, green, blue) - Math.min(red, green, blue) < MIN_CHROMA) {
+    return 'white';
+  }
+  const angle = Math.atan2(
+    Math.sqrt(3) * (green - blue),
+    2 * red - green - blue,
+  );
+  const hue = ((angle * 180) / Math.PI + 360) % 360;
+  return HUE_LIMITS.find(([, limit]) => hue < limit)[0];
+}
+
+/** Returns the swatch that stands for `color`, which is '#RRGGBB' and may come from another tool. */
+export function getSwatchName(color) {
+  return swatchNamesByColor.get(color) ?? findSwatchByHue(color);
 }

@@ -4,13 +4,12 @@ import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useOverlays } from '../../context/OverlayContext';
 import { updateSettings } from '../settings/settingsThunks';
+import { getDraftSettingName } from '../storage/getDraftSettingName';
 
 const SAVE_INTERVAL_MS = 300;
 
-const getSettingName = diagramId => `wizardDraft:${diagramId}`;
-
 export const selectDraft = (state, diagramId) =>
-  state.settings[getSettingName(diagramId)] ?? null;
+  state.settings[getDraftSettingName(diagramId)] ?? null;
 
 /** Stores the values of `form` while `hasContent(values)`, so that they outlive the process. Returns `clearDraft`. */
 export function useDraft(diagramId, form, hasContent) {
@@ -27,7 +26,9 @@ export function useDraft(diagramId, form, hasContent) {
     const values = form.getValues();
     const draft = !isCleared.current && hasContent(values) ? values : null;
     try {
-      await dispatch(updateSettings({ [getSettingName(diagramId)]: draft }));
+      await dispatch(
+        updateSettings({ [getDraftSettingName(diagramId)]: draft }),
+      );
       hasFailed.current = false;
     } catch {
       if (draft && !hasFailed.current) {
