@@ -1,3 +1,4 @@
+import { groupItems } from '../../diagram/collections';
 import { listEdges, listObjects } from '../../diagram/model/queries';
 
 /**
@@ -32,4 +33,18 @@ export function listProjectTexts({ models, attributeDefinitions }) {
     ]),
     ...listTexts(null, 'attributeDefinitions', attributeDefinitions, ['name']),
   ];
+}
+
+/**
+ * Like listProjectTexts, but lists texts that are equal in every language once, such as each "Yes".
+ * An entry is the first of them, with all of them in `occurrences`.
+ */
+export function listDistinctTexts(bundle) {
+  const groups = groupItems(listProjectTexts(bundle), ({ field, text }) =>
+    JSON.stringify([field === 'description', Object.entries(text).sort()]),
+  );
+  return [...groups.values()].map(occurrences => ({
+    ...occurrences[0],
+    occurrences,
+  }));
 }

@@ -19,7 +19,10 @@ import {
   removeLanguage,
   setDefaultLanguage,
 } from '../../features/languages/languagesThunks';
-import { listProjectTexts } from '../../features/languages/listProjectTexts';
+import {
+  listDistinctTexts,
+  listProjectTexts,
+} from '../../features/languages/listProjectTexts';
 import { selectProject } from '../../features/library/librarySelectors';
 import { loadBundle } from '../../features/storage/storageThunks';
 import { useBundle } from '../../features/storage/useBundle';
@@ -60,7 +63,7 @@ export function LanguagesScreen({ navigation, route }) {
   const project = useSelector(state => selectProject(state, projectId));
   const { bundle, error, reloadBundle } = useBundle(projectId);
   const projectTexts = useMemo(
-    () => bundle && listProjectTexts(bundle),
+    () => bundle && listDistinctTexts(bundle),
     [bundle],
   );
   const [runThunk] = useAsyncAction(dispatch);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { createAttributeBundle } from '../../helpers/attributeBundle';
+import { createTestBundle } from '../../helpers/bundles';
 import { failWrites } from '../../helpers/failWrites';
 import { focusInput, pickDate } from '../../helpers/inspector';
 import {
@@ -17,8 +18,8 @@ const BUNDLE = createAttributeBundle({
 
 let context;
 
-async function openFillIn(definitionName) {
-  context = await renderApp({ bundles: [BUNDLE] });
+async function openFillIn(definitionName, bundle = BUNDLE) {
+  context = await renderApp({ bundles: [bundle] });
   await openScreen('Attributes', { projectId: 'project' });
   await pressControl(definitionName);
   await pressControl('Fill in');
@@ -114,4 +115,22 @@ test('saves a value on Retry after a failed write', async () => {
   await pressControl('Retry');
 
   expect(await readAttributes('Ship')).toEqual({ owner: 'Tom' });
+});
+
+test('names the lane of each object', async () => {
+  const objects = [
+    { id: 'lane', objectType: 'bpmnLane', label: 'Finance' },
+    { id: 'pay', objectType: 'bpmnTask', label: 'Pay', parentId: 'lane' },
+  ];
+  await openFillIn(
+    /^Owner/,
+    createTestBundle({
+      diagrams: [{ type: 'bpmnCollaboration', objects }],
+      attributeDefinitions: [
+        { objectType: 'bpmnTask', name: { en: 'Owner' }, dataType: 'text' },
+      ],
+    }),
+  );
+
+  expect(screen.getByText('Finance')).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ import {
 const OBJECTS = [
   { id: 'check', objectType: 'flowStep', label: { en: 'Check', de: 'Prüfen' } },
   { id: 'pack', objectType: 'flowStep', label: { en: 'Pack' } },
+  { id: 'packAgain', objectType: 'flowStep', label: { en: 'Pack' } },
   { id: 'ship', objectType: 'flowStep', label: { de: 'Versenden' } },
 ];
 
@@ -91,6 +92,22 @@ describe('Translate list', () => {
     expect(
       screen.queryByLabelText('Translation of Check'),
     ).not.toBeOnTheScreen();
+  });
+
+  test('translates every occurrence of a text from one row', async () => {
+    await typeText('Translation of Pack', 'Packen');
+
+    expect((await readLabel('pack')).de).toBe('Packen');
+    expect((await readLabel('packAgain')).de).toBe('Packen');
+  });
+
+  test('switches the editor to the language that was translated', async () => {
+    await typeText('Translation of Pack', 'Packen');
+    await openScreen('Editor', { diagramId: 'diagram' });
+
+    expect(
+      await screen.findByRole('button', { name: 'Diagram language: Deutsch' }),
+    ).toBeOnTheScreen();
   });
 
   test('keeps a row under Missing while it is typed', async () => {

@@ -4,6 +4,7 @@ import { ObjectSymbol } from '../../../components/canvas/ObjectSymbol';
 import { Text } from '../../../components/common/Text';
 import { AttributeField } from '../../../components/fields/AttributeField';
 import { getText, resolveText } from '../../../diagram/model/localizedText';
+import { findEnclosing } from '../../../diagram/operations/roles';
 import { getElementName } from '../../../features/editor/getElementName';
 import { useWindowClass } from '../../../hooks/useWindowClass';
 
@@ -21,6 +22,7 @@ export function FillInRow({
   const { t } = useTranslation();
   const { isWide, width, fontScale } = useWindowClass();
   const objectName = getElementName(t, model, object.id, languageOrder);
+  const lane = findEnclosing(model, object, 'lane');
   const isShort =
     SHORT_DATA_TYPES.includes(definition.dataType) &&
     width / fontScale >= MIN_WIDTH_BESIDE_SHORT_FIELD;
@@ -34,13 +36,19 @@ export function FillInRow({
           width={26}
           height={22}
         />
-        <Text
-          variant="bodyMedium"
-          isItalic={resolveText(object.label, languageOrder).isFallback}
-          style={styles.fill}
-        >
-          {objectName}
-        </Text>
+        <View style={styles.fill}>
+          <Text
+            variant="bodyMedium"
+            isItalic={resolveText(object.label, languageOrder).isFallback}
+          >
+            {objectName}
+          </Text>
+          {lane && lane !== object && (
+            <Text variant="secondary" color="textMuted">
+              {getElementName(t, model, lane.id, languageOrder)}
+            </Text>
+          )}
+        </View>
       </View>
       <View style={isWide ? styles.fill : isShort && styles.shortField}>
         <AttributeField

@@ -8,8 +8,9 @@ import {
   getLanguageOrder,
   getText,
 } from '../../../diagram/model/localizedText';
+import { languageActivated } from '../../../features/languages/languagesSlice';
 import { saveTranslation } from '../../../features/languages/languagesThunks';
-import { listProjectTexts } from '../../../features/languages/listProjectTexts';
+import { listDistinctTexts } from '../../../features/languages/listProjectTexts';
 import { useAutoSave } from '../../../hooks/useAutoSave';
 import { getLanguageName } from '../../../i18n/modelLanguages';
 import { TranslationRow } from './TranslationRow';
@@ -19,7 +20,7 @@ function buildRows(bundle, language, t) {
     code => code !== language,
   );
   const textsByDiagram = groupItems(
-    listProjectTexts(bundle),
+    listDistinctTexts(bundle),
     ({ diagram }) => diagram,
   );
   return [...textsByDiagram].flatMap(([diagram, projectTexts]) => {
@@ -43,9 +44,15 @@ export function TranslationList({ bundle, language }) {
     () => buildRows(bundle, language, t),
     [bundle, language, t],
   );
-  const autoSave = useAutoSave((row, text) =>
-    dispatch(saveTranslation(row, language, text)),
-  );
+  const autoSave = useAutoSave(({ occurrences }, text) => {
+    // The editor and the export then start in the language that was just translated.
+    dispatch(languageActivated({ projectId: bundle.project.id, language }));
+    return Promise.all(
+      occurrences.map(projectText =>
+        dispatch(saveTranslation(projectText, language, text)),
+      ),
+    );
+  });
   const getTranslation = row =>
     autoSave.getValue(row, row.text[language] ?? '');
   const untranslatedRows = rows.filter(

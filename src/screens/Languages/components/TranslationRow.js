@@ -17,6 +17,7 @@ export function TranslationRow({ row, ...inputProps }) {
   const { t } = useTranslation();
   const { isWide } = useWindowClass();
   const captionKey = getCaptionKey(row);
+  const isName = row.occurrences.some(({ field }) => field === 'name');
   return (
     <View style={[styles.row, isWide && styles.wideRow]}>
       <View style={isWide && styles.half}>
@@ -31,7 +32,7 @@ export function TranslationRow({ row, ...inputProps }) {
       </View>
       <TextField
         aria-label={t('languages.translationOf', { text: row.sourceText })}
-        maxLength={row.field === 'name' ? MAX_NAME_LENGTH : undefined}
+        maxLength={isName ? MAX_NAME_LENGTH : undefined}
         multiline={row.field === 'description'}
         style={isWide && styles.half}
         {...inputProps}
