@@ -3,6 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { nameSchema } from '../../diagram/model/names';
+import { useInitialSelection } from '../../hooks/useInitialSelection';
 import { Button } from '../common/Button';
 import { TextField } from '../common/TextField';
 import { Dialog } from './Dialog';
@@ -17,6 +18,7 @@ export function NameDialog({ title, initialName = '', confirmLabel, onClose }) {
     defaultValues: { name: initialName },
   });
   const { field, fieldState } = useController({ control, name: 'name' });
+  const selectionProps = useInitialSelection(initialName);
   const submitName = handleSubmit(({ name }) => onClose(name));
   return (
     <Dialog
@@ -42,7 +44,7 @@ export function NameDialog({ title, initialName = '', confirmLabel, onClose }) {
         onChangeText={field.onChange}
         error={fieldState.error && t(fieldState.error.message)}
         autoFocus
-        selectTextOnFocus
+        {...selectionProps}
         enterKeyHint="done"
         submitBehavior="submit"
         onSubmitEditing={() => submitName()}
