@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { OverlayProvider } from './components/modals/OverlayProvider';
+import { KeyboardProvider } from './context/KeyboardContext';
 import { ServicesContext, useServices } from './context/ServicesContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { useAsyncValue } from './hooks/useAsyncValue';
@@ -16,12 +17,15 @@ import { createStore } from './store/createStore';
 
 /** Applies the language and appearance, then lets the launch screen go. */
 function Preferences({ uiLanguage, appearance, children }) {
-  const { locale, splashScreen } = useServices();
+  const { display, locale, splashScreen } = useServices();
   useLayoutEffect(() => {
     i18n.changeLanguage(
       resolveInterfaceLanguage(uiLanguage, locale.getLanguageTags()),
     );
   }, [uiLanguage, locale]);
+  useLayoutEffect(() => {
+    display.setAppearance(appearance);
+  }, [appearance, display]);
   useEffect(() => {
     splashScreen.hide();
   }, [splashScreen]);
@@ -50,23 +54,25 @@ export function App({ services }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <ServicesContext value={services}>
-          <I18nextProvider i18n={i18n}>
-            <StatusBar barStyle="light-content" />
-            {store && (
-              <Provider store={store}>
-                <LoadedApp />
-              </Provider>
-            )}
-            {error && (
-              <Preferences uiLanguage={null} appearance="system">
-                <OverlayProvider>
-                  <RecoveryScreen error={error} onRetry={reloadValue} />
-                </OverlayProvider>
-              </Preferences>
-            )}
-          </I18nextProvider>
-        </ServicesContext>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <I18nextProvider i18n={i18n}>
+              <StatusBar barStyle="light-content" />
+              {store && (
+                <Provider store={store}>
+                  <LoadedApp />
+                </Provider>
+              )}
+              {error && (
+                <Preferences uiLanguage={null} appearance="system">
+                  <OverlayProvider>
+                    <RecoveryScreen error={error} onRetry={reloadValue} />
+                  </OverlayProvider>
+                </Preferences>
+              )}
+            </I18nextProvider>
+          </ServicesContext>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -32,13 +32,18 @@ export function createFakeNetwork() {
 export function createFakeDisplay() {
   const { subscribe, setValue } = createObservableValue(false);
   let isKeptAwake = false;
+  let appearance = 'system';
 
   return {
     subscribe,
     setKeepAwake(value) {
       isKeptAwake = value;
     },
+    setAppearance(value) {
+      appearance = value;
+    },
 
+    getAppearance: () => appearance,
     isKeptAwake: () => isKeptAwake,
     setExternal: setValue,
   };

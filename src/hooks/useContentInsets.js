@@ -1,23 +1,6 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-function useKeyboardHeight() {
-  const [height, setHeight] = useState(() =>
-    Keyboard.isVisible() ? Keyboard.metrics().height : 0,
-  );
-  useEffect(() => {
-    const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
-    const subscriptions = [
-      Keyboard.addListener(`keyboard${phase}Show`, event =>
-        setHeight(event.endCoordinates.height),
-      ),
-      Keyboard.addListener(`keyboard${phase}Hide`, () => setHeight(0)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return height;
-}
+import { useKeyboardHeight } from '../context/KeyboardContext';
 
 /**
  * Returns the safe area insets, with `bottom` covering the keyboard while it is open.

@@ -1,5 +1,6 @@
 import { requireNativeModule } from 'expo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Appearance } from 'react-native';
 import { createObservableValue } from './createObservableValue';
 
 const KEEP_AWAKE_TAG = 'presentation';
@@ -20,6 +21,11 @@ export function createDisplay() {
         : deactivateKeepAwake;
       // Android rejects once the activity, which owns the lock, is destroyed.
       updateLock(KEEP_AWAKE_TAG).catch(() => {});
+    },
+    setAppearance(appearance) {
+      Appearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      );
     },
   };
 }

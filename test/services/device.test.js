@@ -34,6 +34,17 @@ describe('display', () => {
     display.setKeepAwake(isEnabled);
     expect(expo[method]).toHaveBeenCalledWith('presentation');
   });
+
+  it.each([
+    ['dark', 'dark'],
+    ['system', 'unspecified'],
+  ])('setAppearance(%s) sets the color scheme %s', (appearance, expected) => {
+    const { display } = loadServices('android');
+    const { Appearance } = require('react-native');
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    display.setAppearance(appearance);
+    expect(setColorScheme).toHaveBeenCalledWith(expected);
+  });
 });
 
 describe('haptics', () => {

@@ -34,6 +34,15 @@ test('applies the dark appearance at once', async () => {
   expect(screen.getByText('Appearance')).toHaveStyle({ color: '#ECF1F2' });
 });
 
+test('applies the appearance to system pickers and sheets', async () => {
+  const { services } = await renderSettings();
+
+  await pressControl('Appearance');
+  await pressControl('Dark');
+
+  expect(services.display.getAppearance()).toBe('dark');
+});
+
 test('keeps presentation mode after a restart', async () => {
   const { services } = await renderSettings();
   await pressControl('Presentation mode', 'switch');
