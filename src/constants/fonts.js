@@ -1,6 +1,14 @@
+import { Platform } from 'react-native';
 import { DIAGRAM_FONTS } from '../diagram/text/fonts';
 
 export const FONTS = { ...DIAGRAM_FONTS, title: 'Montserrat-SemiBold' };
+
+// iOS replaces the named font with the face of its family that has `fontStyle`. Given that
+// property, Android looks for a file "<name>_italic.ttf" and falls back to the system font.
+export const ITALIC_STYLE = {
+  fontFamily: FONTS.italic,
+  ...(Platform.OS === 'ios' && { fontStyle: 'italic' }),
+};
 
 export const TEXT_STYLES = {
   largeTitle: { fontFamily: FONTS.title, fontSize: 22, lineHeight: 28 },

@@ -1,5 +1,9 @@
 import { Text as NativeText } from 'react-native';
-import { FONTS, MAX_FONT_SCALE, TEXT_STYLES } from '../../constants/fonts';
+import {
+  ITALIC_STYLE,
+  MAX_FONT_SCALE,
+  TEXT_STYLES,
+} from '../../constants/fonts';
 import { useTheme } from '../../context/ThemeContext';
 
 /** `variant` is a key of TEXT_STYLES, and `color` a key of the theme's colors. */
@@ -18,7 +22,7 @@ export function Text({
       style={[
         TEXT_STYLES[variant],
         { color: colors[color], textAlign: align },
-        isItalic && { fontFamily: FONTS.italic },
+        isItalic && ITALIC_STYLE,
         style,
       ]}
       {...props}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '../../constants/dimensions';
-import { FONTS, MAX_FONT_SCALE } from '../../constants/fonts';
+import { ITALIC_STYLE, MAX_FONT_SCALE } from '../../constants/fonts';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { getLanguageOrder, getText } from '../../diagram/model/localizedText';
 import { getLanguageName } from '../../i18n/modelLanguages';
@@ -98,5 +98,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.controlTint,
   },
   selectedTab: { backgroundColor: colors.controlFill },
-  fallback: { fontFamily: FONTS.italic },
+  fallback: ITALIC_STYLE,
 }));

@@ -40,6 +40,7 @@ test('shows a name that lacks the active language in italics', async () => {
 
   expect(screen.getByText('Übersicht')).toHaveStyle({
     fontFamily: 'NunitoSans-SemiBoldItalic',
+    fontStyle: 'italic',
   });
 });
 
