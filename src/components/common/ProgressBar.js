@@ -7,6 +7,7 @@ export function ProgressBar({ label, ratio }) {
   const percent = Math.round(ratio * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -11,7 +11,22 @@ import { Text } from '../../components/common/Text';
 import { FORM_COLUMN_STYLE } from '../../constants/dimensions';
 import { searchEntries } from '../../features/search/searchIndex';
 import { useSearchIndex } from '../../features/search/useSearchIndex';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ResultRow } from './components/ResultRow';
+
+function ResultSummary({ results }) {
+  const { t } = useTranslation();
+  const summary = t('search.summary', {
+    results: t('search.resultCount', { count: results.length }),
+    count: new Set(results.map(({ section }) => section)).size,
+  });
+  useAnnouncement(summary);
+  return (
+    <Text variant="secondary" color="textMuted" style={styles.summary}>
+      {summary}
+    </Text>
+  );
+}
 
 function SearchResults({ index, query, onOpen }) {
   const { t } = useTranslation();
@@ -34,26 +49,13 @@ function SearchResults({ index, query, onOpen }) {
       />
     );
   }
-  const summary = t('search.summary', {
-    results: t('search.resultCount', { count: results.length }),
-    count: new Set(results.map(({ section }) => section)).size,
-  });
   return (
     <SectionedList
       rows={results}
       renderRow={entry => (
         <ResultRow entry={entry} query={query} onPress={() => onOpen(entry)} />
       )}
-      ListHeaderComponent={
-        <Text
-          aria-live="polite"
-          variant="secondary"
-          color="textMuted"
-          style={styles.summary}
-        >
-          {summary}
-        </Text>
-      }
+      ListHeaderComponent={<ResultSummary results={results} />}
     />
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Text } from '../../../components/common/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useToastOffset } from '../../../hooks/useToastOffset';
 
 const FOOTER_HEIGHT = 72;
@@ -11,14 +12,13 @@ const FOOTER_HEIGHT = 72;
 export function ExportFooter({ format, progress, onExport, onCancel }) {
   const { t } = useTranslation();
   useToastOffset(FOOTER_HEIGHT);
+  useAnnouncement(progress?.label);
   return (
     <>
       {progress && (
         <View style={styles.progressRow}>
           <View style={styles.progress}>
-            <Text aria-live="polite" variant="label">
-              {progress.label}
-            </Text>
+            <Text variant="label">{progress.label}</Text>
             <ProgressBar {...progress} />
           </View>
           <Button

@@ -4,6 +4,7 @@ import { PickerField } from '../../../components/common/PickerField';
 import { Text } from '../../../components/common/Text';
 import { isReadableAsBitmap } from '../../../features/exports/bitmapSize';
 import { RadioChips } from '../../../features/exports/components/RadioChips';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getLanguageName } from '../../../i18n/modelLanguages';
 import { SegmentedControl } from './SegmentedControl';
 
@@ -14,6 +15,8 @@ export function FormatOptions({ choices, scene }) {
   const { format, scope, bundle, languageOrder } = request;
   const { languages } = bundle.project;
   const isTooLarge = format.isBitmap && scene && !isReadableAsBitmap(scene);
+  const warning = isTooLarge && t('exports.hints.imageTooLarge');
+  useAnnouncement(warning);
   const hasLanguageChoice = languages.length > 1 && format.value !== 'laneway';
   const translateOption = ({ value, labelKey }) => ({
     value,
@@ -28,14 +31,11 @@ export function FormatOptions({ choices, scene }) {
         onChange={value => updateChoices({ format: value })}
       />
       <Text
-        aria-live="polite"
         variant="secondary"
         color={isTooLarge ? 'errorForeground' : 'textMuted'}
         style={styles.hint}
       >
-        {isTooLarge
-          ? t('exports.hints.imageTooLarge')
-          : t(format.hintKeys[scope])}
+        {warning || t(format.hintKeys[scope])}
       </Text>
       {format.value === 'pdf' && (
         <View style={styles.option}>
