@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useOverlays } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
@@ -16,6 +16,19 @@ function DateSheet({ title, value, onClose }) {
   const { DatePicker } = useServices();
   const locale = useFormatLocale();
   const theme = useTheme();
+  const picker = (
+    <DatePicker
+      value={value}
+      locale={locale}
+      colorScheme={theme.name}
+      onChange={onClose}
+      onDismiss={() => onClose()}
+    />
+  );
+  // Android's picker is a dialog, which would cover the sheet.
+  if (Platform.OS === 'android') {
+    return picker;
+  }
   return (
     <Sheet
       title={title}
@@ -35,13 +48,7 @@ function DateSheet({ title, value, onClose }) {
         </ButtonRow>
       }
     >
-      <DatePicker
-        value={value}
-        locale={locale}
-        colorScheme={theme.name}
-        onChange={onClose}
-        onDismiss={() => onClose()}
-      />
+      {picker}
     </Sheet>
   );
 }

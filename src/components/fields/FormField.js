@@ -37,7 +37,7 @@ export function FormField({ name, component: Control, isCompact, ...props }) {
       onBlur={() => setFocusedView(null)}
       style={[
         styles.cell,
-        sharesRow && { flexBasis: MIN_COMPACT_WIDTH * Math.max(1, fontScale) },
+        sharesRow && { width: MIN_COMPACT_WIDTH * Math.max(1, fontScale) },
       ]}
     >
       <Control
@@ -54,5 +54,6 @@ export function FormField({ name, component: Control, isCompact, ...props }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 14 },
-  cell: { flexBasis: '100%', flexGrow: 1, flexShrink: 1 },
+  // Yoga caches a resolved `flexBasis`, so a percentage there would not follow a rotation.
+  cell: { width: '100%', flexGrow: 1, flexShrink: 1 },
 });
