@@ -1,16 +1,19 @@
-import { assignColumns } from './assignColumns';
-import { assignPorts } from './assignPorts';
-import { assignRows } from './assignRows';
-import { assignTracks } from './assignTracks';
-import { buildFlowGraph } from './buildFlowGraph';
-import { buildGrid } from './buildGrid';
-import { buildResult } from './buildResult';
-import { computeGeometry } from './computeGeometry';
+import { assignColumns } from './columns/assignColumns';
+import { buildResult } from './geometry/buildResult';
+import { computeGeometry } from './geometry/computeGeometry';
+import { buildFlowGraph } from './graph/buildFlowGraph';
+import { buildGrid } from './grid/buildGrid';
+import {
+  convertOverlaysToContainers,
+  listIntrudedOverlays,
+} from './grid/overlays';
+import { placeLabels } from './labels/placeLabels';
 import { layOutForest } from './layOutForest';
-import { convertOverlaysToContainers, listIntrudedOverlays } from './overlays';
-import { placeLabels } from './placeLabels';
-import { routeEdges } from './routeEdges';
+import { assignPorts } from './ports/assignPorts';
+import { routeEdges } from './routes/routeEdges';
+import { assignRows } from './rows/assignRows';
 import { runStepsAtOnce, runStepsInSlices } from './runSteps';
+import { assignTracks } from './tracks/assignTracks';
 
 /** Networks take several times as long per node as processes do. */
 const MAX_UNINTERRUPTED_NODE_COUNTS = { flow: 200, tree: 200, layered: 60 };

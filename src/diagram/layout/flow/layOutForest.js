@@ -1,5 +1,5 @@
 import { SPACING } from '../spacing';
-import { createBounds } from './buildResult';
+import { createBounds } from './geometry/buildResult';
 
 function listSubtreesBreadthFirst(graph, isTransposed) {
   const subtreesById = new Map();

@@ -1,4 +1,11 @@
-import { SPACING } from '../spacing';
+import { SPACING } from '../../spacing';
+import {
+  getHalfHeight,
+  getHostOffset,
+  getTerminalDistance,
+} from '../grid/nodeExtents';
+import { DOWN, LEFT, RIGHT, UP, getSideKey } from '../routes/terminals';
+import { visitInBatches } from '../runSteps';
 import {
   createLabelBox,
   findCollision,
@@ -6,13 +13,6 @@ import {
   reserveLabel,
   slideLabel,
 } from './labelAnchors';
-import {
-  getHalfHeight,
-  getHostOffset,
-  getTerminalDistance,
-} from './nodeExtents';
-import { DOWN, LEFT, RIGHT, UP, getSideKey } from './terminals';
-import { visitInBatches } from './runSteps';
 
 /** On screen, a node's label prefers below, above, right and left, in this order. */
 const LABEL_HEADINGS = [DOWN, UP, RIGHT, LEFT];

@@ -1,6 +1,6 @@
+import { isChannel } from '../grid/gridLines';
 import { BLOCKED, FACING, FREE, checkPortSegment } from './checkPortSegment';
 import { sumCrossingCosts, sumTrackCosts } from './crossingCost';
-import { isChannel } from './gridLines';
 
 /*
  * A route is a list of grid indices that alternate between the axes: segment i

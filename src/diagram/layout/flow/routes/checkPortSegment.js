@@ -1,4 +1,4 @@
-import { BLOCK_SIZE, getPointKey, isChannel } from './gridLines';
+import { BLOCK_SIZE, getPointKey, isChannel } from '../grid/gridLines';
 
 export const FREE = 0;
 /** The segment ends in a channel where another ends from the opposite direction. */

@@ -1,4 +1,4 @@
-import { isChannel } from './gridLines';
+import { isChannel } from '../grid/gridLines';
 import { createRoute } from './routeTemplates';
 import { containsGridPoint, createDetourTerminal } from './terminals';
 

@@ -11,7 +11,7 @@ export function getSlot(column) {
 
 export function getOccupancy(region) {
   region.occupancy ??= {
-    // Per slot, a linked list of { minRow, maxRow, next }.
+    // Per slot, a linked list of ranges, newest first.
     ranges: new Map(),
     connectors: new Map(),
     minRow: Infinity,
@@ -20,26 +20,43 @@ export function getOccupancy(region) {
   return region.occupancy;
 }
 
+/** Each range also holds the extent of the list from there on, so that a search can stop early. */
+function prependRange(rangesBySlot, slot, minRow, maxRow) {
+  const next = rangesBySlot.get(slot);
+  rangesBySlot.set(slot, {
+    minRow,
+    maxRow,
+    listMinRow: next && next.listMinRow < minRow ? next.listMinRow : minRow,
+    listMaxRow: next && next.listMaxRow > maxRow ? next.listMaxRow : maxRow,
+    next,
+  });
+}
+
 export function occupyRows(occupancy, firstSlot, lastSlot, minRow, maxRow) {
   const { ranges } = occupancy;
   for (let slot = firstSlot; slot <= lastSlot; slot++) {
-    ranges.set(slot, { minRow, maxRow, next: ranges.get(slot) });
+    prependRange(ranges, slot, minRow, maxRow);
   }
   occupancy.minRow = Math.min(occupancy.minRow, minRow);
   occupancy.maxRow = Math.max(occupancy.maxRow, maxRow);
 }
 
 export function addConnector({ connectors }, slot, row, otherRow) {
-  connectors.set(slot, {
-    minRow: Math.min(row, otherRow),
-    maxRow: Math.max(row, otherRow),
-    next: connectors.get(slot),
-  });
+  prependRange(
+    connectors,
+    slot,
+    Math.min(row, otherRow),
+    Math.max(row, otherRow),
+  );
 }
 
 function countOverlaps(firstRange, minRow, maxRow) {
   let count = 0;
-  for (let range = firstRange; range; range = range.next) {
+  for (
+    let range = firstRange;
+    range && range.listMinRow <= maxRow && range.listMaxRow >= minRow;
+    range = range.next
+  ) {
     if (range.minRow <= maxRow && range.maxRow >= minRow) {
       count++;
     }
@@ -80,11 +97,12 @@ export function findOuterRow({ ranges }, blocks, row, side) {
   let outerRow = row;
   blocks.forEach(({ firstSlot, lastSlot, rowsAbove, rowsBelow }) => {
     for (let slot = firstSlot; slot <= lastSlot; slot++) {
-      for (let range = ranges.get(slot); range; range = range.next) {
+      const range = ranges.get(slot);
+      if (range) {
         outerRow =
           side > 0
-            ? Math.max(outerRow, range.maxRow + 1 + rowsAbove)
-            : Math.min(outerRow, range.minRow - 1 - rowsBelow);
+            ? Math.max(outerRow, range.listMaxRow + 1 + rowsAbove)
+            : Math.min(outerRow, range.listMinRow - 1 - rowsBelow);
       }
     }
   });

@@ -1,4 +1,4 @@
-import { SPACING } from '../spacing';
+import { SPACING } from '../../spacing';
 
 /** The least distance between a label and content at another anchor. */
 export const LABEL_CLEARANCE = 12;

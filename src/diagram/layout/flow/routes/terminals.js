@@ -1,4 +1,4 @@
-import { getPointKey, isChannel } from './gridLines';
+import { getPointKey, isChannel } from '../grid/gridLines';
 
 /*
  * A terminal is one way for an edge end to meet its node: a grid point and the

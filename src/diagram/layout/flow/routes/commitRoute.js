@@ -1,5 +1,10 @@
+import {
+  BLOCK_SIZE,
+  createSpan,
+  indexSpan,
+  isChannel,
+} from '../grid/gridLines';
 import { FACING, checkPortSegment } from './checkPortSegment';
-import { BLOCK_SIZE, createSpan, indexSpan, isChannel } from './gridLines';
 import { getTurn, sharesPort } from './crossingCost';
 import { DOWN, RIGHT, LEFT, getSideKey } from './terminals';
 

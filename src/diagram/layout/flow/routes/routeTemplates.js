@@ -1,4 +1,4 @@
-import { isChannel } from './gridLines';
+import { isChannel } from '../grid/gridLines';
 import { computeRouteCost } from './routeCost';
 import { getEndLabel } from './terminals';
 

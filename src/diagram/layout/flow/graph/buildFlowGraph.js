@@ -1,5 +1,5 @@
+import { visitInBatches } from '../runSteps';
 import { createNode, transposeSize } from './createNode';
-import { visitInBatches } from './runSteps';
 
 const MIN_BAR_ASPECT_RATIO = 3;
 

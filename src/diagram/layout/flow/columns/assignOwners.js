@@ -1,5 +1,5 @@
-import { groupItems } from '../../collections';
-import { occupiesCells, setParent } from './buildFlowGraph';
+import { groupItems } from '../../../collections';
+import { occupiesCells, setParent } from '../graph/buildFlowGraph';
 
 function isFreeAttachment(node) {
   return (

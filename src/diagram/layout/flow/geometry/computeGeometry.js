@@ -1,12 +1,12 @@
-import { SPACING } from '../spacing';
-import { getHostOffset } from './nodeExtents';
+import { SPACING } from '../../spacing';
+import { getHostOffset } from '../grid/nodeExtents';
+import { visitInBatches } from '../runSteps';
 import {
   LABEL_CLEARANCE,
   addItem,
   addMinDistance,
   positionLines,
 } from './positionLines';
-import { visitInBatches } from './runSteps';
 
 /** Adds an item that also widens the whole line, which keeps rows and columns even. */
 function addShapeItem(line, before, after, firstLine, lastLine) {

@@ -3,8 +3,8 @@ import {
   getHalfWidth,
   getHostOffset,
   getTerminalDistance,
-} from './nodeExtents';
-import { visitInBatches } from './runSteps';
+} from '../grid/nodeExtents';
+import { visitInBatches } from '../runSteps';
 
 export function createBounds(x, y, width, height, isTransposed) {
   return isTransposed

@@ -1,4 +1,4 @@
-import { containsGridPoint } from './terminals';
+import { containsGridPoint } from '../routes/terminals';
 
 /** Fits `overlay` around the cells of its members, just outside the outermost one. */
 export function fitOverlay(overlay, index) {

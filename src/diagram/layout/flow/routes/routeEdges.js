@@ -1,3 +1,4 @@
+import { visitInBatches } from '../runSteps';
 import { commitRoute, getSide } from './commitRoute';
 import { findDetour } from './findDetour';
 import { createSearch, findRoute } from './findRoute';
@@ -7,7 +8,6 @@ import {
   tryStraightRoute,
 } from './routeTemplates';
 import { DOWN, LEFT, RIGHT, UP, createTerminal } from './terminals';
-import { visitInBatches } from './runSteps';
 
 function routeStraight(flowGraph, grid, edge, sourceHeading, targetHeading) {
   const search = createSearch(flowGraph, grid, edge);

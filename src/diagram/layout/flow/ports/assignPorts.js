@@ -1,5 +1,5 @@
-import { SEGMENT_LABEL_GAP } from './labelAnchors';
-import { getEndLabel } from './terminals';
+import { SEGMENT_LABEL_GAP } from '../labels/labelAnchors';
+import { getEndLabel } from '../routes/terminals';
 
 const MAX_PORT_PITCH = 20;
 const MIN_PORT_PITCH = 4;

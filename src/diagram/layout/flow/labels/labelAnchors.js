@@ -1,6 +1,6 @@
-import { SPACING } from '../spacing';
-import { getPointKey, listSpansAt } from './gridLines';
-import { HEADINGS, getSideKey } from './terminals';
+import { SPACING } from '../../spacing';
+import { getPointKey, listSpansAt } from '../grid/gridLines';
+import { HEADINGS, getSideKey } from '../routes/terminals';
 
 /*
  * A label keeps a fixed offset from its anchor, the intersection of two final

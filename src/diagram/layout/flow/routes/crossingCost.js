@@ -1,4 +1,4 @@
-import { BLOCK_SIZE } from './gridLines';
+import { BLOCK_SIZE } from '../grid/gridLines';
 import { containsGridPoint } from './terminals';
 
 /** In the units of routeCost.js, where one bend costs 10. */

@@ -1,4 +1,4 @@
-import { SPACING } from '../spacing';
+import { SPACING } from '../../spacing';
 import { createLine, createSpan, getPointKey, indexSpan } from './gridLines';
 import { fitOverlay } from './overlays';
 

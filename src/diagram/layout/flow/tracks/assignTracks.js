@@ -1,5 +1,5 @@
-import { SPACING } from '../spacing';
-import { createLine, isChannel } from './gridLines';
+import { SPACING } from '../../spacing';
+import { createLine, isChannel } from '../grid/gridLines';
 
 /**
  * Orders the spans of a channel so that they cross least. A span whose ends
