@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -26,7 +27,13 @@ import { useBundle } from '../../features/storage/useBundle';
 import { DefinitionSection } from './components/DefinitionSection';
 import { DefinitionSheet } from './components/DefinitionSheet';
 
-function DefinitionList({ project, models, onEdited, onFillIn }) {
+function DefinitionList({
+  project,
+  models,
+  newObjectType,
+  onEdited,
+  onFillIn,
+}) {
   const { t } = useTranslation();
   const { showOverlay, showToast } = useOverlays();
   const languageOrder = useLanguageOrder(project.id);
@@ -70,6 +77,13 @@ function DefinitionList({ project, models, onEdited, onFillIn }) {
     editDefinition({ objectType: suggestObjectType(models, definitions) });
   }
 
+  const startRequestedDefinition = useEffectEvent(editDefinition);
+  useEffect(() => {
+    if (newObjectType) {
+      startRequestedDefinition({ objectType: newObjectType });
+    }
+  }, [newObjectType]);
+
   if (definitions.length === 0) {
     return (
       <EmptyState
@@ -101,8 +115,9 @@ function DefinitionList({ project, models, onEdited, onFillIn }) {
   );
 }
 
+/** With `newObjectType`, it opens with the form for a new attribute of that type. */
 export function AttributesScreen({ navigation, route }) {
-  const { projectId } = route.params;
+  const { projectId, newObjectType } = route.params;
   const { t } = useTranslation();
   const project = useSelector(state => selectProject(state, projectId));
   const { bundle, error, reloadBundle } = useBundle(projectId);
@@ -125,6 +140,7 @@ export function AttributesScreen({ navigation, route }) {
         <DefinitionList
           project={project}
           models={bundle.models}
+          newObjectType={newObjectType}
           onEdited={reloadBundle}
           onFillIn={openFillIn}
         />

@@ -7,9 +7,12 @@ import { Header } from '../../components/common/Header';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { TextField } from '../../components/common/TextField';
+import { updateObject } from '../../diagram/model/draft';
 import { getText } from '../../diagram/model/localizedText';
-import { nameSchema } from '../../diagram/model/names';
+import { fitName, nameSchema } from '../../diagram/model/names';
 import { NOTATIONS } from '../../diagram/notations/registry';
+import { selectModel } from '../../features/editor/editorSelectors';
+import { applyEdit } from '../../features/editor/editorThunks';
 import { useLanguageOrder } from '../../features/languages/useLanguageOrder';
 import { suggestName } from '../../features/library/itemNames';
 import { selectProjectDiagrams } from '../../features/library/librarySelectors';
@@ -35,8 +38,20 @@ function localizeKey(t, key, languages) {
     : { [languages[0]]: t(key) };
 }
 
+function selectSourceName(state, { diagramId, objectId }, languageOrder) {
+  const { label } = selectModel(state, diagramId).objects[objectId];
+  return fitName(getText(label, languageOrder).replace(/\s+/g, ' '));
+}
+
+function linkObject({ diagramId, objectId }, linkedDiagramId) {
+  return applyEdit(diagramId, draft =>
+    updateObject(draft, objectId, { linkedDiagramId }),
+  );
+}
+
+/** `linkSource`, the { diagramId, objectId } of an object in an open diagram, names the new diagram and links to it. */
 export function DiagramTypePickerScreen({ navigation, route }) {
-  const { projectId } = route.params;
+  const { projectId, linkSource } = route.params;
   const { t } = useTranslation();
   const { dispatch, getState } = useStore();
   const { isKeyboardOpen } = useContentInsets();
@@ -46,6 +61,9 @@ export function DiagramTypePickerScreen({ navigation, route }) {
     selectProjectDiagrams(getState(), projectId).map(diagram =>
       getText(diagram.name, languageOrder),
     ),
+  );
+  const [sourceName] = useState(
+    () => linkSource && selectSourceName(getState(), linkSource, languageOrder),
   );
   const [notation, setNotation] = useState(NOTATIONS[0]);
   const [chosenTemplate, setChosenTemplate] = useState(null);
@@ -58,7 +76,9 @@ export function DiagramTypePickerScreen({ navigation, route }) {
   const template = templates.includes(chosenTemplate)
     ? chosenTemplate
     : templates[0];
-  const name = typedName ?? suggestName(t(notation.nameKey), existingNames);
+  const name =
+    typedName ??
+    (sourceName || suggestName(t(notation.nameKey), existingNames));
   const parsedName = nameSchema.safeParse(name);
   const hasRoomForDetails = !isKeyboardOpen || !isLandscape || isTablet;
 
@@ -77,6 +97,9 @@ export function DiagramTypePickerScreen({ navigation, route }) {
       const diagram = await dispatch(
         addDiagram(fields, key => localizeKey(t, key, languageOrder)),
       );
+      if (linkSource) {
+        dispatch(linkObject(linkSource, diagram.id));
+      }
       setDiagramId(diagram.id);
     },
   });

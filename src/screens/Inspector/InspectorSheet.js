@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { Chip } from '../../components/common/Chip';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { FieldGrid, FormField } from '../../components/fields/FormField';
 import { FormSheet } from '../../components/fields/FormSheet';
@@ -61,6 +62,22 @@ function ElementSheet({ model, element, onClose }) {
     leaveForm(() => onClose({ type: 'openLink', diagramId: linkedDiagramId }));
   }
 
+  function openScreen(name, params) {
+    leaveForm(() =>
+      onClose({ type: 'openScreen', name, params: { projectId, ...params } }),
+    );
+  }
+
+  function createLinkedDiagram() {
+    openScreen('DiagramTypePicker', {
+      linkSource: { diagramId, objectId: element.id },
+    });
+  }
+
+  function createAttribute() {
+    openScreen('Attributes', { newObjectType: element.objectType });
+  }
+
   return (
     <FormSheet
       form={form}
@@ -109,7 +126,7 @@ function ElementSheet({ model, element, onClose }) {
           multiline
           {...localizedProps}
         />
-        {element.objectType && otherDiagrams.length > 0 && (
+        {element.objectType && (
           <FormField
             name="linkedDiagramId"
             component={LinkField}
@@ -117,9 +134,18 @@ function ElementSheet({ model, element, onClose }) {
             diagrams={otherDiagrams}
             languageOrder={languageOrder}
             onOpen={openLink}
+            onCreate={createLinkedDiagram}
           />
         )}
       </FieldGrid>
+      {element.objectType && (
+        <Chip
+          icon="add"
+          label={t('attributes.new')}
+          onPress={createAttribute}
+          style={styles.attributeChip}
+        />
+      )}
       <StructureActions
         model={model}
         element={element}
@@ -146,4 +172,7 @@ export function InspectorSheet({ diagramId, elementId, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ continuedGrid: { marginTop: 14 } });
+const styles = StyleSheet.create({
+  continuedGrid: { marginTop: 14 },
+  attributeChip: { alignSelf: 'flex-start', marginTop: 10 },
+});

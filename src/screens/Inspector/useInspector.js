@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useOverlays } from '../../context/OverlayContext';
 import { InspectorSheet } from './InspectorSheet';
 
@@ -6,13 +7,20 @@ import { InspectorSheet } from './InspectorSheet';
  * { type: 'select' | 'moveAfter' | 'changeSource' | 'changeTarget', elementId } or { type: 'openLink', diagramId }.
  */
 export function useInspector(diagramId) {
+  const navigation = useNavigation();
   const { showOverlay } = useOverlays();
-  return elementId =>
-    showOverlay(close => (
+  return async function showInspector(elementId) {
+    const followUp = await showOverlay(close => (
       <InspectorSheet
         diagramId={diagramId}
         elementId={elementId}
         onClose={close}
       />
     ));
+    if (followUp?.type === 'openScreen') {
+      navigation.navigate(followUp.name, followUp.params);
+      return undefined;
+    }
+    return followUp;
+  };
 }

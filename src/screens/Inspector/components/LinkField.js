@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
+import { Field } from '../../../components/common/Field';
 import { IconTile } from '../../../components/common/IconTile';
 import { ChoiceField } from '../../../components/fields/ChoiceField';
 import { getText } from '../../../diagram/model/localizedText';
@@ -11,9 +12,23 @@ export function LinkField({
   diagrams,
   languageOrder,
   onOpen,
+  onCreate,
   ...props
 }) {
   const { t } = useTranslation();
+  if (diagrams.length === 0) {
+    return (
+      <Field label={props.label}>
+        <Button
+          variant="outlined"
+          icon="add-link"
+          label={t('project.newDiagram')}
+          onPress={onCreate}
+        />
+      </Field>
+    );
+  }
+  const isLinked = diagrams.some(({ id }) => id === value);
   const options = diagrams.map(({ id, name, type }) => ({
     value: id,
     label: getText(name, languageOrder),
@@ -28,13 +43,11 @@ export function LinkField({
       icon="add-link"
       isClearable
       action={
-        diagrams.some(({ id }) => id === value) && (
-          <Button
-            variant="outlined"
-            label={t('inspector.link.open')}
-            onPress={() => onOpen(value)}
-          />
-        )
+        <Button
+          variant="outlined"
+          label={isLinked ? t('inspector.link.open') : t('common.create')}
+          onPress={isLinked ? () => onOpen(value) : onCreate}
+        />
       }
       {...props}
     />
