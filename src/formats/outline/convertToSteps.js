@@ -8,9 +8,9 @@ import {
 
 // "Card: charge it" and "Card -> charge it", but not "10:30".
 const LABELED_BRANCH_PATTERN = /^(.+?) ?(?::(?: |$)|：|->|=>|→) ?(.*)$/;
-// "Yes, ship it", "If no - reorder" and "No".
+// "Yes, ship it", "If no - reorder" and "No", in each interface language.
 const ANSWER_PATTERN =
-  /^(?:if )?([^\s,.:：]+)(?: ?[,.:：]| (?:[-=]>|[-–—→])|$) ?(.*)$/i;
+  /^(?:(?:if|wenn|falls|si|se) )?([^\s,.:：]+)(?: ?[,.:：]| (?:[-=]>|[-–—→])|$) ?(.*)$/i;
 
 /** Returns [label, firstStepLabel] if `text` begins with a word for yes or no, and otherwise null. */
 function matchAnswer(text, words) {

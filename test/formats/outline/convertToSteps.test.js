@@ -82,3 +82,20 @@ test('tells tasks, decisions and ends apart', () => {
     'end',
   ]);
 });
+
+test('reads an answer after the German word for "if"', () => {
+  const outline = readOutline('Bezahlt?\nWenn Ja, Packen\nWenn Nein, Mahnen');
+
+  const steps = convertToSteps(outline, {
+    ...WORDS,
+    knownAnswers: ['Ja', 'Nein'],
+  });
+
+  expect(formatSteps(steps)).toEqual([
+    'Bezahlt?',
+    ' [Ja]',
+    ' Packen',
+    ' [Nein]',
+    ' Mahnen',
+  ]);
+});
