@@ -112,10 +112,12 @@ function listParts(graph, layout, nodesById) {
   );
   const segments = graph.edges.flatMap(edge => {
     const { points } = layout.edges.get(edge.id);
-    // An overlay lies wherever its members do.
-    const ancestorIds = [edge.sourceId, edge.targetId]
-      .flatMap(id => membersById.get(id)?.map(member => member.id) ?? id)
-      .flatMap(id => listAncestorIds(nodesById, id));
+    // An overlay lies in the containers that hold all its members.
+    const ancestorIds = [edge.sourceId, edge.targetId].flatMap(id =>
+      (membersById.get(id) ?? [{ id }])
+        .map(node => listAncestorIds(nodesById, node.id))
+        .reduce((common, ids) => common.filter(each => ids.includes(each))),
+    );
     return points.slice(1).map((end, index) => ({
       type: 'segment',
       name: `edge ${edge.id}`,

@@ -43,3 +43,22 @@ it('keeps a node that is no member out of an overlay', async () => {
   });
   expect(b.y).toBeGreaterThan(group.bottom);
 });
+
+it('leads the frame of an overlay with an edge around a container, not through it', async () => {
+  const member = { overlayId: 'group' };
+  const child = { parentId: 'box' };
+  const { group, box } = await layOutGraph({
+    nodes: {
+      ...nodes,
+      group: 'overlay',
+      note: 'attachment',
+      a: { ...member, parentId: 'first' },
+      box: { role: 'container', parentId: 'first' },
+      b: { ...member, parentId: 'second' },
+      c: child,
+      d: child,
+    },
+    paths: ['a x', 'b y', 'c d', ['note group', { role: 'attachment' }]],
+  });
+  expect(group.right).toBeGreaterThan(box.right);
+});

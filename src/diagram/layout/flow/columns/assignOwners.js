@@ -1,5 +1,5 @@
 import { groupItems } from '../../../collections';
-import { occupiesCells, setParent } from '../graph/buildFlowGraph';
+import { isAncestor, occupiesCells, setParent } from '../graph/buildFlowGraph';
 
 function isFreeAttachment(node) {
   return (
@@ -14,14 +14,6 @@ function listNeighbors(node) {
   return node.edges
     .map(edge => (edge.tail === node ? edge.head : edge.tail))
     .filter(occupiesCells);
-}
-
-function isAncestor(ancestor, node) {
-  let current = node.parent;
-  while (current && current !== ancestor) {
-    current = current.parent;
-  }
-  return current === ancestor;
 }
 
 /**

@@ -50,6 +50,14 @@ export function setParent(node, parent) {
   node.bandIndex = parent.bandIndex;
 }
 
+export function isAncestor(ancestor, node) {
+  let current = node.parent;
+  while (current && current !== ancestor) {
+    current = current.parent;
+  }
+  return current === ancestor;
+}
+
 /** Classifies the descendants of `parent`, and lists frames outermost first. */
 function classifyChildren(parent, flowGraph) {
   parent.children.forEach(node => {

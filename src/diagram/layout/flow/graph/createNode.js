@@ -78,6 +78,7 @@ export function createNode(input, index, isTransposed) {
 
     // Set by assignPorts and placeLabels.
     offset: 0,
+    portSpread: 0,
     placedLabel: null,
   };
 }

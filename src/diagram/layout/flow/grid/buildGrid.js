@@ -1,6 +1,6 @@
 import { SPACING } from '../../spacing';
 import { createLine, createSpan, getPointKey, indexSpan } from './gridLines';
-import { fitOverlay } from './overlays';
+import { fitOverlays } from './overlays';
 
 /*
  * A border lies in the `gap` before the column or row of that number. Inside a
@@ -158,7 +158,7 @@ export function buildGrid(flowGraph) {
   const { root, bands, containers, overlays, cellNodes } = flowGraph;
   const { rowCount, borders: yBorders } = stackBands(root);
   offsetRows(flowGraph);
-  overlays.forEach(fitOverlay);
+  fitOverlays(flowGraph);
 
   const columnCount = cellNodes.length > 0 ? root.lastColumn + 1 : 0;
   const xBorders = bands.flatMap(node => [

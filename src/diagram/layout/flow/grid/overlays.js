@@ -1,16 +1,52 @@
+import { isAncestor } from '../graph/buildFlowGraph';
 import { containsGridPoint } from '../routes/terminals';
 
-/** Fits `overlay` around the cells of its members, just outside the outermost one. */
-export function fitOverlay(overlay, index) {
-  const { members } = overlay;
-  overlay.column = Math.min(...members.map(node => node.column));
-  overlay.lastColumn = Math.max(...members.map(node => node.lastColumn));
-  overlay.row = Math.min(...members.map(node => node.row - node.rowsAbove));
+function encloseNodes(overlay, nodes) {
+  overlay.column = Math.min(...nodes.map(node => node.column));
+  overlay.lastColumn = Math.max(...nodes.map(node => node.lastColumn));
+  overlay.row = Math.min(...nodes.map(node => node.row - node.rowsAbove));
   overlay.rowsBelow =
-    Math.max(...members.map(node => node.row + node.rowsBelow)) - overlay.row;
+    Math.max(...nodes.map(node => node.row + node.rowsBelow)) - overlay.row;
+}
+
+function sharesCells(overlay, node) {
+  return (
+    node.column <= overlay.lastColumn &&
+    node.lastColumn >= overlay.column &&
+    node.row - node.rowsAbove <= overlay.row + overlay.rowsBelow &&
+    node.row + node.rowsBelow >= overlay.row
+  );
+}
+
+/** Fits `overlay` around its members, and around those of `obstacles` that its frame would cut. */
+function fitOverlay(overlay, index, obstacles) {
+  const nodes = [];
+  const isCut = node =>
+    sharesCells(overlay, node) &&
+    !nodes.includes(node) &&
+    !nodes.every(each => isAncestor(node, each));
+  for (
+    let addedNodes = overlay.members;
+    addedNodes.length > 0;
+    addedNodes = obstacles.filter(isCut)
+  ) {
+    nodes.push(...addedNodes);
+    encloseNodes(overlay, nodes);
+  }
   // The fraction gives the borders of each overlay lines of their own.
-  overlay.depth =
-    Math.min(...members.map(node => node.depth)) - 1 / (index + 2);
+  overlay.depth = Math.min(...nodes.map(node => node.depth)) - 1 / (index + 2);
+}
+
+/** Sets the cells of each overlay. A frame on which an edge ends passes through no container or bar. */
+export function fitOverlays({ overlays, cellNodes, edges }) {
+  if (overlays.length === 0) {
+    return;
+  }
+  const obstacles = cellNodes.filter(node => node.isFrame || node.isBar);
+  const edgeEnds = new Set(edges.flatMap(edge => [edge.source, edge.target]));
+  overlays.forEach((overlay, index) =>
+    fitOverlay(overlay, index, edgeEnds.has(overlay) ? obstacles : []),
+  );
 }
 
 /** Lists the overlays whose members share a parent, and whose frame takes in another node. */

@@ -11,7 +11,7 @@ import { HEADINGS, getSideKey } from '../routes/terminals';
 
 const MIN_CLEARANCE = 2;
 /** Between a label and its segment, wide enough for the segment's markers. */
-export const SEGMENT_LABEL_GAP = 7;
+export const SEGMENT_LABEL_GAP = 10;
 /** Moving a label away from its segment is worse than moving it along. */
 const SIDEWAYS_SHIFT_WEIGHT = 10;
 

@@ -147,17 +147,18 @@ function placeEndLabel(grid, route, terminal, size) {
 }
 
 function placeBoundaryLabel(grid, boundary) {
-  const { x, y, offset } = boundary;
+  const { x, y, offset, portSpread } = boundary;
+  const side = grid.sides.get(getSideKey(grid, x, y, DOWN));
+  const flank = getSlotFlank(side, offset);
   const ray = {
     anchor: getAnchor(grid, grid.xLines[x], grid.yLines[y]),
     isHorizontal: false,
     sign: 1,
-    offset,
+    offset: offset + flank * portSpread,
     distance:
       getHostOffset(boundary) + getHalfHeight(boundary) - SPACING.label / 2,
   };
-  const side = grid.sides.get(getSideKey(grid, x, y, DOWN));
-  return placeBesideRay(grid, ray, boundary.label, getSlotFlank(side, offset));
+  return reserveLabel(grid, slideLabel(ray, boundary.label, flank));
 }
 
 function centerLabelOnSide(anchor, { width, height, label }, heading) {

@@ -12,7 +12,7 @@ const MARKER_WIDTH = 40;
 
 /*
  * A side is a sequence of slots: a boundary node with its ports, or one port.
- * A slot is { boundary, ports, label, sortKey, index, offset }.
+ * A slot is { boundary, ports, labels, sortKey, index, offset }.
  */
 
 /**
@@ -35,7 +35,7 @@ function createPortSlot(port, side) {
   return {
     boundary: null,
     ports: [port],
-    label: getEndLabel(port.edge, port.isSource),
+    labels: [getEndLabel(port.edge, port.isSource)],
     sortKey: getSortKey(port, side),
     index: (port.straightSpan?.edge ?? port.edge).index,
     offset: 0,
@@ -61,10 +61,14 @@ function listSlots(side) {
       (slots.length + 1) * MIN_PORT_PITCH,
     );
 
+    const ports = slots.map(slot => slot.ports[0]);
     return {
       boundary,
-      ports: slots.map(slot => slot.ports[0]),
-      label: boundary.label,
+      ports,
+      labels: [
+        boundary.label,
+        ...ports.map(port => (port.isSource ? port.edge.label : null)),
+      ],
       sortKey: keySlot?.sortKey ?? -2,
       index: boundary.index,
       offset: 0,
@@ -97,7 +101,16 @@ function getSlotRadius({ boundary }) {
   return boundary ? boundary.width / 2 : 0;
 }
 
-/** Returns the distance between two consecutive slots, with room for the label of the first. */
+function getSlotPitch(slot) {
+  return Math.floor((2 * getSlotRadius(slot)) / (slot.ports.length + 1));
+}
+
+/** Returns the distance from the middle of `slot` to its outermost port. */
+function getPortSpread(slot) {
+  return (Math.max(0, slot.ports.length - 1) / 2) * getSlotPitch(slot);
+}
+
+/** Returns the distance between two consecutive slots, with room for the labels of the first. */
 function getSlotDistance(side, slots, index) {
   const [slot, next] = [slots[index], slots[index + 1]];
   if (slot.sortKey === 0 && next.sortKey === 0) {
@@ -108,11 +121,16 @@ function getSlotDistance(side, slots, index) {
   const radii = getSlotRadius(slot) + getSlotRadius(next);
   const distance = radii > 0 ? radii + BOUNDARY_GAP : side.portPitch;
   // The label of the first slot lies before it, where nothing limits it.
-  if (!slot.label || index === 0) {
+  if (index === 0) {
     return distance;
   }
-  const labelLength = side.isHorizontal ? slot.label.height : slot.label.width;
-  return Math.max(distance, labelLength + 2 * SEGMENT_LABEL_GAP);
+  const clearance =
+    getPortSpread(slot) + getPortSpread(next) + 2 * SEGMENT_LABEL_GAP;
+  const dimension = side.isHorizontal ? 'height' : 'width';
+  return slot.labels.reduce(
+    (max, label) => (label ? Math.max(max, label[dimension] + clearance) : max),
+    distance,
+  );
 }
 
 function setPortOffset(port, offset) {
@@ -126,9 +144,7 @@ function setPortOffset(port, offset) {
 }
 
 function getPortOffset(slot, index) {
-  const { length } = slot.ports;
-  const pitch = Math.floor((2 * getSlotRadius(slot)) / (length + 1));
-  return slot.offset + (index - (length - 1) / 2) * pitch;
+  return slot.offset - getPortSpread(slot) + index * getSlotPitch(slot);
 }
 
 /** Returns the offset that must lie on the line: of the straight edges, the only flow, or the middle. */
@@ -205,6 +221,7 @@ function spreadSide(side, isTransposed) {
     );
     if (slot.boundary) {
       slot.boundary.offset = slot.offset;
+      slot.boundary.portSpread = getPortSpread(slot);
     }
     const radius = getSlotRadius(slot);
     line.extentBefore = Math.max(line.extentBefore, radius - slot.offset);
