@@ -2,8 +2,9 @@ import { useImperativeHandle, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { getClearArea } from '../../diagram/scene/camera';
-import { centerItem, fitScene, revealItem } from '../../diagram/scene/framing';
+import { fitScene, revealItem } from '../../diagram/scene/framing';
 import { spotlightItem, toggleZoom } from './presentationFraming';
+import { centerWithRelated } from './readingFraming';
 import { SceneViewport } from './SceneViewport';
 import { ZOOM_PILL_INSET, ZoomPill } from './ZoomPill';
 
@@ -19,7 +20,10 @@ function createCommands(setRequest) {
   return {
     fitToScreen: () => setRequest({ getCamera: fitScene }),
     revealElement: createElementCommand(revealItem),
-    centerElement: createElementCommand(centerItem),
+    centerElement: (elementId, relatedIds = []) =>
+      createElementCommand((view, camera, item) =>
+        centerWithRelated(view, camera, item, relatedIds),
+      )(elementId),
     spotlightElement: createElementCommand(spotlightItem, { isHeld: true }),
   };
 }

@@ -15,6 +15,8 @@ import { getHandleAnchor, isNode } from '../../diagram/scene/itemGeometry';
 import { createPlacement, placeScene } from '../../diagram/scene/placeScene';
 import { AddHandle } from './AddHandle';
 import { DotGrid } from './DotGrid';
+import { LaneTags } from './LaneTags';
+import { getInitialCamera } from './readingFraming';
 import { SceneSurface } from './SceneSurface';
 import { useCamera } from './useCamera';
 import { useCameraGesture } from './useCameraGesture';
@@ -50,7 +52,7 @@ export function SceneViewport({
   const { t } = useTranslation();
   const { scene, size, clearArea } = view;
   const overscan = getOverscan(size, PixelRatio.get());
-  const camera = useCamera(() => fitScene(view), size, overscan);
+  const camera = useCamera(() => getInitialCamera(view), size, overscan);
   const { liveCamera, drawnCamera } = camera;
   const placement = usePlacement(view, selectedId, drawnCamera);
   const { origin } = placement;
@@ -111,6 +113,12 @@ export function SceneViewport({
           />
         </View>
       </GestureDetector>
+      <LaneTags
+        view={view}
+        origin={origin}
+        liveCamera={liveCamera}
+        drawnCamera={drawnCamera}
+      />
       {hasAddHandle && selectedItem && (
         <AddHandle
           key={selectedId}

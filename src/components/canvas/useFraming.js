@@ -10,6 +10,7 @@ import {
   isFocusVisible,
 } from '../../diagram/scene/framing';
 import { followLiveEdit } from './presentationFraming';
+import { getInitialCamera } from './readingFraming';
 
 /** The first object, or another layout direction, leaves no position worth keeping. */
 function isNewArrangement(previousScene, scene) {
@@ -59,11 +60,10 @@ export function useFraming(
     isFitInterruptedRef.current = view.isPresenting && wasFitted;
     isFitPendingRef.current =
       isModeChanged || (staysFitted && previous.view.size === view.size);
-    if (
-      isModeChanged ||
-      staysFitted ||
-      isNewArrangement(previous.view.scene, view.scene)
-    ) {
+    if (isNewArrangement(previous.view.scene, view.scene)) {
+      return getInitialCamera(view);
+    }
+    if (isModeChanged || staysFitted) {
       return fitScene(view);
     }
     const sceneCamera = addOrigin(camera, origin);
@@ -93,7 +93,7 @@ export function useFraming(
   const updateCamera = useEffectEvent(() => {
     const previous = previousRef.current;
     const camera = applyRequest(
-      previous ? chooseCamera(previous) : fitScene(view),
+      previous ? chooseCamera(previous) : getInitialCamera(view),
     );
     previousRef.current = { view, origin, camera };
     moveCamera(subtractOrigin(camera, origin), {

@@ -52,12 +52,15 @@ export function useEditor(diagramId) {
     }
   }
 
-  /** Selects and highlights an element, expanding whatever hides it. */
-  function focusElement(elementId) {
+  /** Selects and highlights an element, expanding whatever hides it. The canvas also shows `relatedIds`. */
+  function focusElement(elementId, relatedIds) {
     leaveMode();
     if (findElement(editor.getModel(), elementId)) {
       editor.runEdit(draft => expandAncestors(draft, elementId));
-      updateState({ selectedId: elementId, highlight: { elementId } });
+      updateState({
+        selectedId: elementId,
+        highlight: { elementId, relatedIds },
+      });
     }
   }
 

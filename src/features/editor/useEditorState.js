@@ -12,7 +12,7 @@ function createInitialState(model) {
   const hasOnlyRoot = getModelNotation(model).isTree && objects.length === 1;
   return {
     selectedId: hasOnlyRoot ? objects[0].id : null,
-    // { elementId }. A new object for each request, so that a repeated one takes effect.
+    // { elementId, relatedIds }. A new object for each request, so that a repeated one takes effect.
     highlight: null,
     // See useLabelMode and useTargetMode. At most one of them is set.
     labelMode: null,

@@ -65,10 +65,14 @@ export function useWizardForm(
     } else {
       isFinished.current = true;
       clearDraft();
-      // The canvas fits the first content of a diagram by itself.
+      // The canvas frames the first content of a diagram by itself.
       const wasEmpty = listObjects(model).length === 0;
-      const focusObjectId = wasEmpty ? undefined : newIds[0];
-      navigation.popTo('Editor', { diagramId, focusObjectId }, { merge: true });
+      const [focusObjectId, ...relatedIds] = wasEmpty ? [] : newIds;
+      navigation.popTo(
+        'Editor',
+        { diagramId, focusObjectId, relatedIds },
+        { merge: true },
+      );
     }
   }
 

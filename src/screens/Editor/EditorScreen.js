@@ -6,7 +6,7 @@ import { PresentationEffects } from '../../features/presentation/PresentationEff
 import { Workspace } from './components/Workspace';
 
 export function EditorScreen({ navigation, route }) {
-  const { diagramId, focusObjectId, isPresenting } = route.params;
+  const { diagramId, focusObjectId, relatedIds, isPresenting } = route.params;
   const { isOpen, error, retryOpening } = useOpenDiagram(diagramId);
   // A presentation shows no header while a linked diagram loads.
   const hasHeader = !isPresenting || Boolean(error);
@@ -14,7 +14,11 @@ export function EditorScreen({ navigation, route }) {
     <>
       <PresentationEffects />
       {isOpen ? (
-        <Workspace diagramId={diagramId} focusObjectId={focusObjectId} />
+        <Workspace
+          diagramId={diagramId}
+          focusObjectId={focusObjectId}
+          relatedIds={relatedIds}
+        />
       ) : (
         <Screen
           header={hasHeader && <Header onBack={() => navigation.goBack()} />}

@@ -86,7 +86,8 @@ describe('pinch', () => {
   });
 
   it('zooms out to the fit scale when that is below 25%', async () => {
-    await renderCanvas(createChainModel(40));
+    const { callMethod } = await renderCanvas(createChainModel(40));
+    await callMethod('fitToScreen');
     const fitPercent = getZoomPercent();
     await pinchCanvas(5);
     await pinchCanvas(0.001);

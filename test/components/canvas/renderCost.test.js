@@ -57,9 +57,10 @@ async function renderLongChain() {
 }
 
 it('mounts at most 1,500 SVG elements for 5,000 objects at any zoom', async () => {
-  await renderCanvas(createDenseModel(5000), {
+  const { callMethod } = await renderCanvas(createDenseModel(5000), {
     size: { width: 1366, height: 1024 },
   });
+  await callMethod('fitToScreen');
   const elementCounts = [countSvgElements()];
   for (const scale of [0.25, 0.35, 0.6, 1, 4]) {
     await pinchCanvas(scale / getCanvasState().camera.scale);

@@ -84,7 +84,10 @@ export function CanvasArea({
   }, [isPresenting, walkPhase, walkedId]);
 
   useEffect(() => {
-    canvasRef.current?.centerElement(highlight?.elementId);
+    canvasRef.current?.centerElement(
+      highlight?.elementId,
+      highlight?.relatedIds,
+    );
   }, [highlight]);
 
   return (

@@ -20,7 +20,7 @@ import { Footer } from './Footer';
 import { LabelBar } from './LabelBar';
 
 /** Arranges the header, diagram, dock and footer of an open diagram. */
-export function Workspace({ diagramId, focusObjectId }) {
+export function Workspace({ diagramId, focusObjectId, relatedIds }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isLandscape, isTablet } = useWindowClass();
@@ -38,9 +38,9 @@ export function Workspace({ diagramId, focusObjectId }) {
   const focusElement = useEffectEvent(editor.focusElement);
   useEffect(() => {
     if (focusObjectId) {
-      focusElement(focusObjectId);
+      focusElement(focusObjectId, relatedIds);
     }
-  }, [focusObjectId]);
+  }, [focusObjectId, relatedIds]);
 
   const isLabeling = editor.labelMode !== null;
   // The keyboard leaves a phone in landscape room for one row and the edited object.
