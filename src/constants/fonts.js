@@ -23,5 +23,5 @@ export const TEXT_STYLES = {
   captionBold: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16 },
 };
 
-/** Limits of system text scaling: for content, and for bars whose height is scarce. */
-export const MAX_FONT_SCALE = { content: 2, bar: 1.3 };
+/** Limits of system text scaling: for content, for controls, and for bars whose height is scarce. */
+export const MAX_FONT_SCALE = { content: 2, control: 1.5, bar: 1.3 };

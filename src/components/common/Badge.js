@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { useTheme } from '../../context/ThemeContext';
 import { Text } from './Text';
 
@@ -14,7 +15,12 @@ export function Badge({ label, tone = 'neutral', style }) {
     <View
       style={[styles.badge, { backgroundColor: colors[background] }, style]}
     >
-      <Text variant="captionBold" color={foreground} numberOfLines={1}>
+      <Text
+        variant="captionBold"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+      >
         {label}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { RADII, TOUCH_TARGET_SIZE } from '../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -43,6 +44,9 @@ export function Button({
         variant="bodyBold"
         color={color}
         align="center"
+        maxFontSizeMultiplier={
+          isCompact ? MAX_FONT_SCALE.bar : MAX_FONT_SCALE.control
+        }
         style={styles.label}
       >
         {label}

@@ -56,7 +56,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: 6,
     paddingHorizontal: 12,
     borderWidth: 1,
-    borderColor: colors.dividerStroke,
+    borderColor: colors.inputStroke,
     borderRadius: RADII.pill,
     backgroundColor: colors.surfaceBackground,
   },

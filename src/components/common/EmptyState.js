@@ -2,13 +2,21 @@ import { ScrollView, View } from 'react-native';
 import { RADII } from '../../constants/dimensions';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useWindowClass } from '../../hooks/useWindowClass';
+import { FittedText } from './FittedText';
 import { Icon } from './Icon';
-import { Text } from './Text';
+
+const MAX_COLUMN_WIDTH = 340;
 
 /** Fills its parent with `picture` or `icon`, an explanation, and the buttons in `children`. */
 export function EmptyState({ picture, icon, title, message, children }) {
   const styles = useStyles();
-  const { isLandscape, isTablet } = useWindowClass();
+  const { fontScale, isLandscape, isNarrowForText, isTablet } =
+    useWindowClass();
+  const illustration = picture ?? (
+    <View style={styles.iconDisc}>
+      <Icon name={icon} size={44} />
+    </View>
+  );
   return (
     <ScrollView
       contentContainerStyle={[
@@ -17,18 +25,18 @@ export function EmptyState({ picture, icon, title, message, children }) {
       ]}
       keyboardShouldPersistTaps="handled"
     >
-      {picture ?? (
-        <View style={styles.iconDisc}>
-          <Icon name={icon} size={44} />
-        </View>
-      )}
-      <View style={styles.column}>
-        <Text role="heading" variant="largeTitle" align="center">
+      {!isNarrowForText && illustration}
+      <View style={[styles.column, { maxWidth: MAX_COLUMN_WIDTH * fontScale }]}>
+        <FittedText
+          role="heading"
+          variant={isNarrowForText ? 'title' : 'largeTitle'}
+          align="center"
+        >
           {title}
-        </Text>
-        <Text color="textMuted" align="center">
+        </FittedText>
+        <FittedText color="textMuted" align="center">
           {message}
-        </Text>
+        </FittedText>
         {children && <View style={styles.actions}>{children}</View>}
       </View>
     </ScrollView>
@@ -49,6 +57,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.controlTint,
   },
-  column: { width: '100%', maxWidth: 340, flexShrink: 1, gap: 8 },
+  column: { width: '100%', flexShrink: 1, gap: 8 },
   actions: { gap: 12, paddingTop: 16 },
 }));

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -11,6 +12,7 @@ export function Field({
   isRequired,
   accessory,
   error,
+  maxFontSizeMultiplier = MAX_FONT_SCALE.content,
   style,
   children,
   ...props
@@ -37,6 +39,7 @@ export function Field({
           <Icon name="error" size={16} color="errorForeground" />
           <Text
             role="alert"
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
             variant="secondary"
             color="errorForeground"
             style={styles.text}

@@ -46,10 +46,12 @@ export function Header({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, isLandscape, isTablet } = useWindowClass();
+  const { width, fontScale, isLandscape, isTablet } = useWindowClass();
   const { showMenu } = useOverlays();
+  const reservedWidth =
+    RESERVED_WIDTH * Math.min(fontScale, MAX_FONT_SCALE.bar);
   const slotCount = Math.floor(
-    (width - insets.left - insets.right - RESERVED_WIDTH) / TOUCH_TARGET_SIZE,
+    (width - insets.left - insets.right - reservedWidth) / TOUCH_TARGET_SIZE,
   );
   const { buttons, items } = distributeActions(actions, menuItems, slotCount);
   const insetPadding = {

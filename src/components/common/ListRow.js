@@ -1,18 +1,23 @@
 import { StyleSheet, View } from 'react-native';
+import { useWindowClass } from '../../hooks/useWindowClass';
+import { FittedText } from './FittedText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
- * A row of a card or menu: `icon` or `leading`, `title` above `subtitle`, then `value`, `trailing`
- * and a chevron. It is a button when it has `onPress`.
+ * A row of a card or menu: `icon` or `leading`, `title` above `subtitle`, then `value`, `accessory`,
+ * `trailing` and a chevron. Large text moves `value` and `accessory` below the title. It is a button
+ * when it has `onPress`. `titleContent` is `title` with markup.
  */
 export function ListRow({
   icon,
   leading,
   title,
+  titleContent = title,
   subtitle,
   value,
+  accessory,
   trailing,
   hasChevron,
   isItalic,
@@ -21,6 +26,22 @@ export function ListRow({
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
+  const { isNarrowForText } = useWindowClass();
+  const details = Boolean(value || accessory) && (
+    <View style={isNarrowForText ? styles.detailsBelow : styles.detailsBeside}>
+      {value ? (
+        <Text
+          variant="secondary"
+          color="textMuted"
+          align={isNarrowForText ? 'left' : 'right'}
+          numberOfLines={2}
+        >
+          {value}
+        </Text>
+      ) : null}
+      {accessory}
+    </View>
+  );
   return (
     <Container style={[styles.row, style]} {...props}>
       {icon && (
@@ -31,31 +52,24 @@ export function ListRow({
       )}
       {leading}
       <View style={styles.texts}>
-        <Text
+        <FittedText
           variant="bodyMedium"
           color={isDestructive ? 'errorForeground' : 'textDefault'}
           isItalic={isItalic}
           numberOfLines={3}
+          align="left"
+          text={title}
         >
-          {title}
-        </Text>
+          {titleContent}
+        </FittedText>
         {subtitle ? (
           <Text variant="secondary" color="textMuted">
             {subtitle}
           </Text>
         ) : null}
+        {isNarrowForText && details}
       </View>
-      {value ? (
-        <Text
-          variant="secondary"
-          color="textMuted"
-          align="right"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      ) : null}
+      {!isNarrowForText && details}
       {trailing}
       {hasChevron && (
         <Icon name="chevron-right" color="textMuted" style={styles.chevron} />
@@ -74,6 +88,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '40%' },
+  detailsBeside: { maxWidth: '45%' },
+  detailsBelow: { alignItems: 'flex-start', paddingTop: 4 },
   chevron: { marginHorizontal: -4 },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -18,7 +19,8 @@ export function SearchField({ label, value, onChangeText, style, ...props }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        inputStyle={styles.input}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        inputStyle={[styles.input, value !== '' && styles.filledInput]}
         {...props}
       />
       <View style={styles.searchIcon}>
@@ -39,7 +41,8 @@ export function SearchField({ label, value, onChangeText, style, ...props }) {
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
-  input: { paddingHorizontal: TOUCH_TARGET_SIZE },
+  input: { paddingLeft: TOUCH_TARGET_SIZE },
+  filledInput: { paddingRight: TOUCH_TARGET_SIZE },
   searchIcon: { position: 'absolute', left: 12, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

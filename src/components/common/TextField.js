@@ -11,6 +11,7 @@ export function TextField({
   isRequired,
   accessory,
   error,
+  maxFontSizeMultiplier = MAX_FONT_SCALE.content,
   style,
   inputStyle,
   onFocus,
@@ -26,6 +27,7 @@ export function TextField({
       isRequired={isRequired}
       accessory={accessory}
       error={error}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={style}
     >
       <TextInput
@@ -33,7 +35,7 @@ export function TextField({
         // Android would otherwise cover the app with a full-screen editor in landscape.
         disableFullscreenUI
         keyboardAppearance={theme.name}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.content}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         placeholderTextColor={theme.colors.textMuted}
         onFocus={event => {
           setHasFocus(true);

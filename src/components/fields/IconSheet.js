@@ -3,12 +3,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MAX_FORM_WIDTH } from '../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { ICON_CATEGORIES } from '../../diagram/icons/iconLibrary';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { Chip } from '../common/Chip';
+import { FittedText } from '../common/FittedText';
 import { SearchField } from '../common/SearchField';
 import { SectionHeading } from '../common/SectionHeading';
-import { Text } from '../common/Text';
 import { Sheet, SHEET_PADDING } from '../modals/Sheet';
 import {
   buildIconIndex,
@@ -50,14 +51,18 @@ function CategoryChips({ selectedId, onSelect }) {
 function NamedIcon({ iconId, ...tileProps }) {
   const { t } = useTranslation();
   const name = getIconName(t, iconId);
-  // A long single word is shortened, since it would break at an arbitrary letter.
-  const lineCount = /[ -]/.test(name) ? 2 : 1;
   return (
     <Tile label={name} style={styles.tile} {...tileProps}>
       <LibraryIcon iconId={iconId} size={30} />
-      <Text variant="caption" align="center" numberOfLines={lineCount}>
+      <FittedText
+        variant="caption"
+        align="center"
+        numberOfLines={2}
+        style={styles.name}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+      >
         {name}
-      </Text>
+      </FittedText>
     </Tile>
   );
 }
@@ -149,6 +154,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingHorizontal: SHEET_PADDING - CELL_PADDING,
   },
+  name: { alignSelf: 'stretch' },
   cell: { padding: CELL_PADDING },
   tile: {
     flexGrow: 1,

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
 
@@ -6,7 +7,11 @@ import { Text } from '../common/Text';
 export function ProgressSummary({ label, ratio, style }) {
   return (
     <View style={[styles.column, style]}>
-      <Text variant="secondary" color="textMuted">
+      <Text
+        variant="secondary"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+      >
         {label}
       </Text>
       <ProgressBar label={label} ratio={ratio} />

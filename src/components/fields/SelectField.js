@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { RADII } from '../../constants/dimensions';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { Field } from '../common/Field';
+import { FittedText } from '../common/FittedText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 /**
@@ -40,13 +40,13 @@ export function SelectField({
             style={[styles.target, canClear && styles.besideClear]}
           >
             {leading}
-            <Text
+            <FittedText
               color={text ? 'textDefault' : 'textMuted'}
               numberOfLines={2}
               style={styles.text}
             >
               {text || (placeholder ?? t('inspector.fields.choose'))}
-            </Text>
+            </FittedText>
             {!canClear && <Icon name={icon} size={22} color="textMuted" />}
           </Touchable>
           {canClear && (

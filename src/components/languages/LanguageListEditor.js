@@ -55,10 +55,13 @@ export function LanguageListEditor({
           key={language}
           leading={<LanguageBadge language={language} />}
           title={getLanguageName(language)}
-          trailing={
-            language === defaultLanguage ? (
+          accessory={
+            language === defaultLanguage && (
               <Badge tone="accent" label={t('languages.default')} />
-            ) : (
+            )
+          }
+          trailing={
+            language !== defaultLanguage && (
               <IconButton
                 icon="more-vert"
                 label={t('languages.actionsFor', {

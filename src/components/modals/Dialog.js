@@ -3,10 +3,13 @@ import { RADII, SHADOWS } from '../../constants/dimensions';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useContentInsets } from '../../hooks/useContentInsets';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { ButtonRow } from '../common/ButtonRow';
+import { FittedText } from '../common/FittedText';
 import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
 import { ModalLayer } from './ModalLayer';
+
+const MAX_WIDTH = 380;
 
 /** A centered card, shown through showOverlay. `buttons` is an array of keyed Button elements. */
 export function Dialog({
@@ -20,7 +23,9 @@ export function Dialog({
 }) {
   const styles = useStyles();
   const insets = useContentInsets();
-  const align = icon ? 'center' : 'left';
+  const { fontScale, isNarrowForText } = useWindowClass();
+  const hasIcon = Boolean(icon) && !isNarrowForText;
+  const align = hasIcon ? 'center' : 'left';
   useAnnouncement(title);
   return (
     <ModalLayer
@@ -30,13 +35,16 @@ export function Dialog({
         { paddingTop: insets.top + 8, paddingBottom: insets.bottom + 8 },
       ]}
     >
-      <View role="dialog" style={styles.surface}>
+      <View
+        role="dialog"
+        style={[styles.surface, { maxWidth: MAX_WIDTH * fontScale }]}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={styles.scroller}
           contentContainerStyle={styles.content}
         >
-          {icon && (
+          {hasIcon && (
             <View
               style={[styles.iconDisc, isDestructive && styles.destructiveDisc]}
             >
@@ -47,13 +55,13 @@ export function Dialog({
               />
             </View>
           )}
-          <Text role="heading" variant="title" align={align}>
+          <FittedText role="heading" variant="title" align={align}>
             {title}
-          </Text>
+          </FittedText>
           {message ? (
-            <Text color="textMuted" align={align}>
+            <FittedText color="textMuted" align={align}>
               {message}
-            </Text>
+            </FittedText>
           ) : null}
           {children}
         </ScrollView>
@@ -73,15 +81,16 @@ const useStyles = createThemedStyles(colors => ({
   },
   surface: {
     width: '100%',
-    maxWidth: 380,
     flexShrink: 1,
+    borderWidth: 1,
+    borderColor: colors.dividerStroke,
     borderRadius: RADII.sheet,
     backgroundColor: colors.surfaceBackground,
     boxShadow: SHADOWS.floating,
   },
   scroller: { flexGrow: 0 },
-  content: { gap: 12, padding: 20 },
-  footer: { paddingHorizontal: 20, paddingBottom: 20 },
+  content: { gap: 12, padding: 20, paddingBottom: 8 },
+  footer: { padding: 20, paddingTop: 12 },
   iconDisc: {
     alignSelf: 'center',
     padding: 14,

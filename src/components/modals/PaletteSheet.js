@@ -2,14 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { MAX_FORM_WIDTH, RADII } from '../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { groupItems } from '../../diagram/collections';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { ObjectSymbol } from '../canvas/ObjectSymbol';
 import { EmptyState } from '../common/EmptyState';
+import { FittedText } from '../common/FittedText';
 import { SearchField } from '../common/SearchField';
 import { SectionHeading } from '../common/SectionHeading';
-import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { filterByQuery } from '../fields/filterByQuery';
 import { Sheet, SHEET_PADDING } from './Sheet';
@@ -35,9 +36,15 @@ function PaletteTile({ diagramType, item, isSelected, onPress }) {
         style={[styles.tile, isSelected && styles.selectedTile]}
       >
         <ObjectSymbol diagramType={diagramType} fields={item.fields} />
-        <Text variant="caption" align="center" numberOfLines={3}>
+        <FittedText
+          variant="caption"
+          align="center"
+          numberOfLines={3}
+          style={styles.name}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        >
           {t(item.nameKey)}
-        </Text>
+        </FittedText>
       </Touchable>
     </View>
   );
@@ -110,12 +117,13 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: 6,
     margin: TILE_MARGIN,
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     paddingVertical: 10,
     borderWidth: 2,
     borderColor: colors.previewBackground,
     borderRadius: RADII.card,
     backgroundColor: colors.previewBackground,
   },
+  name: { alignSelf: 'stretch' },
   selectedTile: { borderColor: colors.selectionStroke },
 }));

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MAX_FORM_WIDTH, RADII } from '../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useWindowClass } from '../../hooks/useWindowClass';
@@ -98,6 +99,7 @@ export function Sheet({
                   role="heading"
                   variant="title"
                   numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
                   style={styles.fill}
                 >
                   {title}
@@ -164,5 +166,10 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: 4,
   },
   content: { paddingHorizontal: SHEET_PADDING, paddingBottom: 12 },
-  footer: { paddingHorizontal: SHEET_PADDING, paddingVertical: 12 },
+  footer: {
+    paddingHorizontal: SHEET_PADDING,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.dividerStroke,
+  },
 }));

@@ -6,6 +6,7 @@ import {
   SHADOWS,
   TOUCH_TARGET_SIZE,
 } from '../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useContentInsets } from '../../hooks/useContentInsets';
@@ -50,6 +51,7 @@ export function Toast({
             variant="label"
             color="headerForeground"
             style={styles.message}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
           >
             {message}
           </Text>
@@ -64,7 +66,11 @@ export function Toast({
                 onPress();
               }}
             >
-              <Text variant="labelBold" color="accentBright">
+              <Text
+                variant="labelBold"
+                color="accentBright"
+                maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+              >
                 {label}
               </Text>
             </Touchable>
@@ -106,7 +112,12 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: 13,
   },
   message: { flex: 1 },
-  actions: { flexDirection: 'row' },
+  actions: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
   action: {
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',

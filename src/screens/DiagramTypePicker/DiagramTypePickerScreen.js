@@ -7,6 +7,7 @@ import { Header } from '../../components/common/Header';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { TextField } from '../../components/common/TextField';
+import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { updateObject } from '../../diagram/model/draft';
 import { getText } from '../../diagram/model/localizedText';
 import { fitName, nameSchema } from '../../diagram/model/names';
@@ -121,7 +122,11 @@ export function DiagramTypePickerScreen({ navigation, route }) {
       footer={
         <View style={styles.footer}>
           {hasRoomForDetails && (
-            <Text variant="secondary" color="textMuted">
+            <Text
+              variant="secondary"
+              color="textMuted"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+            >
               {t(notation.purposeKey)}
             </Text>
           )}
@@ -147,9 +152,15 @@ export function DiagramTypePickerScreen({ navigation, route }) {
               selectTextOnFocus={typedName === null}
               enterKeyHint="done"
               onSubmitEditing={() => submitForm()}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
               style={styles.nameField}
             />
-            <Button label={t('common.create')} onPress={submitForm} />
+            <Button
+              isCompact
+              label={t('common.create')}
+              onPress={submitForm}
+              style={styles.button}
+            />
           </View>
         </View>
       }
@@ -162,5 +173,6 @@ export function DiagramTypePickerScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   footer: { gap: 8 },
   nameRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+  button: { minHeight: 48, minWidth: 80 },
   nameField: { flex: 1 },
 });

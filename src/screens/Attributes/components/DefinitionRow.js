@@ -30,7 +30,7 @@ export function DefinitionRow({ definition, ...rowProps }) {
       title={text}
       subtitle={subtitle}
       isItalic={isFallback}
-      trailing={
+      accessory={
         required && <Badge tone="accent" label={t('attributes.required')} />
       }
       {...rowProps}

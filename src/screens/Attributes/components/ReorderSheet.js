@@ -22,7 +22,7 @@ function DraggableRow({ definition, index, rowCount, onMove }) {
     <View style={styles.row}>
       <DefinitionRow
         definition={definition}
-        trailing={null}
+        accessory={null}
         style={styles.definition}
       />
       <DragHandle

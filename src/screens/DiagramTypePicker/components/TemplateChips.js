@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import { Text } from '../../../components/common/Text';
 import { PAGE_MARGIN } from '../../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../../constants/fonts';
 
 export function TemplateChips({ templates, selectedTemplate, onSelect }) {
   const { t } = useTranslation();
@@ -14,7 +15,9 @@ export function TemplateChips({ templates, selectedTemplate, onSelect }) {
       style={styles.scroller}
       contentContainerStyle={styles.row}
     >
-      <Text variant="labelBold">{t('project.template')}</Text>
+      <Text variant="labelBold" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
+        {t('project.template')}
+      </Text>
       {templates.map(template => (
         <Chip
           key={template.id}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/cards/Card';
 import { NotationPicture } from '../../../components/cards/NotationPicture';
+import { FittedText } from '../../../components/common/FittedText';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { RADII } from '../../../constants/dimensions';
@@ -34,14 +35,14 @@ export function TypeCard({ notation, width, isSelected, onSelect }) {
         <View style={[styles.picture, { height }]}>
           <NotationPicture diagramType={notation.type} />
         </View>
-        <Text
+        <FittedText
           variant={width < NARROW_CARD_WIDTH ? 'captionBold' : 'labelBold'}
           align="center"
           maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
           style={styles.name}
         >
           {t(notation.shortNameKey)}
-        </Text>
+        </FittedText>
         {isTablet && (
           <Text
             variant="caption"
@@ -61,7 +62,7 @@ export function TypeCard({ notation, width, isSelected, onSelect }) {
 const useStyles = createThemedStyles(colors => ({
   card: { flexGrow: 1 },
   picture: { padding: 4, backgroundColor: colors.previewBackground },
-  name: { paddingHorizontal: 2, paddingVertical: 7 },
+  name: { marginHorizontal: 4, paddingVertical: 7 },
   purpose: { marginTop: -5, paddingHorizontal: 8, paddingBottom: 9 },
   selection: {
     position: 'absolute',

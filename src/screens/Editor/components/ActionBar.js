@@ -7,11 +7,21 @@ import { Touchable } from '../../../components/common/Touchable';
 import { SHADOWS } from '../../../constants/dimensions';
 import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { createThemedStyles } from '../../../context/ThemeContext';
+import { useWindowClass } from '../../../hooks/useWindowClass';
+
+// The width at font scale 1. Captions grow only as far as the bar can.
+const BAR_WIDTH = 380;
+const MIN_FULL_CAPTION_WIDTH = 360;
 
 /** Shows the result of listActions. Contextual actions are pills, so that the bar fits a phone. */
 export function ActionBar({ name, actions }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width, fontScale } = useWindowClass();
+  const barWidth = Math.min(
+    width,
+    BAR_WIDTH * Math.min(fontScale, MAX_FONT_SCALE.bar),
+  );
   const barActions = actions.filter(({ isContextual }) => !isContextual);
   const pillActions = actions.filter(({ isContextual }) => isContextual);
   return (
@@ -20,7 +30,7 @@ export function ActionBar({ name, actions }) {
       aria-label={t('editor.actions.bar', { name })}
       style={styles.rows}
     >
-      <View style={styles.bar}>
+      <View style={[styles.bar, { maxWidth: barWidth }]}>
         {barActions.map(({ icon, label, isPrimary, onPress }) => (
           <Touchable
             key={label}
@@ -38,7 +48,8 @@ export function ActionBar({ name, actions }) {
               color="headerForeground"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+              maxFontSizeMultiplier={Math.max(1, barWidth / BAR_WIDTH)}
+              style={width < MIN_FULL_CAPTION_WIDTH && styles.smallCaption}
             >
               {label}
             </Text>
@@ -68,13 +79,13 @@ const useStyles = createThemedStyles(colors => ({
   },
   bar: {
     width: '100%',
-    maxWidth: 380,
     flexDirection: 'row',
     paddingHorizontal: 4,
     borderRadius: 16,
     backgroundColor: colors.toolbarBackground,
     boxShadow: SHADOWS.floating,
   },
+  smallCaption: { fontSize: 11 },
   action: {
     minWidth: 44,
     minHeight: 54,

@@ -13,11 +13,11 @@ const MIN_HEIGHT_WITH_PICTURE = 640;
 export function EmptyDiagram({ editor, captureAction }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { height } = useWindowClass();
+  const { height, isNarrowForText } = useWindowClass();
   const { model, notation } = editor;
   const name = t(notation.getFirstItem(model).nameKey);
   return (
-    <View style={styles.cover}>
+    <View style={[styles.cover, isNarrowForText && styles.belowLanguagePill]}>
       <EmptyState
         picture={
           height >= MIN_HEIGHT_WITH_PICTURE && (
@@ -46,6 +46,7 @@ const useStyles = createThemedStyles(colors => ({
     inset: 0,
     backgroundColor: colors.pageBackground,
   },
+  belowLanguagePill: { paddingTop: 44 },
   picture: {
     width: 212,
     height: 146,

@@ -1,12 +1,17 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import { Text } from '../../../components/common/Text';
+import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { findEnclosing } from '../../../diagram/operations/roles';
 import { canChooseLane } from '../../../diagram/operations/swimlanes';
 import { getElementName } from '../../../features/editor/getElementName';
 import { listLabelChoices } from '../listLabelChoices';
+
+// This much of the previous chip stays visible, as a sign that the row scrolls.
+const PREVIOUS_CHIP_OVERLAP = 36;
 
 function WhoChip({ editor, object, onPress }) {
   const { t } = useTranslation();
@@ -36,6 +41,7 @@ function WhoChip({ editor, object, onPress }) {
 export function LabelChips({ editor, onChoice, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const scrollRef = useRef(null);
   const { model, labelMode, labelActions } = editor;
   const { field, elementId } = labelMode;
   const object = model.objects[elementId];
@@ -44,6 +50,11 @@ export function LabelChips({ editor, onChoice, style }) {
     field !== 'branch' && object && canChooseLane(model, object);
   if (choices.length === 0 && !hasWhoChip) {
     return null;
+  }
+
+  function revealChip({ nativeEvent: { layout } }) {
+    const x = Math.max(0, layout.x - PREVIOUS_CHIP_OVERLAP);
+    scrollRef.current?.scrollTo({ x, animated: false });
   }
 
   function applyChoice(action) {
@@ -55,23 +66,39 @@ export function LabelChips({ editor, onChoice, style }) {
     <View style={[styles.row, style]}>
       <ScrollView
         key={`${elementId}:${field}`}
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.choices}
       >
         {field === 'branch' && (
-          <Text variant="labelBold" color="textMuted">
+          <Text
+            variant="labelBold"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+          >
             {t('editor.labelBar.branchHint')}
           </Text>
         )}
         {field === 'lane' && choices.length === 0 && (
-          <Text variant="label" color="textMuted">
+          <Text
+            variant="label"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+          >
             {t('editor.labelBar.firstLaneHint')}
           </Text>
         )}
         {choices.map(({ id, onPress, ...chipProps }) => (
-          <Chip key={id} {...chipProps} onPress={() => applyChoice(onPress)} />
+          <Chip
+            key={id}
+            {...chipProps}
+            onLayout={
+              field === 'lane' && chipProps.isSelected ? revealChip : undefined
+            }
+            onPress={() => applyChoice(onPress)}
+          />
         ))}
       </ScrollView>
       {hasWhoChip && (

@@ -44,7 +44,7 @@ export function CloudServiceRow() {
       icon="cloud-upload"
       title={t('exports.destinations.cloudService')}
       subtitle={statusText}
-      trailing={
+      accessory={
         <Button
           variant="outlined"
           isCompact
@@ -62,5 +62,5 @@ export function CloudServiceRow() {
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '45%', borderRadius: RADII.pill },
+  button: { borderRadius: RADII.pill },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Text } from '../../../components/common/Text';
+import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useToastOffset } from '../../../hooks/useToastOffset';
 
@@ -18,7 +19,9 @@ export function ExportFooter({ format, progress, onExport, onCancel }) {
       {progress && (
         <View style={styles.progressRow}>
           <View style={styles.progress}>
-            <Text variant="label">{progress.label}</Text>
+            <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
+              {progress.label}
+            </Text>
             <ProgressBar {...progress} />
           </View>
           <Button

@@ -6,6 +6,7 @@ import { Card } from '../../../components/cards/Card';
 import { Text } from '../../../components/common/Text';
 import { COLORS } from '../../../constants/colors';
 import { RADII } from '../../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import {
   createThemedStyles,
   ThemeProvider,
@@ -54,7 +55,12 @@ function DiagramTile({ diagram, languageOrder }) {
           {drawing && <Drawing drawing={drawing} />}
         </View>
       </View>
-      <Text variant="caption" align="center" numberOfLines={1}>
+      <Text
+        variant="caption"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+      >
         {getText(diagram.name, languageOrder)}
       </Text>
     </View>
@@ -85,7 +91,12 @@ function ProjectPreview({ models, languageOrder }) {
           ))}
         </View>
       ))}
-      <Text variant="secondary" color="textMuted" align="center">
+      <Text
+        variant="secondary"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+      >
         {t('exports.diagramCount', { count: models.length })}
       </Text>
     </View>

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
-import { Text } from '../../../components/common/Text';
+import { FittedText } from '../../../components/common/FittedText';
 import { Touchable } from '../../../components/common/Touchable';
 import {
   RADII,
   SHADOWS,
   TOUCH_TARGET_SIZE,
 } from '../../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { createThemedStyles } from '../../../context/ThemeContext';
 
 /** `options` is [{ value, label }]; `label` names the group. */
@@ -25,13 +26,14 @@ export function SegmentedControl({ label, options, value, onChange }) {
             style={styles.target}
           >
             <View style={[styles.segment, isChecked && styles.checked]}>
-              <Text
+              <FittedText
                 variant="labelBold"
                 color={isChecked ? 'controlFill' : 'edgeStroke'}
                 align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALE.control}
               >
                 {option.label}
-              </Text>
+              </FittedText>
             </View>
           </Touchable>
         );
@@ -44,7 +46,7 @@ const useStyles = createThemedStyles(colors => ({
   track: {
     flexDirection: 'row',
     borderRadius: RADII.button,
-    backgroundColor: colors.dividerStroke,
+    backgroundColor: colors.trackBackground,
   },
   target: { flex: 1, minHeight: TOUCH_TARGET_SIZE, padding: 3 },
   segment: {
@@ -54,7 +56,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.input,
   },
   checked: {
-    backgroundColor: colors.surfaceBackground,
+    backgroundColor: colors.thumbBackground,
     boxShadow: SHADOWS.card,
   },
 }));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/common/Badge';
+import { FittedText } from '../../../components/common/FittedText';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { FORM_COLUMN_STYLE, RADII } from '../../../constants/dimensions';
@@ -19,9 +20,9 @@ export function SummaryBanner({ counts, skippedCount }) {
         <Icon name="check" size={32} color="controlForeground" />
       </View>
       <View style={styles.texts}>
-        <Text role="heading" variant="title">
+        <FittedText role="heading" variant="title">
           {title}
-        </Text>
+        </FittedText>
         <Text variant="secondary" color="textMuted">
           {formatCounts(t, counts) || t('imports.noContent')}
         </Text>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SymbolTile } from '../../../components/canvas/ObjectSymbol';
 import { Chip } from '../../../components/common/Chip';
+import { FittedText } from '../../../components/common/FittedText';
 import { IconButton } from '../../../components/common/IconButton';
 import { IconTile } from '../../../components/common/IconTile';
 import { Text } from '../../../components/common/Text';
@@ -45,14 +46,14 @@ export function InspectorHeader({
         </IconTile>
       )}
       <View style={styles.titles}>
-        <Text
+        <FittedText
           role="heading"
           variant="title"
           numberOfLines={3}
           maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         >
           {t(getNameKey?.(element) ?? nameKey)}
-        </Text>
+        </FittedText>
         <Text
           variant="secondary"
           color="textMuted"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FittedText } from '../../../components/common/FittedText';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { Text } from '../../../components/common/Text';
@@ -47,9 +48,9 @@ export function FolderRow({
         style={styles.target}
       >
         <Icon name="folder" color="selectionStroke" />
-        <Text variant="bodyBold" numberOfLines={2} style={styles.name}>
+        <FittedText variant="bodyBold" numberOfLines={2} style={styles.name}>
           {name}
-        </Text>
+        </FittedText>
         <Text
           variant="secondary"
           color={isSelected ? 'controlFill' : 'textMuted'}

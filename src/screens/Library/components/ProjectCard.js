@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card } from '../../../components/cards/Card';
 import { DiagramThumbnail } from '../../../components/cards/DiagramThumbnail';
 import { Badge } from '../../../components/common/Badge';
+import { FittedText } from '../../../components/common/FittedText';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { Text } from '../../../components/common/Text';
@@ -11,6 +12,7 @@ import { RADII } from '../../../constants/dimensions';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { joinDetails } from '../../../features/library/formatCounts';
 import { listLanguageLabels } from '../../../features/library/listLanguageLabels';
+import { useWindowClass } from '../../../hooks/useWindowClass';
 
 /** `folderPath` is given for a filter result. `isCompact` narrows the thumbnail. */
 export function ProjectCard({
@@ -23,6 +25,7 @@ export function ProjectCard({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isTablet } = useWindowClass();
   const { id, name } = project;
   const details = joinDetails([
     t('library.diagramCount', { count: diagrams.length }),
@@ -38,7 +41,13 @@ export function ProjectCard({
         onLongPress={showMenu}
         style={styles.target}
       >
-        <View style={[styles.thumbnail, isCompact && styles.compactThumbnail]}>
+        <View
+          style={[
+            styles.thumbnail,
+            isTablet && styles.tabletThumbnail,
+            isCompact && styles.compactThumbnail,
+          ]}
+        >
           {diagrams.length > 0 ? (
             <DiagramThumbnail diagram={diagrams[0]} />
           ) : (
@@ -46,9 +55,9 @@ export function ProjectCard({
           )}
         </View>
         <View style={styles.texts}>
-          <Text variant="bodyBold" numberOfLines={2}>
+          <FittedText variant="bodyBold" numberOfLines={2}>
             {name}
-          </Text>
+          </FittedText>
           <Text variant="secondary" color="textMuted">
             {details}
           </Text>
@@ -99,6 +108,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.input,
     backgroundColor: colors.previewBackground,
   },
+  tabletThumbnail: { width: 140, height: 100 },
   compactThumbnail: { width: 68 },
   emptyIcon: { alignSelf: 'center', opacity: 0.4 },
   texts: { flex: 1 },

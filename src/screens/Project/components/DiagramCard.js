@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/cards/Card';
 import { DiagramThumbnail } from '../../../components/cards/DiagramThumbnail';
+import { FittedText } from '../../../components/common/FittedText';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
-import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { resolveText } from '../../../diagram/model/localizedText';
@@ -30,24 +30,24 @@ export function DiagramCard({ diagram, languageOrder, onOpen, onShowMenu }) {
           </View>
         </View>
         <View style={styles.texts}>
-          <Text
+          <FittedText
             variant="labelBold"
             isItalic={isFallback}
             numberOfLines={2}
             style={styles.name}
           >
             {name}
-          </Text>
+          </FittedText>
           <View style={styles.type}>
             <Icon name={notation.icon} size={14} color="textMuted" />
-            <Text
+            <FittedText
               variant="caption"
               color="textMuted"
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.typeName}
             >
               {t(notation.nameKey)}
-            </Text>
+            </FittedText>
           </View>
         </View>
       </Touchable>

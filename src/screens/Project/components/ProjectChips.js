@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import { PAGE_MARGIN } from '../../../constants/dimensions';
 import { joinDetails } from '../../../features/library/formatCounts';
@@ -11,7 +11,12 @@ export function ProjectChips({ languages, onOpenScreen, onCopy }) {
   const openLanguages = () => onOpenScreen('Languages');
   const openAttributes = () => onOpenScreen('Attributes');
   return (
-    <View style={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       <Chip
         icon="translate"
         label={languageText}
@@ -29,14 +34,13 @@ export function ProjectChips({ languages, onOpenScreen, onCopy }) {
         aria-label={t('project.copyProject')}
         onPress={onCopy}
       />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
   row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     columnGap: 8,
     paddingTop: 12,
     paddingBottom: 6,

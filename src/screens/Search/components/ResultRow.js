@@ -23,6 +23,7 @@ export function ResultRow({ entry, query, onPress }) {
   const { t } = useTranslation();
   const { diagram, element, label, details } = entry;
   const type = t(entry.typeNameKey);
+  const title = label.text || type;
   const labelParts = splitAtMatch(label.text, query);
   const detail =
     !labelParts && details.find(({ text }) => splitAtMatch(text, query));
@@ -35,9 +36,8 @@ export function ResultRow({ entry, query, onPress }) {
           <IconTile icon="arrow-right-alt" />
         )
       }
-      title={
-        labelParts ? <HighlightedText parts={labelParts} /> : label.text || type
-      }
+      title={title}
+      titleContent={labelParts ? <HighlightedText parts={labelParts} /> : title}
       isItalic={label.isFallback}
       subtitle={
         detail ? (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { TextField } from '../../../components/common/TextField';
+import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { needsLabel } from '../../../diagram/wizard/steps';
 import { getRowName } from '../../../features/wizard/getRowName';
 import { LIMITS_BY_MESSAGE_KEY } from '../../../features/wizard/schemas';
@@ -69,6 +70,7 @@ export function EntryInput({ wizard, values, style }) {
         blurOnSubmit={false}
         enterKeyHint="next"
         autoComplete="off"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         autoFocus
         style={styles.input}
       />

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { FONTS, MAX_FONT_SCALE, TEXT_STYLES } from '../../constants/fonts';
+import { measureText } from '../../diagram/text/measureText';
+import { useWindowClass } from '../../hooks/useWindowClass';
+import { Text } from './Text';
+
+const MIN_FONT_SCALE = 0.75;
+// measureText has no metrics of the title font, which is at most this much wider than the bold one.
+const TITLE_WIDTH_RATIO = 1.15;
+// Lines break at spaces, after hyphens, and between CJK characters.
+const WORD_PATTERN = /[^\s\u2E80-\uFFFF-]+-?/g;
+
+/** Returns an upper bound of the width of the widest word in `text`. */
+function measureWidestWord(text, { fontFamily, fontSize }) {
+  const widths = (text.match(WORD_PATTERN) ?? []).map(word =>
+    measureText(word, { font: 'bold', fontSize }),
+  );
+  const widthRatio = fontFamily === FONTS.title ? TITLE_WIDTH_RATIO : 1;
+  return Math.max(1, ...widths) * widthRatio;
+}
+
+/**
+ * A Text that shrinks its font rather than break a word. Its width must come from its parent,
+ * not from its content. Pass the plain `text` when `children` is not a string.
+ */
+export function FittedText({
+  variant = 'body',
+  maxFontSizeMultiplier = MAX_FONT_SCALE.content,
+  style,
+  children,
+  text = children,
+  ...props
+}) {
+  const [width, setWidth] = useState(Infinity);
+  const fontScale = Math.min(useWindowClass().fontScale, maxFontSizeMultiplier);
+  const font = StyleSheet.flatten([TEXT_STYLES[variant], style]);
+  const fittingScale = width / measureWidestWord(text, font);
+  const ratio = Math.min(1, Math.max(MIN_FONT_SCALE, fittingScale) / fontScale);
+  return (
+    <Text
+      variant={variant}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      onLayout={({ nativeEvent }) =>
+        setWidth(Math.floor(nativeEvent.layout.width))
+      }
+      style={[
+        styles.text,
+        style,
+        {
+          fontSize: Math.floor(font.fontSize * ratio),
+          lineHeight: Math.round(font.lineHeight * ratio),
+        },
+      ]}
+      {...props}
+    >
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ text: { minWidth: 0 } });
