@@ -1,27 +1,25 @@
-import { Path, Text } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
-import { DIAGRAM_FONTS } from '../../diagram/text/fonts';
+import { TextPrimitive } from './TextPrimitive';
+
+/** On iOS an element keeps its dash pattern and transform after the prop is removed, so it is replaced. */
+function getKey({ dash, transform }, index) {
+  return `${index} ${Boolean(dash)} ${Boolean(transform)}`;
+}
 
 /** Draws scene primitives inside an Svg, in the current theme. */
 export function Primitives({ primitives }) {
   const { paints } = useTheme();
   return primitives.map((primitive, index) =>
     primitive.kind === 'text' ? (
-      <Text
-        key={index}
-        x={primitive.x}
-        y={primitive.y}
-        fontFamily={DIAGRAM_FONTS[primitive.font]}
-        fontSize={primitive.fontSize}
-        textAnchor={primitive.anchor}
+      <TextPrimitive
+        key={getKey(primitive, index)}
+        primitive={primitive}
         fill={paints[primitive.fill]}
-        transform={primitive.transform ?? undefined}
-      >
-        {primitive.text}
-      </Text>
+      />
     ) : (
       <Path
-        key={index}
+        key={getKey(primitive, index)}
         d={primitive.d}
         fill={paints[primitive.fill]}
         stroke={paints[primitive.stroke]}

@@ -4,7 +4,7 @@
 export const STROKE_WIDTH = 1.5;
 // Distance from the middle of a line to its baseline, in em.
 const BASELINE_OFFSET = 0.35;
-const ANCHOR_POSITIONS = { start: 0, middle: 0.5, end: 1 };
+export const ANCHOR_POSITIONS = { start: 0, middle: 0.5, end: 1 };
 const ICON_GRID_SIZE = 24;
 
 /** `fill` and `stroke` are paints, `dash` is an array of lengths, `transform` is SVG syntax. */
