@@ -68,7 +68,13 @@ const useStyles = createThemedStyles(colors => ({
     left: -TOUCH_TARGET_SIZE / 2,
     top: -TOUCH_TARGET_SIZE / 2,
   },
-  target: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, padding: 6 },
+  target: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    padding: 6,
+    // A radius gives the view a background on Android. Without one, the canvas's gestures get its touches.
+    borderRadius: RADII.input,
+  },
   disc: {
     flex: 1,
     alignItems: 'center',

@@ -1,11 +1,12 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { TextField } from '../../../components/common/TextField';
-import { FONTS } from '../../../constants/fonts';
+import { ITALIC_STYLE } from '../../../constants/fonts';
 import { resolveText } from '../../../diagram/model/localizedText';
 import { findElement } from '../../../diagram/model/queries';
+import { useInitialSelection } from '../../../hooks/useInitialSelection';
 import { useWindowClass } from '../../../hooks/useWindowClass';
 import { LabelChips } from './LabelChips';
 
@@ -46,11 +47,7 @@ export function LabelBar({ editor, isCompact }) {
   const inputRef = useRef(null);
   const { model, labelMode, labelActions } = editor;
   const { field, elementId, input } = labelMode;
-  // On iOS, autoFocus ignores selectTextOnFocus. The selection is released on focus, so the caret can move.
-  const [initialSelection, setInitialSelection] = useState({
-    start: 0,
-    end: input.text.length,
-  });
+  const selectionProps = useInitialSelection(input.text);
   const fieldName = t(FIELD_NAME_KEYS[field]);
   const impliedText = input.text === '' ? getImpliedText(editor) : '';
   const hasNext = Boolean(model.objects[elementId]);
@@ -74,8 +71,7 @@ export function LabelBar({ editor, isCompact }) {
           enterKeyHint={hasNext ? 'next' : 'done'}
           autoComplete="off"
           autoFocus
-          selection={initialSelection}
-          onFocus={() => setInitialSelection(undefined)}
+          {...selectionProps}
           style={styles.fill}
           inputStyle={field === 'label' && impliedText && styles.fallback}
         />
@@ -116,5 +112,5 @@ const styles = StyleSheet.create({
   inputRow: { flexDirection: 'row', gap: 8, paddingHorizontal: 12 },
   iconButton: { gap: 0 },
   fill: { flex: 1 },
-  fallback: { fontFamily: FONTS.italic },
+  fallback: ITALIC_STYLE,
 });

@@ -10,11 +10,13 @@ export function LayoutSpinner() {
   const { colors } = useTheme();
   const pillStyles = usePillStyles();
   return (
-    <View style={[pillStyles.pill, styles.position]}>
-      <ActivityIndicator
-        aria-label={t('editor.layingOut')}
-        color={colors.iconForeground}
-      />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('editor.layingOut')}
+      style={[pillStyles.pill, styles.position]}
+    >
+      <ActivityIndicator aria-hidden color={colors.iconForeground} />
       <Text variant="label">{t('editor.layingOut')}</Text>
     </View>
   );
