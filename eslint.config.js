@@ -20,6 +20,14 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
 }));
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
+const ABORT_MESSAGE = "React Native's AbortSignal does not implement this API.";
+
+// These work in the browser preview and in Jest.
+const IGNORED_PROPS = {
+  ActivityIndicator: 'aria-label',
+  ScrollView: 'aria-label',
+  Text: 'aria-live',
+};
 
 module.exports = [
   { ignores: ['android/', 'ios/', 'dist/', 'coverage/', 'test-results/'] },
@@ -61,9 +69,31 @@ module.exports = [
         },
       ],
       'no-restricted-globals': ['error', 'document', 'navigator', 'window'],
+      'no-restricted-syntax': [
+        'error',
+        ...Object.entries(IGNORED_PROPS).map(([component, prop]) => ({
+          selector: `JSXOpeningElement[name.name="${component}"] > JSXAttribute[name.name="${prop}"]`,
+          message: `React Native ignores ${prop} on ${component}.`,
+        })),
+        {
+          selector:
+            'MemberExpression[object.name="FONTS"][property.name="italic"]:not([id.name="ITALIC_STYLE"] *)',
+          message: 'iOS also needs fontStyle. Use ITALIC_STYLE.',
+        },
+        {
+          selector: 'Property[key.name="flexBasis"][value.value=/%$/]',
+          message:
+            'Yoga does not resolve a percentage flexBasis again after a rotation. Use width.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
-        { property: 'toSorted', message: HERMES_MESSAGE },
+        ...['formatRange', 'formatToParts', 'toSorted'].map(property => ({
+          property,
+          message: HERMES_MESSAGE,
+        })),
+        { property: 'throwIfAborted', message: ABORT_MESSAGE },
+        { object: 'signal', property: 'reason', message: ABORT_MESSAGE },
         { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
         { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
         { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
