@@ -1,6 +1,6 @@
 // An elkjs call blocks the JS thread, so larger `layered` and `mrtree` inputs use the flow layout.
 export const ELK_MAX_NODE_COUNT = 40;
-export const ELK_MAX_EDGE_COUNT = 24;
+export const ELK_MAX_EDGE_COUNT = 20;
 
 let elk = null;
 
