@@ -5,37 +5,47 @@ import { measureText } from '../../diagram/text/measureText';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { Text } from './Text';
 
-const MIN_FONT_SCALE = 0.75;
+const MIN_FONT_SCALE = 0.8;
 // measureText has no metrics of the title font, which is at most this much wider than the bold one.
 const TITLE_WIDTH_RATIO = 1.15;
 // Lines break at spaces, after hyphens, and between CJK characters.
 const WORD_PATTERN = /[^\s\u2E80-\uFFFF-]+-?/g;
 
-/** Returns an upper bound of the width of the widest word in `text`. */
-function measureWidestWord(text, { fontFamily, fontSize }) {
-  const widths = (text.match(WORD_PATTERN) ?? []).map(word =>
-    measureText(word, { font: 'bold', fontSize }),
+/** Returns the parts of `children` that must stay on one line. Nested elements are not measured. */
+function listUnbreakableTexts(children, numberOfLines) {
+  if (typeof children !== 'string') {
+    return [];
+  }
+  return numberOfLines === 1
+    ? [children]
+    : (children.match(WORD_PATTERN) ?? []);
+}
+
+/** Returns an upper bound of the width of the widest of `texts`. */
+function measureWidestText(texts, { fontFamily, fontSize }) {
+  const widths = texts.map(text =>
+    measureText(text, { font: 'bold', fontSize }),
   );
   const widthRatio = fontFamily === FONTS.title ? TITLE_WIDTH_RATIO : 1;
   return Math.max(1, ...widths) * widthRatio;
 }
 
 /**
- * A Text that shrinks its font rather than break a word. Its width must come from its parent,
- * not from its content. Pass the plain `text` when `children` is not a string.
+ * A Text that shrinks its font rather than break a word or truncate its single line. Its width must
+ * come from its parent, not from its content.
  */
 export function FittedText({
   variant = 'body',
   maxFontSizeMultiplier = MAX_FONT_SCALE.content,
   style,
   children,
-  text = children,
   ...props
 }) {
   const [width, setWidth] = useState(Infinity);
   const fontScale = Math.min(useWindowClass().fontScale, maxFontSizeMultiplier);
   const font = StyleSheet.flatten([TEXT_STYLES[variant], style]);
-  const fittingScale = width / measureWidestWord(text, font);
+  const texts = listUnbreakableTexts(children, props.numberOfLines);
+  const fittingScale = width / measureWidestText(texts, font);
   const ratio = Math.min(1, Math.max(MIN_FONT_SCALE, fittingScale) / fontScale);
   return (
     <Text

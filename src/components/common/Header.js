@@ -7,6 +7,7 @@ import { useOverlays } from '../../context/OverlayContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { BrandMark } from './BrandMark';
+import { FittedText } from './FittedText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -85,7 +86,7 @@ export function Header({
         )}
         <View style={styles.titles}>
           {children ?? (
-            <Text
+            <FittedText
               role="heading"
               variant={hasBrand ? 'largeTitle' : 'title'}
               color="headerForeground"
@@ -93,7 +94,7 @@ export function Header({
               {...BAR_TEXT_PROPS}
             >
               {hasBrand ? t('common.appName') : title}
-            </Text>
+            </FittedText>
           )}
           {subtitle ? (
             <Text variant="caption" color="headerMuted" {...BAR_TEXT_PROPS}>

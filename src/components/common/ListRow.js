@@ -8,13 +8,12 @@ import { Touchable } from './Touchable';
 /**
  * A row of a card or menu: `icon` or `leading`, `title` above `subtitle`, then `value`, `accessory`,
  * `trailing` and a chevron. Large text moves `value` and `accessory` below the title. It is a button
- * when it has `onPress`. `titleContent` is `title` with markup.
+ * when it has `onPress`.
  */
 export function ListRow({
   icon,
   leading,
   title,
-  titleContent = title,
   subtitle,
   value,
   accessory,
@@ -58,14 +57,13 @@ export function ListRow({
           isItalic={isItalic}
           numberOfLines={3}
           align="left"
-          text={title}
         >
-          {titleContent}
+          {title}
         </FittedText>
         {subtitle ? (
-          <Text variant="secondary" color="textMuted">
+          <FittedText variant="secondary" color="textMuted">
             {subtitle}
-          </Text>
+          </FittedText>
         ) : null}
         {isNarrowForText && details}
       </View>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ObjectSymbol } from '../../components/canvas/ObjectSymbol';
 import { Badge } from '../../components/common/Badge';
+import { FittedText } from '../../components/common/FittedText';
 import { Icon } from '../../components/common/Icon';
 import { Text } from '../../components/common/Text';
 
@@ -16,13 +17,13 @@ function RowTitle({ kind, title, isFallback }) {
     return <Badge label={title} style={styles.badge} />;
   }
   return kind === 'object' ? (
-    <Text variant="bodyBold" isItalic={isFallback} numberOfLines={3}>
+    <FittedText variant="bodyBold" isItalic={isFallback} numberOfLines={3}>
       {title}
-    </Text>
+    </FittedText>
   ) : (
-    <Text variant="label" color="iconForeground" numberOfLines={3}>
+    <FittedText variant="label" color="iconForeground" numberOfLines={3}>
       {title}
-    </Text>
+    </FittedText>
   );
 }
 
@@ -46,14 +47,14 @@ export function RowContent({ model, row, texts }) {
       <View style={styles.texts}>
         <RowTitle kind={kind} title={title} isFallback={isFallback} />
         {detail ? (
-          <Text
+          <FittedText
             variant="secondary"
             color="textMuted"
             isItalic={isFallback && kind !== 'object'}
             numberOfLines={2}
           >
             {detail}
-          </Text>
+          </FittedText>
         ) : null}
         {warningText ? (
           <View style={styles.warning}>

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { FittedText } from '../../components/common/FittedText';
 import { Text } from '../../components/common/Text';
 import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -26,20 +27,22 @@ export function WalkCaption({ caption, style }) {
       >
         {context}
       </Text>
-      <Text
+      <FittedText
         role="heading"
         variant="largeTitle"
         color="headerForeground"
         isItalic={isTitleFallback}
         style={sizes.title}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
       >
         {title}
-      </Text>
+      </FittedText>
       {description?.text ? (
         <Text
           color="headerForeground"
           isItalic={description.isFallback}
           style={sizes.description}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         >
           {description.text}
         </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { TextField } from '../../../components/common/TextField';
-import { ITALIC_STYLE } from '../../../constants/fonts';
+import { ITALIC_STYLE, MAX_FONT_SCALE } from '../../../constants/fonts';
 import { resolveText } from '../../../diagram/model/localizedText';
 import { findElement } from '../../../diagram/model/queries';
 import { useInitialSelection } from '../../../hooks/useInitialSelection';
@@ -70,6 +70,7 @@ export function LabelBar({ editor, isCompact }) {
           blurOnSubmit={false}
           enterKeyHint={hasNext ? 'next' : 'done'}
           autoComplete="off"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
           autoFocus
           {...selectionProps}
           style={styles.fill}

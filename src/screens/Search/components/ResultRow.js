@@ -23,7 +23,6 @@ export function ResultRow({ entry, query, onPress }) {
   const { t } = useTranslation();
   const { diagram, element, label, details } = entry;
   const type = t(entry.typeNameKey);
-  const title = label.text || type;
   const labelParts = splitAtMatch(label.text, query);
   const detail =
     !labelParts && details.find(({ text }) => splitAtMatch(text, query));
@@ -36,8 +35,9 @@ export function ResultRow({ entry, query, onPress }) {
           <IconTile icon="arrow-right-alt" />
         )
       }
-      title={title}
-      titleContent={labelParts ? <HighlightedText parts={labelParts} /> : title}
+      title={
+        labelParts ? <HighlightedText parts={labelParts} /> : label.text || type
+      }
       isItalic={label.isFallback}
       subtitle={
         detail ? (

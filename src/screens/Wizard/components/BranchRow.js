@@ -5,6 +5,7 @@ import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { TOUCH_TARGET_SIZE } from '../../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { getBranchName } from '../../../features/wizard/getRowName';
 
 export function BranchRow({ wizard, row, isActive }) {
@@ -30,8 +31,9 @@ export function BranchRow({ wizard, row, isActive }) {
         <Text
           variant="secondary"
           color="textMuted"
-          numberOfLines={1}
-          style={styles.shrinking}
+          numberOfLines={2}
+          style={styles.hint}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         >
           {t('wizard.branches.empty')}
         </Text>
@@ -50,5 +52,6 @@ const styles = StyleSheet.create({
     marginTop: -2,
     marginBottom: -4,
   },
+  hint: { flex: 1 },
   shrinking: { flexShrink: 1 },
 });

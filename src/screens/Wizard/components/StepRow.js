@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ObjectSymbol } from '../../../components/canvas/ObjectSymbol';
 import { Card } from '../../../components/cards/Card';
+import { FittedText } from '../../../components/common/FittedText';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
@@ -61,9 +62,9 @@ export function StepRow({ wizard, steps, row, isEdited, targetIds }) {
           height={30}
         />
         <View style={styles.texts}>
-          <Text variant="bodyBold" numberOfLines={3}>
+          <FittedText variant="bodyBold" numberOfLines={3}>
             {name}
-          </Text>
+          </FittedText>
           {details ? (
             <Text variant="secondary" color="textMuted" numberOfLines={1}>
               {details}
