@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { listSeedChanges } from '../../test/helpers/listSeedChanges';
 
 export async function loadApp(page, query = '') {
@@ -23,6 +24,14 @@ export function openScreen(page, name, params) {
     route => window.preview.navigation.navigate(route.name, route.params),
     { name, params },
   );
+}
+
+/** Waits until the screen in front has drawn all of its diagram thumbnails. */
+export function waitForThumbnails(page) {
+  const placeholders = page
+    .getByTestId('thumbnail-placeholder')
+    .and(page.locator(':not([aria-hidden="true"] *)'));
+  return expect(placeholders).toHaveCount(0, { timeout: 60000 });
 }
 
 export function getControl(page, name, role = 'button') {

@@ -27,6 +27,12 @@ const COLOR_SCHEMES = {
 };
 const ANIMATION_TIMEOUT_MS = 400;
 
+/** Waits for animations to end, and resolves the page as a PNG. With `path` it also writes the file. */
+export async function takeScreenshot(page, path) {
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  return page.screenshot({ path });
+}
+
 /** Writes screenshots/NAME/LANGUAGE-SIZE.png for each size. `prepareSize` runs after each resize. */
 export async function captureScreen(page, name, prepareSize) {
   const language = test.info().project.use.locale.slice(0, 2);
@@ -35,10 +41,10 @@ export async function captureScreen(page, name, prepareSize) {
     await page.setViewportSize(size);
     await page.emulateMedia({ colorScheme: COLOR_SCHEMES[language][sizeName] });
     await prepareSize?.();
-    await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-    await page.screenshot({
-      path: `screenshots/${name}/${language}-${sizeName}.png`,
-    });
+    await takeScreenshot(
+      page,
+      `screenshots/${name}/${language}-${sizeName}.png`,
+    );
   }
   await page.setViewportSize(initialSize);
 }

@@ -1,6 +1,8 @@
 import { EXAMPLES } from '../../src/diagram/examples';
+import { createExampleBundle } from '../../src/diagram/examples/createExampleBundle';
 import { createTestBundle } from '../../test/helpers/bundles';
 import { openApp, openScreen, tapControl } from './app';
+import { getCanvas } from './canvas';
 
 export function findExample(diagramType) {
   return EXAMPLES.find(({ type }) => type === diagramType);
@@ -14,6 +16,17 @@ export async function openDiagram(page, diagram, options) {
     ...options,
   });
   await openScreen(page, 'Editor', { diagramId: 'diagram' });
+}
+
+/** Opens the example project's diagram of `diagramType`, and waits until it is drawn. */
+export async function openExample(page, diagramType) {
+  const bundle = createExampleBundle();
+  const model = bundle.models.find(
+    ({ diagram }) => diagram.type === diagramType,
+  );
+  await openApp(page, { bundles: [bundle] });
+  await openScreen(page, 'Editor', { diagramId: model.diagram.id });
+  await getCanvas(page).locator('text').first().waitFor();
 }
 
 export async function chooseFromMenu(page, t, labelKey) {

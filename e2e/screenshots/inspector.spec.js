@@ -60,13 +60,20 @@ for (const [name, diagram, elementId] of [
   });
 }
 
-test('inspector: choice of a built-in field', async ({ page, t }) => {
+test('inspector: choice of a type and of a built-in field', async ({
+  page,
+  t,
+}) => {
   await openInspector(
     page,
     t,
     createTestBundle({ diagrams: [BPMN_DIAGRAM] }),
     'overdue',
   );
+  await tapControl(page, t('inspector.changeType'));
+  await captureScreen(page, 'inspector-change-type');
+  await tapControl(page, t('common.close'));
+
   await tapField(page, t('bpmn.fields.eventDefinition'));
   await captureScreen(page, 'inspector-choice');
 });

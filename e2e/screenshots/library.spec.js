@@ -1,15 +1,18 @@
 import { SAMPLE_IMPORT_FILE } from '../../test/helpers/sampleImportFile';
-import { getControl, openApp, openScreen, tapControl } from '../helpers/app';
+import {
+  getControl,
+  openApp,
+  openScreen,
+  tapControl,
+  waitForThumbnails,
+} from '../helpers/app';
 import { captureScreen } from '../helpers/captureScreen';
 import { chooseFile } from '../helpers/chooseFile';
 import { expect, test } from '../helpers/fixtures';
 import { createLibrarySeed, LONG_NAME } from '../helpers/librarySeed';
 
 function captureWithThumbnails(page, name) {
-  const placeholders = page
-    .getByTestId('thumbnail-placeholder')
-    .and(page.locator(':not([aria-hidden="true"] *)'));
-  return captureScreen(page, name, () => expect(placeholders).toHaveCount(0));
+  return captureScreen(page, name, () => waitForThumbnails(page));
 }
 
 test('first launch', async ({ page, t }) => {
@@ -73,7 +76,7 @@ test('example project', async ({ page, t }) => {
   await captureWithThumbnails(page, 'project');
 });
 
-test('project with long names', async ({ page }) => {
+test('project with long names', async ({ page, t }) => {
   const seed = createLibrarySeed();
   const { project } = seed.bundles.find(
     bundle => bundle.project.name === LONG_NAME,
@@ -81,6 +84,12 @@ test('project with long names', async ({ page }) => {
   await openApp(page, seed);
   await openScreen(page, 'Project', { projectId: project.id });
   await captureWithThumbnails(page, 'project-long-names');
+
+  await tapControl(page, t('library.actionsFor', { name: LONG_NAME }));
+  await captureScreen(page, 'project-diagram-menu');
+
+  await tapControl(page, t('project.copyToProject'));
+  await captureScreen(page, 'project-copy-diagram');
 });
 
 test('import', async ({ page, t }) => {
