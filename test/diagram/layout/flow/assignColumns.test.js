@@ -61,3 +61,36 @@ it('puts the target of a reversed edge first, and keeps the direction of its poi
     { x: 110, y: 30 },
   ]);
 });
+
+it('puts a join after the handlers of its branches', async () => {
+  const { join, handler } = await layOutGraph({
+    nodes: {
+      fork: 'parallel',
+      join: 'parallel',
+      error: { role: 'boundary', hostId: 'a' },
+    },
+    paths: ['fork a join', 'fork b join', 'error handler'],
+  });
+  expect(join.x).toBeGreaterThan(handler.right);
+});
+
+it('keeps predecessors and successors out of an overlay that spans lanes', async () => {
+  const inUpperLane = { parentId: 'upper' };
+  const lowerMember = { parentId: 'lower', overlayId: 'group' };
+  const { group, before, after } = await layOutGraph({
+    nodes: {
+      upper: 'lane',
+      lower: 'lane',
+      group: 'overlay',
+      before: inUpperLane,
+      a: { ...inUpperLane, overlayId: 'group' },
+      after: inUpperLane,
+      b: lowerMember,
+      c: lowerMember,
+      d: lowerMember,
+    },
+    paths: ['before a after', 'b c d'],
+  });
+  expect(before.right).toBeLessThan(group.x);
+  expect(after.x).toBeGreaterThan(group.right);
+});

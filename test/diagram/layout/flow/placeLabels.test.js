@@ -82,3 +82,15 @@ it('keeps each label at its boundary node when these have several edges', async 
     2.5, 2.5, 2.5,
   ]);
 });
+
+it('keeps the labels of two branches apart', async () => {
+  const result = await layOutGraph({
+    nodes: { split: { role: 'decision', label } },
+    paths: [
+      'first split',
+      ...['a', 'b', 'c'].map(id => [`split ${id}`, { label }]),
+    ],
+  });
+  const upperBottom = result['split-c'].label.y + label.height;
+  expect(result['split-a'].label.y - upperBottom).toBe(12);
+});

@@ -69,6 +69,28 @@ function encloseOpenBranches(split) {
   });
 }
 
+/**
+ * Puts the gateway where the path of `host` joins after the open handlers of
+ * `host`, which would otherwise block the way to the gateway's corner.
+ */
+function encloseOpenHandlers(host) {
+  const { scope, parent } = host.node;
+  const exits = host.outgoing.filter(isForwardEdge);
+  const mainExit = exits.find(({ edge }) => !edge.source.host);
+  const join = mainExit && findBranchEnd(mainExit.to, scope).vertex;
+  if (
+    join?.flowCount > 1 &&
+    join.node.isGateway &&
+    join.node.parent === parent
+  ) {
+    exits
+      .filter(({ edge }) => edge.source.host)
+      .map(({ to }) => findBranchEnd(to, scope))
+      .filter(({ vertex, isOpen }) => isOpen && vertex.node.parent === parent)
+      .forEach(({ vertex }) => addConstraint(vertex, join, 1, null));
+  }
+}
+
 /** If a path leaves a container and enters it again, a new constraint inside could close a cycle. */
 function isInReenteredContainer({ node: { scope } }) {
   return (
@@ -81,5 +103,8 @@ export function adjustBranches(vertex) {
   shortenReworkBranch(vertex);
   if (vertex.outgoing.length > 2 && !isInReenteredContainer(vertex)) {
     encloseOpenBranches(vertex);
+  }
+  if (vertex.node.boundaries.length > 0 && !isInReenteredContainer(vertex)) {
+    encloseOpenHandlers(vertex);
   }
 }

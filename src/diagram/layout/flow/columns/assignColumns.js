@@ -2,6 +2,7 @@ import { adjustBranches, isForwardEdge } from './adjustBranches';
 import { assignOwners, listOwnedAttachments } from './assignOwners';
 import { buildConstraints, markConnectedNodes } from './buildConstraints';
 import { markBackEdges } from './markBackEdges';
+import { separateOverlay } from './separateOverlay';
 
 /**
  * Assigns longest-path columns and returns the vertices in topological order.
@@ -104,12 +105,13 @@ function fitContainerColumns(container) {
  * edges that follow the direction, and the `owner` of every attachment.
  */
 export function* assignColumns(flowGraph) {
-  const { root, containers } = flowGraph;
+  const { root, containers, overlays } = flowGraph;
   markConnectedNodes(flowGraph);
   const attachments = listOwnedAttachments(flowGraph);
   const vertices = yield* buildConstraints(flowGraph);
   markBackEdges(vertices);
   vertices.forEach(adjustBranches);
+  overlays.forEach(overlay => separateOverlay(overlay, vertices));
   yield;
   const order = scheduleVertices(vertices);
   tightenLeadingPaths(order);

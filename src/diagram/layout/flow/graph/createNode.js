@@ -60,6 +60,8 @@ export function createNode(input, index, isTransposed) {
     // Set by assignRows. `row` is relative to `parent` until buildGrid.
     endRank: 0,
     loopColumn: Infinity,
+    bandBias: 0,
+    isBeforeJoin: false,
     isClaimed: false,
     isPlaced: false,
     occupancy: null,
@@ -75,6 +77,7 @@ export function createNode(input, index, isTransposed) {
     top: 0,
     bottom: 0,
     inset: 0,
+    isOnTopBorder: false,
 
     // Set by assignPorts and placeLabels.
     offset: 0,

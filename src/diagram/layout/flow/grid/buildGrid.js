@@ -1,4 +1,5 @@
 import { SPACING } from '../../spacing';
+import { addBoundaries } from './addBoundaries';
 import { createLine, createSpan, getPointKey, indexSpan } from './gridLines';
 import { fitOverlays } from './overlays';
 
@@ -141,16 +142,6 @@ function addShape(grid, node) {
   if (node.top < node.bottom) {
     addWall(node, grid.xLines[x], node.top, node.bottom, grid.yLines);
   }
-}
-
-/** Boundary nodes share the bottom side of their host, in its last column. */
-function addBoundaries(grid, host) {
-  const x = grid.columnIndices[host.lastColumn];
-  grid.cells.set(getPointKey(grid, x, host.bottom), host);
-  host.boundaries.forEach(boundary => {
-    const y = host.bottom;
-    Object.assign(boundary, { x, y, left: x, right: x, top: y, bottom: y });
-  });
 }
 
 /** Builds one grid for the whole diagram, and gives every node its grid indices. */

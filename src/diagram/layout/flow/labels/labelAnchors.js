@@ -1,5 +1,6 @@
 import { SPACING } from '../../spacing';
 import { getPointKey, listSpansAt } from '../grid/gridLines';
+import { getHostOffset } from '../grid/nodeExtents';
 import { HEADINGS, getSideKey } from '../routes/terminals';
 
 /*
@@ -10,6 +11,8 @@ import { HEADINGS, getSideKey } from '../routes/terminals';
  */
 
 const MIN_CLEARANCE = 2;
+/** Kept free around a label, so that two labels do not read as one text. */
+const LABEL_MARGIN = 7;
 /** Between a label and its segment, wide enough for the segment's markers. */
 export const SEGMENT_LABEL_GAP = 10;
 /** Moving a label away from its segment is worse than moving it along. */
@@ -43,11 +46,7 @@ function listCellBoxes(grid, node, x, y) {
   }
   node.boundaries.forEach(boundary =>
     boxes.push(
-      createCenteredBox(
-        boundary.offset,
-        node.isFrame ? 0 : node.height / 2,
-        boundary,
-      ),
+      createCenteredBox(boundary.offset, getHostOffset(boundary), boundary),
     ),
   );
   HEADINGS.forEach(heading => {
@@ -159,7 +158,12 @@ export function slideLabel(
 }
 
 export function reserveLabel(grid, label) {
-  label.anchor.boxes.push(label);
+  label.anchor.boxes.push({
+    left: label.left - LABEL_MARGIN,
+    top: label.top - LABEL_MARGIN,
+    right: label.right + LABEL_MARGIN,
+    bottom: label.bottom + LABEL_MARGIN,
+  });
   grid.labels.push(label);
   return label;
 }

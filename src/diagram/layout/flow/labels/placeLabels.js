@@ -1,10 +1,13 @@
 import { SPACING } from '../../spacing';
+import { getHalfHeight, getTerminalDistance } from '../grid/nodeExtents';
 import {
-  getHalfHeight,
-  getHostOffset,
-  getTerminalDistance,
-} from '../grid/nodeExtents';
-import { DOWN, LEFT, RIGHT, UP, getSideKey } from '../routes/terminals';
+  DOWN,
+  LEFT,
+  RIGHT,
+  UP,
+  getBoundaryHeading,
+  getSideKey,
+} from '../routes/terminals';
 import { visitInBatches } from '../runSteps';
 import {
   createLabelBox,
@@ -148,15 +151,18 @@ function placeEndLabel(grid, route, terminal, size) {
 
 function placeBoundaryLabel(grid, boundary) {
   const { x, y, offset, portSpread } = boundary;
-  const side = grid.sides.get(getSideKey(grid, x, y, DOWN));
+  const side = grid.sides.get(
+    getSideKey(grid, x, y, getBoundaryHeading(boundary)),
+  );
   const flank = getSlotFlank(side, offset);
   const ray = {
     anchor: getAnchor(grid, grid.xLines[x], grid.yLines[y]),
     isHorizontal: false,
-    sign: 1,
+    sign: side.sign,
     offset: offset + flank * portSpread,
     distance:
-      getHostOffset(boundary) + getHalfHeight(boundary) - SPACING.label / 2,
+      getTerminalDistance({ node: boundary, isHorizontal: false }) -
+      SPACING.label / 2,
   };
   return reserveLabel(grid, slideLabel(ray, boundary.label, flank));
 }

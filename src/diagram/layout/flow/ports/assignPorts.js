@@ -53,7 +53,10 @@ function listSlots(side) {
   if (!side.hasBoundaries) {
     return portSlots;
   }
-  const boundarySlots = side.node.boundaries.map(boundary => {
+  const boundaries = side.node.boundaries.filter(
+    boundary => boundary.isOnTopBorder === side.sign < 0,
+  );
+  const boundarySlots = boundaries.map(boundary => {
     const slots = portSlots.filter(slot => slot.ports[0].node === boundary);
     const keySlot = slots.find(slot => slot.sortKey === 0) ?? slots[0];
     boundary.width = Math.max(
@@ -206,14 +209,8 @@ function spreadSide(side, isTransposed) {
   slots.forEach(slot => {
     slot.offset -= centerOffset;
   });
-  if (side.hasBoundaries && !node.isFrame) {
-    node.height = Math.max(
-      node.height + HOST_GROWTH,
-      ...node.boundaries.map(boundary => boundary.height),
-    );
-    if (!isTransposed) {
-      uncoverMarkers(slots);
-    }
+  if (side.hasBoundaries && !node.isFrame && !isTransposed) {
+    uncoverMarkers(slots);
   }
   slots.forEach(slot => {
     slot.ports.forEach((port, index) =>
@@ -235,6 +232,13 @@ function spreadSide(side, isTransposed) {
   side.firstOffset = slots.length > 1 ? slots[0].offset : null;
 }
 
+function enlargeHost(host) {
+  host.height = Math.max(
+    host.height + HOST_GROWTH,
+    ...host.boundaries.map(boundary => boundary.height),
+  );
+}
+
 /**
  * Spreads the ports and boundary nodes of each side along it, and enlarges a
  * node whose side is too short for them.
@@ -247,5 +251,9 @@ export function assignPorts({ isTransposed }, grid) {
       crowdedSides.push(side);
     }
   });
+  const hosts = crowdedSides
+    .filter(side => side.hasBoundaries && !side.node.isFrame)
+    .map(side => side.node);
+  new Set(hosts).forEach(enlargeHost);
   crowdedSides.forEach(side => spreadSide(side, isTransposed));
 }

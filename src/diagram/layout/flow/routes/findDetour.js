@@ -77,8 +77,8 @@ function searchChannels(start, goal, obstacles) {
 export function findDetour(search, { cellNodes }) {
   const source = createDetourTerminal(search, true);
   const target = createDetourTerminal(search, false);
-  const start = { x: source.x, y: source.y + 1 };
-  const goal = { x: target.x, y: target.y + 1 };
+  const start = { x: source.x, y: source.y + source.sign };
+  const goal = { x: target.x, y: target.y + target.sign };
   const obstacles = cellNodes.filter(
     node =>
       node.top < node.bottom &&

@@ -7,7 +7,14 @@ import {
   listStraightIndices,
   tryStraightRoute,
 } from './routeTemplates';
-import { DOWN, LEFT, RIGHT, UP, createTerminal } from './terminals';
+import {
+  DOWN,
+  LEFT,
+  RIGHT,
+  UP,
+  createTerminal,
+  getBoundaryHeading,
+} from './terminals';
 
 function routeStraight(flowGraph, grid, edge, sourceHeading, targetHeading) {
   const search = createSearch(flowGraph, grid, edge);
@@ -55,10 +62,10 @@ function getPriority({ role, isForward, source, target }) {
 
 /** Sets the `route` of every edge. Yields after each search. */
 export function* routeEdges(flowGraph, grid) {
-  flowGraph.cellNodes.forEach(host => {
-    if (host.boundaries.length > 0) {
-      const [{ x, y }] = host.boundaries;
-      getSide(grid, host, x, y, DOWN).hasBoundaries = true;
+  flowGraph.nodes.forEach(node => {
+    if (node.host) {
+      const { host, x, y } = node;
+      getSide(grid, host, x, y, getBoundaryHeading(node)).hasBoundaries = true;
     }
   });
 

@@ -57,6 +57,10 @@ export function getSideKey(grid, x, y, heading) {
   return getPointKey(grid, x, y) * HEADINGS.length + heading;
 }
 
+export function getBoundaryHeading(boundary) {
+  return boundary.isOnTopBorder ? UP : DOWN;
+}
+
 export function getEndLabel(edge, isSource) {
   return isSource ? edge.sourceLabel : edge.targetLabel;
 }
@@ -196,7 +200,7 @@ export function listTerminals(search, isSource) {
   const node = isSource ? source : target;
   const other = isSource ? target : source;
   if (node.host) {
-    return [createTerminal(search, isSource, DOWN)];
+    return [createTerminal(search, isSource, getBoundaryHeading(node))];
   }
   if (node.isBand || (node.isFrame && enclosesNode(node, other))) {
     return listBorderTerminals(search, isSource, node, other);
@@ -213,11 +217,15 @@ export function listTerminals(search, isSource) {
   return terminals;
 }
 
-/** Creates a terminal that heads down into a channel which no other edge can block. */
+/** Creates a terminal that heads vertically into a channel which no other edge can block. */
 export function createDetourTerminal(search, isSource) {
   const node = isSource ? search.edge.source : search.edge.target;
   if (!node.isFrame) {
-    return createTerminal(search, isSource, DOWN);
+    return createTerminal(
+      search,
+      isSource,
+      node.host ? getBoundaryHeading(node) : DOWN,
+    );
   }
   const x = isSource ? node.right - 1 : node.left + 1;
   return createTerminalAt(search, isSource, x, node.bottom, DOWN);

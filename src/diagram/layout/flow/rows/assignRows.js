@@ -1,20 +1,23 @@
 import {
   ABOVE,
   BELOW,
+  createBranch,
   listBranches,
   listOpenExits,
-  rankNodes,
   selectMainExit,
 } from './branches';
 import { getSlot, isCellFree, occupyRows } from './occupancy';
 import { placeAttachments } from './placeAttachments';
 import { placeRun } from './placeRun';
+import { rankNodes } from './rankNodes';
 
 /**
  * Claims and places the path that begins at `first`, one run per band, and
  * returns its branches.
  */
-function* placePath(first, entryEdge, side) {
+function* placePath(first, branch) {
+  const { edge: entryEdge, side } = branch;
+  const isInSideBranch = entryEdge !== null;
   const path = [];
   const splits = [];
   let run = [];
@@ -25,14 +28,13 @@ function* placePath(first, entryEdge, side) {
     path.push(node);
     run.push(node);
     const exits = listOpenExits(node);
-    const isInSideBranch = entryEdge?.tail.parent === node.parent;
     const mainExit = selectMainExit(node, exits, isInSideBranch);
     if (exits.length > (mainExit ? 1 : 0)) {
       splits.push({ exits, mainExit, isInSideBranch });
     }
     const next = mainExit ? mainExit.head : node.nextIsolated;
     if (!next || next.isClaimed || next.parent !== node.parent) {
-      placeRun(run, runEntryEdge, side);
+      placeRun(run, runEntryEdge, branch);
       run = [];
       runEntryEdge = mainExit;
       yield;
@@ -49,12 +51,12 @@ function* placePath(first, entryEdge, side) {
 
 /** Places everything reachable from `first`. A branch that begins later lies closer in. */
 function* placeComponent(first) {
-  const stack = [{ edge: null, side: BELOW }];
+  const stack = [createBranch(null, BELOW, null, 0)];
   while (stack.length > 0) {
-    const { edge, side } = stack.pop();
-    const node = edge ? edge.head : first;
+    const current = stack.pop();
+    const node = current.edge ? current.edge.head : first;
     if (!node.isClaimed) {
-      const branches = yield* placePath(node, edge, side);
+      const branches = yield* placePath(node, current);
       branches
         .map((branch, index) => ({ branch, index }))
         .sort(

@@ -1,33 +1,7 @@
+import { END_RANK, getBandBias, reachesJoin } from './rankNodes';
+
 export const ABOVE = -1;
 export const BELOW = 1;
-
-/** How a path finishes. The branch with the highest rank stays straight. */
-const END_RANK = { loop: 0, open: 1, end: 2 };
-
-/** Sets `endRank`, and `loopColumn`: the first column that the paths from a node return to. */
-export function rankNodes(sortedNodes) {
-  for (let position = sortedNodes.length - 1; position >= 0; position--) {
-    const node = sortedNodes[position];
-    let hasExit = false;
-    for (let index = 0; index < node.edges.length; index++) {
-      const { tail, head, isOrdering, isForward } = node.edges[index];
-      if (tail === node && isOrdering) {
-        hasExit = true;
-        node.endRank = Math.max(
-          node.endRank,
-          isForward ? head.endRank : END_RANK.loop,
-        );
-        node.loopColumn = Math.min(
-          node.loopColumn,
-          isForward ? head.loopColumn : head.column,
-        );
-      }
-    }
-    if (!hasExit) {
-      node.endRank = node.role === 'end' ? END_RANK.end : END_RANK.open;
-    }
-  }
-}
 
 /** Lists the forward edges from `node` to nodes that belong to no path yet. */
 export function listOpenExits(node) {
@@ -100,8 +74,33 @@ function sortShorterFirst(exits) {
 }
 
 /**
- * Lists the exits other than `mainExit`, each with its preferred side, innermost
- * first. Those of a side branch all lead outward, where there is always room.
+ * Returns the side on which the edges to other bands of the branch `edge` and of
+ * the main path do not cross, or 0. It reads no column, so a longer path changes no side.
+ */
+function findUncrossedSide(edge, mainExit) {
+  const { head, tail } = edge;
+  const mainHead = mainExit?.head ?? tail;
+  if (head.bandIndex !== mainHead.bandIndex) {
+    return head.bandIndex > mainHead.bandIndex ? BELOW : ABOVE;
+  }
+  const mainBias = mainExit && reachesJoin(head) ? getBandBias(mainHead) : 0;
+  return Math.sign(getBandBias(head) - mainBias);
+}
+
+/** `previous` is the sibling that is placed before this branch. */
+export function createBranch(edge, side, previous, firstColumn) {
+  return { edge, side, previous, firstColumn };
+}
+
+function getFirstColumn({ tail, head }) {
+  return head.endRank === END_RANK.loop
+    ? Math.min(head.loopColumn, tail.lastColumn)
+    : tail.lastColumn;
+}
+
+/**
+ * Lists the exits other than `mainExit`, each with its side, innermost first.
+ * Those of a side branch all lead outward, where there is always room.
  */
 export function listBranches({ exits, mainExit, isInSideBranch }, pathSide) {
   const node = exits[0].tail;
@@ -110,21 +109,36 @@ export function listBranches({ exits, mainExit, isInSideBranch }, pathSide) {
   const earlier = exits.filter(isEarlier).reverse();
   const later = exits.filter(edge => edge !== mainExit && !isEarlier(edge));
   // The third branch of a decision takes the corner that is still free.
-  const oppositeExit =
+  const cornerExits =
     node.role === 'decision' && earlier.length === 0
-      ? later.filter(edge => edge.head.parent === node.parent)[1]
-      : null;
+      ? later.filter(edge => edge.head.parent === node.parent)
+      : [];
+  const selectSide = edge => {
+    const { bandIndex } = edge.head;
+    const isBesidePath =
+      bandIndex === node.bandIndex || bandIndex === mainExit?.head.bandIndex;
+    if (isBesidePath && (isInSideBranch || edge.source.host)) {
+      return pathSide;
+    }
+    const side = findUncrossedSide(edge, mainExit);
+    if (side !== 0) {
+      return side;
+    }
+    if (edge === cornerExits[1]) {
+      return -selectSide(cornerExits[0]);
+    }
+    return isEarlier(edge) ? -pathSide : pathSide;
+  };
+  let previous = mainExit ? createBranch(mainExit, 0, null, 0) : null;
   return sortShorterFirst(earlier)
     .concat(sortShorterFirst(later))
-    .map(edge => ({
-      edge,
-      side:
-        !isInSideBranch && (isEarlier(edge) || edge === oppositeExit)
-          ? -pathSide
-          : pathSide,
-      firstColumn:
-        edge.head.endRank === END_RANK.loop
-          ? Math.min(edge.head.loopColumn, node.lastColumn)
-          : node.lastColumn,
-    }));
+    .map(edge => {
+      previous = createBranch(
+        edge,
+        selectSide(edge),
+        previous,
+        getFirstColumn(edge),
+      );
+      return previous;
+    });
 }

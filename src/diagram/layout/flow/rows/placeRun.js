@@ -51,12 +51,39 @@ function selectRow(occupancy, shape, anchorRow, sides, allowsAnchorRow) {
   return bestRow;
 }
 
+/** Returns the first node of the sibling that lies next to `branch` in its band, if one is placed. */
+function findInnerSibling({ edge, side, previous }) {
+  let innerHead = null;
+  for (let sibling = previous; sibling; sibling = sibling.previous) {
+    const { head } = sibling.edge;
+    if (head.isPlaced && head.parent === edge.head.parent) {
+      innerHead = head;
+      if (sibling.side === side) {
+        break;
+      }
+    }
+  }
+  return innerHead;
+}
+
+/** A branch stays on its side and beyond its inner sibling, so that no edit swaps them. */
+function selectBranchRow(occupancy, shape, anchorRow, branch) {
+  const { edge, side } = branch;
+  const isLocal = edge.tail.parent === edge.head.parent;
+  const sibling = findInnerSibling(branch);
+  if (sibling && (!isLocal || side * (sibling.row - anchorRow) >= 0)) {
+    return selectRow(occupancy, shape, sibling.row, [side], false);
+  }
+  const sides = isLocal ? [side] : [side, -side];
+  return selectRow(occupancy, shape, anchorRow, sides, true);
+}
+
 /**
  * Puts `run`, a path inside one band or container, into one row. `entryEdge`
- * leads to it from a placed node, if any; `side` is 1 to prefer the rows below
- * that node and -1 to prefer those above.
+ * leads to it from a placed node, if any; `branch` is the branch that it is part of.
  */
-export function placeRun(run, entryEdge, side) {
+export function placeRun(run, entryEdge, branch) {
+  const { side } = branch;
   const { parent } = run[0];
   const occupancy = getOccupancy(parent);
   const shape = describeRun(run);
@@ -77,6 +104,8 @@ export function placeRun(run, entryEdge, side) {
       [1],
       false,
     );
+  } else if (entryEdge && entryEdge === branch.edge) {
+    row = selectBranchRow(occupancy, shape, anchorRow ?? 0, branch);
   } else {
     row = selectRow(occupancy, shape, anchorRow ?? 0, [side, -side], true);
   }
