@@ -19,6 +19,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'docs', testDir: 'e2e/docs' },
     { name: 'screenshots-en', testDir: 'e2e/screenshots' },
     {
       name: 'screenshots-de',
