@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../context/OverlayContext';
+import { getFailureKey } from '../features/storage/getFailureKey';
 
 /**
  * Returns [runAction, isBusy]. `runAction` ignores calls while `action` is running, so that a
@@ -21,10 +22,7 @@ export function useAsyncAction(action) {
     try {
       await action(...parameters);
     } catch (error) {
-      const message =
-        error.code === 'diskFull'
-          ? t('common.diskFull')
-          : t('common.actionFailed');
+      const message = t(getFailureKey(error));
       showToast({ message, tone: 'error' });
       console.warn(error);
     } finally {

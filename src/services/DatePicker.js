@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { Platform } from 'react-native';
+import { useStableCallback } from '../hooks/useStableCallback';
 
 // Noon exists on every date; daylight saving time can skip midnight.
 function parseLocalDate(value) {
@@ -13,14 +14,6 @@ function formatLocalDate(date) {
   const month = String(date.getMonth() + 1).padStart(2, '0');
   const day = String(date.getDate()).padStart(2, '0');
   return `${year}-${month}-${day}`;
-}
-
-function useStableCallback(callback) {
-  const callbackRef = useRef(callback);
-  useEffect(() => {
-    callbackRef.current = callback;
-  });
-  return useCallback((...parameters) => callbackRef.current(...parameters), []);
 }
 
 export function DatePicker({

@@ -35,12 +35,12 @@ describe('acceptance check 5: a required attribute "Owner" on tasks', () => {
     await pressControl('Save');
   });
 
-  it('shows an inline error and saves nothing while Owner is empty', async () => {
+  test('shows an inline error and saves nothing while Owner is empty', async () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Owner is required');
     expect((await readTask()).label).toEqual({ en: 'Check order' });
   });
 
-  it('saves once Owner is filled', async () => {
+  test('saves once Owner is filled', async () => {
     await typeText('Owner', 'Anna');
     await pressControl('Save');
 

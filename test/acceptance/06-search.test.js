@@ -20,12 +20,12 @@ describe('acceptance check 6: searching "invoice" in a project with two diagrams
     await typeText('Search this project', 'invoice');
   });
 
-  it('lists one result from each diagram', () => {
+  test('lists one result from each diagram', () => {
     expect(screen.getAllByRole('button', { name: /Invoice/ })).toHaveLength(2);
     expect(screen.getByText('2 results in 2 diagrams')).toBeOnTheScreen();
   });
 
-  it('opens the editor with the tapped result centered and highlighted', async () => {
+  test('opens the editor with the tapped result centered and highlighted', async () => {
     await pressControl(/Pay Invoice/);
 
     await waitFor(() => expect(isElementCentered('Pay Invoice')).toBe(true));

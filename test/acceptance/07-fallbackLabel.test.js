@@ -29,11 +29,11 @@ describe('acceptance check 7: a node with only a German label', () => {
     await pressControl('Save');
   });
 
-  it('is upright in German', async () => {
+  test('is upright in German', async () => {
     await waitFor(() => expect(isLabelItalic('Erstatten')).toBe(false));
   });
 
-  it('shows the German text in italics in English', async () => {
+  test('shows the German text in italics in English', async () => {
     await switchLanguage('English');
 
     await waitFor(() => expect(isLabelItalic('Erstatten')).toBe(true));

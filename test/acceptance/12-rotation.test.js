@@ -32,20 +32,20 @@ describe('acceptance check 12: rotating the device in the editor', () => {
     await resizeCanvas(PORTRAIT_CANVAS_SIZE);
   });
 
-  it('turns the palette upright and gives the canvas the rest', async () => {
+  test('turns the palette upright and gives the canvas the rest', async () => {
     expect(isPaletteHorizontal()).toBe(true);
     await rotateToLandscape();
     expect(isPaletteHorizontal()).toBe(false);
     expect(getCanvasState().size).toEqual(LANDSCAPE_CANVAS_SIZE);
   });
 
-  it('keeps the zoom level', async () => {
+  test('keeps the zoom level', async () => {
     await pinchCanvas(1.5);
     await rotateToLandscape();
     expect(screen.getByText('150%')).toBeOnTheScreen();
   });
 
-  it('keeps the selection, and keeps it in view', async () => {
+  test('keeps the selection, and keeps it in view', async () => {
     await pinchCanvas(1.5);
     await tapElement('Refund');
     await rotateToLandscape();

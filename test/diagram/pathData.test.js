@@ -55,7 +55,7 @@ function listPaths(primitives) {
 describe.each(
   createExampleBundle().models.map(model => [model.diagram.type, model]),
 )('%s', (diagramType, model) => {
-  it('has valid path data at every level of detail', async () => {
+  test('has valid path data at every level of detail', async () => {
     const scene = await computeScene(model, ['en']);
     const primitives = [
       ...scene.items.flatMap(item => drawItem(item).primitives),
@@ -66,7 +66,7 @@ describe.each(
     expect(listInvalidPaths(listPaths(primitives))).toEqual([]);
   });
 
-  it('has valid path data in selection rings and warning badges', async () => {
+  test('has valid path data in selection rings and warning badges', async () => {
     const { items } = await computeScene(model, ['en']);
     const { discs, glyphs } = buildBadgePaths(items);
     const rings = items.map(item => buildRingPath(item, 5));
@@ -74,7 +74,7 @@ describe.each(
     expect(listInvalidPaths([discs, glyphs, ...rings])).toEqual([]);
   });
 
-  it('has valid path data in its picture and palette', () => {
+  test('has valid path data in its picture and palette', () => {
     const notation = getNotation(diagramType);
     const primitives = [
       ...notation.drawPicture(),
@@ -87,7 +87,7 @@ describe.each(
   });
 });
 
-it('has valid path data in every icon', () => {
+test('has valid path data in every icon', () => {
   const iconIds = ICON_CATEGORIES.flatMap(category => category.iconIds);
 
   expect(listInvalidPaths(iconIds.map(getIconPath))).toEqual([]);

@@ -15,24 +15,24 @@ describe.each([
     Platform.OS = platform;
   });
 
-  it(`uses the ${expectedDisplay} display`, () => {
+  test(`uses the ${expectedDisplay} display`, () => {
     render(<DatePicker value={null} />);
     expect(getNativeProps().display).toBe(expectedDisplay);
   });
 
-  it('shows value in the local time zone', () => {
+  test('shows value in the local time zone', () => {
     render(<DatePicker value="2026-03-01" />);
     expect(getNativeProps().value.toDateString()).toBe('Sun Mar 01 2026');
   });
 
-  it.each([0, 23])('reports the local date at hour %i', hour => {
+  test.each([0, 23])('reports the local date at hour %i', hour => {
     const onChange = jest.fn();
     render(<DatePicker value={null} onChange={onChange} />);
     getNativeProps().onValueChange({}, new Date(2026, 0, 5, hour, 30));
     expect(onChange).toHaveBeenCalledWith('2026-01-05');
   });
 
-  it('keeps the native props when its parent renders again', () => {
+  test('keeps the native props when its parent renders again', () => {
     const { rerender } = render(
       <DatePicker value={null} onChange={jest.fn()} />,
     );
@@ -41,7 +41,7 @@ describe.each([
     expect(getNativeProps()).toEqual(firstProps);
   });
 
-  it('calls the latest onDismiss', () => {
+  test('calls the latest onDismiss', () => {
     const onDismiss = jest.fn();
     const { rerender } = render(
       <DatePicker value={null} onDismiss={jest.fn()} />,

@@ -1,13 +1,13 @@
 import { addExport, loadServices, PLATFORMS } from './mocks/mockDevice';
 
 describe.each(PLATFORMS)('cloudFileService on %s', platform => {
-  it('connects without a token', async () => {
+  test('connects without a token', async () => {
     const { cloudFileService } = loadServices(platform);
     const account = { provider: 'Dropbox', accountLabel: 'Work' };
     expect(await cloudFileService.connect(account)).toStrictEqual(account);
   });
 
-  it('rejects with network and opens no sheet when offline', async () => {
+  test('rejects with network and opens no sheet when offline', async () => {
     const { cloudFileService, disk, expo } = loadServices(platform);
     expo.getNetworkStateAsync.mockResolvedValue({ isInternetReachable: false });
     const onSheetOpen = jest.fn();
@@ -18,7 +18,7 @@ describe.each(PLATFORMS)('cloudFileService on %s', platform => {
     expect(onSheetOpen).not.toHaveBeenCalled();
   });
 
-  it('opens no sheet once signal is aborted', async () => {
+  test('opens no sheet once signal is aborted', async () => {
     const { cloudFileService, disk, sheets } = loadServices(platform);
     await cloudFileService.upload(addExport(disk).path, 'Order.pdf', {
       signal: AbortSignal.abort(),
@@ -26,7 +26,7 @@ describe.each(PLATFORMS)('cloudFileService on %s', platform => {
     expect(sheets.deliveredFiles).toEqual([]);
   });
 
-  it('calls onSheetOpen before the sheet takes the file', async () => {
+  test('calls onSheetOpen before the sheet takes the file', async () => {
     const { cloudFileService, disk, sheets } = loadServices(platform);
     const onSheetOpen = jest.fn(() => sheets.deliveredFiles.length);
     await cloudFileService.upload(addExport(disk).path, 'Order.pdf', {
@@ -37,13 +37,13 @@ describe.each(PLATFORMS)('cloudFileService on %s', platform => {
 });
 
 describe.each(PLATFORMS)('keychain on %s', platform => {
-  it('returns the stored token', async () => {
+  test('returns the stored token', async () => {
     const { keychain } = loadServices(platform);
     await keychain.setToken('token-1');
     expect(await keychain.getToken()).toBe('token-1');
   });
 
-  it('returns null once the token is deleted', async () => {
+  test('returns null once the token is deleted', async () => {
     const { keychain } = loadServices(platform);
     await keychain.setToken('token-1');
     await keychain.deleteToken();

@@ -8,7 +8,7 @@ function listMethods(services) {
   ]);
 }
 
-it('fakes every native method except openSqlConnection', () => {
+test('fakes every native method except openSqlConnection', () => {
   mockDevice('ios');
   const {
     createNativeServices,
@@ -33,7 +33,7 @@ describe('fake cloudFileService', () => {
 
   afterEach(() => jest.useRealTimers());
 
-  it('stores an upload in a temporary directory', async () => {
+  test('stores an upload in a temporary directory', async () => {
     const { fileSystem, upload } = startUpload('succeed');
     await upload;
     expect(fileSystem.listPaths('/tmp/cloud')).toEqual([
@@ -41,7 +41,7 @@ describe('fake cloudFileService', () => {
     ]);
   });
 
-  it('takes 20 seconds in slow mode', async () => {
+  test('takes 20 seconds in slow mode', async () => {
     jest.useFakeTimers();
     const { fileSystem, upload } = startUpload('slow');
     await jest.advanceTimersByTimeAsync(19999);
@@ -50,7 +50,7 @@ describe('fake cloudFileService', () => {
     expect(await upload).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['unreachable', 'network'],
     ['refuse', 'auth'],
   ])('in %s mode rejects with %s', async (mode, code) => {
@@ -58,7 +58,7 @@ describe('fake cloudFileService', () => {
   });
 });
 
-it('records a shared file unless the fake sheet is cancelled', async () => {
+test('records a shared file unless the fake sheet is cancelled', async () => {
   const { fileSystem, share } = createFakeServices();
   const { path } = fileSystem.addFile('/cache/1', 'exported');
   await share.shareFile({ path, name: 'Shared.pdf' });

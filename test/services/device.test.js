@@ -1,7 +1,7 @@
 import { loadServices } from './mocks/mockDevice';
 
 describe('display', () => {
-  it('reports the current state on subscription', () => {
+  test('reports the current state on subscription', () => {
     const { display, emitDisplayState } = loadServices('ios');
     const listener = jest.fn();
     emitDisplayState(true);
@@ -9,7 +9,7 @@ describe('display', () => {
     expect(listener.mock.calls).toEqual([[true]]);
   });
 
-  it('reports each change once', () => {
+  test('reports each change once', () => {
     const { display, emitDisplayState } = loadServices('android');
     const listener = jest.fn();
     display.subscribe(listener);
@@ -17,7 +17,7 @@ describe('display', () => {
     expect(listener.mock.calls).toEqual([[false], [true], [false]]);
   });
 
-  it('reports nothing after unsubscribing', () => {
+  test('reports nothing after unsubscribing', () => {
     const { display, emitDisplayState } = loadServices('ios');
     const listener = jest.fn();
     const unsubscribe = display.subscribe(listener);
@@ -26,7 +26,7 @@ describe('display', () => {
     expect(listener).not.toHaveBeenCalledWith(true);
   });
 
-  it.each([
+  test.each([
     [true, 'activateKeepAwakeAsync'],
     [false, 'deactivateKeepAwake'],
   ])('setKeepAwake(%s) calls %s', (isEnabled, method) => {
@@ -35,7 +35,7 @@ describe('display', () => {
     expect(expo[method]).toHaveBeenCalledWith('presentation');
   });
 
-  it.each([
+  test.each([
     ['dark', 'dark'],
     ['system', 'unspecified'],
   ])('setAppearance(%s) sets the color scheme %s', (appearance, expected) => {
@@ -48,7 +48,7 @@ describe('display', () => {
 });
 
 describe('haptics', () => {
-  it.each([
+  test.each([
     ['ios', 'add', 'impactAsync', 'light'],
     ['ios', 'connect', 'impactAsync', 'medium'],
     ['ios', 'refusal', 'notificationAsync', 'warning'],
@@ -69,7 +69,7 @@ describe('locale', () => {
     return locale;
   }
 
-  it('lists language tags in order of preference', () => {
+  test('lists language tags in order of preference', () => {
     const locale = loadLocale([
       { languageTag: 'de-CH' },
       { languageTag: 'fr' },
@@ -77,7 +77,7 @@ describe('locale', () => {
     expect(locale.getLanguageTags()).toEqual(['de-CH', 'fr']);
   });
 
-  it.each([
+  test.each([
     [',', ','],
     [null, '.'],
   ])('maps the decimal separator %j to %j', (decimalSeparator, expected) => {
@@ -88,7 +88,7 @@ describe('locale', () => {
 });
 
 describe('clipboard', () => {
-  it('reads the text', async () => {
+  test('reads the text', async () => {
     const { clipboard, expo } = loadServices('ios');
     expo.getStringAsync.mockResolvedValue('Check\nShip');
     expect(await clipboard.readText()).toBe('Check\nShip');
@@ -96,7 +96,7 @@ describe('clipboard', () => {
 });
 
 describe('splashScreen', () => {
-  it('stays visible after the services are created', () => {
+  test('stays visible after the services are created', () => {
     const { expo } = loadServices('ios');
     expect(expo.preventAutoHideAsync).toHaveBeenCalled();
     expect(expo.hide).not.toHaveBeenCalled();

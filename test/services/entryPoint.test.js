@@ -29,18 +29,18 @@ describe.each(PLATFORMS)('index.js on %s', platform => {
   });
   afterEach(() => testingLibrary.cleanup());
 
-  it('lets uuid create ids', () => {
+  test('lets uuid create ids', () => {
     require('../../index');
     expect(require('uuid').v4()).toMatch(UUID_PATTERN);
   });
 
-  it('opens the Library', async () => {
+  test('opens the Library', async () => {
     const screen = await launchApp();
     expect(await screen.findByText('Laneway')).toBeTruthy();
     expect(screen.queryByText(RECOVERY_TITLE)).toBeNull();
   });
 
-  it('creates a project that is there after a restart', async () => {
+  test('creates a project that is there after a restart', async () => {
     const screen = await launchApp();
     for (const name of ['New Project', 'Create']) {
       testingLibrary.fireEvent.press(
@@ -57,7 +57,7 @@ describe.each(PLATFORMS)('index.js on %s', platform => {
     ).toBeTruthy();
   });
 
-  it('opens the recovery screen when the database is corrupt', async () => {
+  test('opens the recovery screen when the database is corrupt', async () => {
     device.nativeModules.SQLite.open.mockImplementation(
       (options, onSuccess, onError) => onError(),
     );

@@ -20,34 +20,34 @@ describe.each(PLATFORMS)('fileSystem on %s', platform => {
     ({ disk, fileSystem } = loadServices(platform));
   });
 
-  it('reads the bytes of a cache file by its relative path', async () => {
+  test('reads the bytes of a cache file by its relative path', async () => {
     await fileSystem.writeCacheFile('thumbnails/1.svg', BYTES);
     expect(await fileSystem.readCacheFile('thumbnails/1.svg')).toEqual(BYTES);
   });
 
-  it('reads the bytes of a cache file by the returned path', async () => {
+  test('reads the bytes of a cache file by the returned path', async () => {
     const path = await fileSystem.writeCacheFile('exports/50% #1.svg', BYTES);
     expect(await fileSystem.readFile(path)).toEqual(BYTES);
   });
 
-  it('returns null for a file in a deleted cache directory', async () => {
+  test('returns null for a file in a deleted cache directory', async () => {
     await fileSystem.writeCacheFile('thumbnails/1.svg', BYTES);
     await fileSystem.deleteCacheDirectory('thumbnails');
     expect(await fileSystem.readCacheFile('thumbnails/1.svg')).toBeNull();
   });
 
-  it('ignores the deletion of an absent file', async () => {
+  test('ignores the deletion of an absent file', async () => {
     await expect(fileSystem.deleteFile('/tmp/absent')).resolves.toBeUndefined();
   });
 
-  it('rejects a cache write with diskFull', async () => {
+  test('rejects a cache write with diskFull', async () => {
     disk.isFull = true;
     await expect(
       fileSystem.writeCacheFile('exports/1', BYTES),
     ).rejects.toMatchObject({ code: 'diskFull' });
   });
 
-  it('copies a file to the shared directory', async () => {
+  test('copies a file to the shared directory', async () => {
     const savedFile = await fileSystem.saveToSharedFiles(addExport(disk));
     expect(savedFile).toEqual({
       path: `${sharedDirectory}/Order.pdf`,
@@ -56,7 +56,7 @@ describe.each(PLATFORMS)('fileSystem on %s', platform => {
     expect(disk.readText(savedFile.path)).toBe('exported');
   });
 
-  it.each([
+  test.each([
     ['Order.pdf', 'Order (3).pdf'],
     ['Order v1.2.pdf', 'Order v1.2 (3).pdf'],
     ['Order', 'Order (3)'],
@@ -67,7 +67,7 @@ describe.each(PLATFORMS)('fileSystem on %s', platform => {
     expect((await fileSystem.saveToSharedFiles(file)).name).toBe(expectedName);
   });
 
-  it('leaves no truncated shared file on a full disk', async () => {
+  test('leaves no truncated shared file on a full disk', async () => {
     disk.isFull = true;
     await expect(
       fileSystem.saveToSharedFiles(addExport(disk)),
@@ -75,28 +75,28 @@ describe.each(PLATFORMS)('fileSystem on %s', platform => {
     expect(disk.files.has(`${sharedDirectory}/Order.pdf`)).toBe(false);
   });
 
-  it('keeps the code of a failure that is not a full disk', async () => {
+  test('keeps the code of a failure that is not a full disk', async () => {
     const file = addExport(disk, { path: '/tmp/absent' });
     await expect(fileSystem.saveToSharedFiles(file)).rejects.toMatchObject({
       code: 'ENOENT',
     });
   });
 
-  it('rejects a name with a path separator', async () => {
+  test('rejects a name with a path separator', async () => {
     const file = addExport(disk, { name: '../Order.pdf' });
     await expect(fileSystem.saveToSharedFiles(file)).rejects.toThrow(
       'path separator',
     );
   });
 
-  it('copies the database file', async () => {
+  test('copies the database file', async () => {
     disk.files.set(DATABASE_PATHS[platform], 'pages');
     expect(disk.readText(await fileSystem.copyDatabaseToCache())).toBe('pages');
   });
 });
 
 describe('shared storage on Android', () => {
-  it.each([
+  test.each([
     [24, 1],
     [29, 1],
     [30, 0],
@@ -111,7 +111,7 @@ describe('shared storage on Android', () => {
     },
   );
 
-  it.each(['denied', 'never_ask_again'])(
+  test.each(['denied', 'never_ask_again'])(
     'rejects with permissionDenied after %s',
     async result => {
       const { disk, fileSystem, requestPermission } = loadServices('android', {
@@ -124,7 +124,7 @@ describe('shared storage on Android', () => {
     },
   );
 
-  it('rejects with permissionDenied when another app owns the name', async () => {
+  test('rejects with permissionDenied when another app owns the name', async () => {
     const { disk, fileSystem } = loadServices('android');
     disk.nativeModule.copyFile.mockRejectedValue(
       createNativeError(
@@ -137,7 +137,7 @@ describe('shared storage on Android', () => {
     ).rejects.toMatchObject({ code: 'permissionDenied' });
   });
 
-  it('adds the saved file to the media index', async () => {
+  test('adds the saved file to the media index', async () => {
     const { disk, fileSystem } = loadServices('android');
     await fileSystem.saveToSharedFiles(addExport(disk));
     expect(disk.nativeModule.scanFile).toHaveBeenCalledWith(

@@ -28,7 +28,7 @@ describe.each(PLATFORMS)('receiving a file on %s', platform => {
   }
 
   describe('documentPicker.pickFile', () => {
-    it('returns a copy that outlives the source', async () => {
+    test('returns a copy that outlives the source', async () => {
       const { disk, documentPicker } = loadWithSource();
       const file = await documentPicker.pickFile();
       disk.files.delete(diskPath);
@@ -36,13 +36,13 @@ describe.each(PLATFORMS)('receiving a file on %s', platform => {
       expect(disk.readText(file.path)).toBe('<definitions/>');
     });
 
-    it('returns null when cancelled', async () => {
+    test('returns null when cancelled', async () => {
       const { documentPicker, sheets } = loadWithSource();
       sheets.isCancelled = true;
       expect(await documentPicker.pickFile()).toBeNull();
     });
 
-    it('rejects with diskFull when there is no space for the copy', async () => {
+    test('rejects with diskFull when there is no space for the copy', async () => {
       const { disk, documentPicker } = loadWithSource();
       disk.isFull = true;
       await expect(documentPicker.pickFile()).rejects.toMatchObject({
@@ -63,7 +63,7 @@ describe.each(PLATFORMS)('receiving a file on %s', platform => {
       return { files, errors, unsubscribe };
     }
 
-    it('delivers a file opened while the app runs', async () => {
+    test('delivers a file opened while the app runs', async () => {
       const device = loadWithSource();
       const { files } = await subscribe(device);
       device.emitUrl(openedUrl);
@@ -71,21 +71,21 @@ describe.each(PLATFORMS)('receiving a file on %s', platform => {
       expect(files).toMatchObject([{ name: NAME, size: 14 }]);
     });
 
-    it('delivers the file that launched the app', async () => {
+    test('delivers the file that launched the app', async () => {
       const { files } = await subscribe(
         loadWithSource({ launchUrl: openedUrl }),
       );
       expect(files).toMatchObject([{ name: NAME }]);
     });
 
-    it('does not repeat the launch file for a second subscriber', async () => {
+    test('does not repeat the launch file for a second subscriber', async () => {
       const device = loadWithSource({ launchUrl: openedUrl });
       const { unsubscribe } = await subscribe(device);
       unsubscribe();
       expect((await subscribe(device)).files).toEqual([]);
     });
 
-    it('holds a file that arrives between two subscriptions', async () => {
+    test('holds a file that arrives between two subscriptions', async () => {
       const device = loadWithSource();
       const { unsubscribe } = await subscribe(device);
       unsubscribe();
@@ -93,14 +93,14 @@ describe.each(PLATFORMS)('receiving a file on %s', platform => {
       expect((await subscribe(device)).files).toMatchObject([{ name: NAME }]);
     });
 
-    it('reports a file that cannot be read', async () => {
+    test('reports a file that cannot be read', async () => {
       const { errors } = await subscribe(
         loadServices(platform, { launchUrl: openedUrl }),
       );
       expect(errors).toMatchObject([{ code: 'ENOENT' }]);
     });
 
-    it('ignores a URL that is not a file', async () => {
+    test('ignores a URL that is not a file', async () => {
       const device = loadServices(platform, { launchUrl: 'laneway://open' });
       expect(await subscribe(device)).toMatchObject({ files: [], errors: [] });
     });

@@ -12,17 +12,17 @@ function readProjectFile(relativePath) {
   return fs.readFileSync(path.join(PROJECT_ROOT, relativePath), 'utf8');
 }
 
-it.each(FONT_NAMES)('copies %s into the iOS app', name => {
+test.each(FONT_NAMES)('copies %s into the iOS app', name => {
   expect(readProjectFile(XCODE_PROJECT)).toContain(`${name} in Resources`);
 });
 
-it.each([...FONT_NAMES, 'MaterialIcons.ttf'])('registers %s on iOS', name => {
+test.each([...FONT_NAMES, 'MaterialIcons.ttf'])('registers %s on iOS', name => {
   expect(readProjectFile('ios/Laneway/Info.plist')).toContain(
     `<string>${name}</string>`,
   );
 });
 
-it.each([
+test.each([
   [XCODE_PROJECT, `MARKETING_VERSION = ${packageJson.version};`],
   ['android/app/build.gradle', `versionName "${packageJson.version}"`],
 ])('%s has the version of package.json', (relativePath, expectedLine) => {

@@ -13,7 +13,7 @@ describe('printer', () => {
     return device;
   }
 
-  it.each([
+  test.each([
     ['ios', 2],
     ['android', null],
   ])(
@@ -27,7 +27,7 @@ describe('printer', () => {
     },
   );
 
-  it.each(PLATFORMS)(
+  test.each(PLATFORMS)(
     'on %s rounds the page size up to whole points',
     async platform => {
       const { expo, printer } = loadPrinter(platform);
@@ -42,7 +42,7 @@ describe('printer', () => {
     },
   );
 
-  it('on ios passes the margin as an option', async () => {
+  test('on ios passes the margin as an option', async () => {
     const { expo, printer } = loadPrinter('ios');
     await printer.printToPdf({ ...PRINT_JOB, margin: 36 });
     expect(expo.printToFileAsync.mock.lastCall[0].margins).toEqual({
@@ -53,13 +53,13 @@ describe('printer', () => {
     });
   });
 
-  it('on android ignores the system text size', async () => {
+  test('on android ignores the system text size', async () => {
     const { expo, printer } = loadPrinter('android');
     await printer.printToPdf(PRINT_JOB);
     expect(expo.printToFileAsync.mock.lastCall[0].textZoom).toBe(100);
   });
 
-  it.each(PLATFORMS)('on %s rejects with diskFull', async platform => {
+  test.each(PLATFORMS)('on %s rejects with diskFull', async platform => {
     const { disk, expo, printer } = loadPrinter(platform);
     disk.isFull = true;
     expo.printToFileAsync.mockRejectedValue(new Error('Could not save PDF'));
@@ -86,18 +86,18 @@ describe.each([
       );
   });
 
-  it('returns a plain path', async () => {
+  test('returns a plain path', async () => {
     expect(await captureJpg()).toBe('/My App/1.jpg');
   });
 
-  it('renders in context at the size of the view', async () => {
+  test('renders in context at the size of the view', async () => {
     await captureJpg();
     const [, options] = captureRef.mock.lastCall;
     expect(options).toMatchObject({ format: 'jpg', useRenderInContext: true });
     expect(options).not.toHaveProperty('width');
   });
 
-  it('rejects with diskFull', async () => {
+  test('rejects with diskFull', async () => {
     device.disk.isFull = true;
     captureRef.mockRejectedValue(new Error('Failed to capture view snapshot'));
     await expect(captureJpg()).rejects.toMatchObject({ code: 'diskFull' });

@@ -15,14 +15,14 @@ describe.each(PLATFORMS)('openSqlConnection on %s', platform => {
 
   afterEach(() => jest.useRealTimers());
 
-  it('opens a hidden file in the documents directory', async () => {
+  test('opens a hidden file in the documents directory', async () => {
     const { openSqlConnection, nativeModules } = loadServices(platform);
     await openSqlConnection();
     const [options] = nativeModules.SQLite.open.mock.lastCall;
     expect(options).toMatchObject({ name: '.laneway.db', dblocation: 'docs' });
   });
 
-  it('returns the rows that a batch wrote', async () => {
+  test('returns the rows that a batch wrote', async () => {
     const connection = await openWithTable();
     await connection.executeBatch([[INSERT_STEP, [1, "Prüfen'; --", null]]]);
     expect(
@@ -30,19 +30,19 @@ describe.each(PLATFORMS)('openSqlConnection on %s', platform => {
     ).toEqual([{ id: 1, label: "Prüfen'; --", parentId: null }]);
   });
 
-  it('accepts an empty batch', async () => {
+  test('accepts an empty batch', async () => {
     const connection = await openWithTable();
     await expect(connection.executeBatch([])).resolves.toBeUndefined();
   });
 
-  it('enforces foreign keys', async () => {
+  test('enforces foreign keys', async () => {
     const connection = await openWithTable();
     await expect(
       connection.executeBatch([[INSERT_STEP, [1, 'Ship', 99]]]),
     ).rejects.toThrow('FOREIGN KEY constraint failed');
   });
 
-  it('rolls a batch back when a statement fails', async () => {
+  test('rolls a batch back when a statement fails', async () => {
     const connection = await openWithTable();
     const batch = connection.executeBatch([
       [INSERT_STEP, [1, 'Check', null]],
@@ -52,7 +52,7 @@ describe.each(PLATFORMS)('openSqlConnection on %s', platform => {
     expect(await connection.query('SELECT * FROM steps')).toEqual([]);
   });
 
-  it('sends ROLLBACK when COMMIT fails', async () => {
+  test('sends ROLLBACK when COMMIT fails', async () => {
     const connection = await openWithTable();
     const batch = connection.executeBatch([
       ['PRAGMA defer_foreign_keys = ON'],
@@ -62,7 +62,7 @@ describe.each(PLATFORMS)('openSqlConnection on %s', platform => {
     expect(await connection.query('SELECT * FROM steps')).toEqual([]);
   });
 
-  it('rejects with diskFull when the database cannot grow', async () => {
+  test('rejects with diskFull when the database cannot grow', async () => {
     const connection = await openWithTable();
     await connection.query('PRAGMA max_page_count = 2');
     const batch = connection.executeBatch([
@@ -71,7 +71,7 @@ describe.each(PLATFORMS)('openSqlConnection on %s', platform => {
     await expect(batch).rejects.toMatchObject({ code: 'diskFull' });
   });
 
-  it('runs a query after one has failed', async () => {
+  test('runs a query after one has failed', async () => {
     const connection = await openWithTable();
     await expect(connection.query('SELECT * FROM lanes')).rejects.toThrow(
       'no such table',
@@ -79,14 +79,14 @@ describe.each(PLATFORMS)('openSqlConnection on %s', platform => {
     expect(await connection.query('SELECT 1 AS value')).toEqual([{ value: 1 }]);
   });
 
-  it('closes the native database', async () => {
+  test('closes the native database', async () => {
     const { openSqlConnection, nativeModules } = loadServices(platform);
     const connection = await openSqlConnection();
     await connection.close();
     expect(nativeModules.SQLite.close).toHaveBeenCalledTimes(1);
   });
 
-  it('rejects when the file is corrupt', async () => {
+  test('rejects when the file is corrupt', async () => {
     const { openSqlConnection, nativeModules } = loadServices(platform);
     nativeModules.SQLite.open.mockImplementation(
       (options, onSuccess, onError) => onError('Unable to open database'),
@@ -96,7 +96,7 @@ describe.each(PLATFORMS)('openSqlConnection on %s', platform => {
     );
   });
 
-  it('rejects when the native open never calls back', async () => {
+  test('rejects when the native open never calls back', async () => {
     jest.useFakeTimers();
     const { openSqlConnection, nativeModules } = loadServices(platform);
     nativeModules.SQLite.open.mockImplementation(() => {});

@@ -21,7 +21,7 @@ describe.each(PLATFORMS)('system sheets on %s', platform => {
   afterEach(() => jest.useRealTimers());
 
   describe.each(Object.entries(DESTINATIONS))('%s', (method, sendFile) => {
-    it.each(['Order.pdf', 'Prüfung v1.2 #3, 50% 🚚.pdf'])(
+    test.each(['Order.pdf', 'Prüfung v1.2 #3, 50% 🚚.pdf'])(
       'delivers the file as %s',
       async name => {
         await sendFile(device, addExport(device.disk, { name }));
@@ -31,7 +31,7 @@ describe.each(PLATFORMS)('system sheets on %s', platform => {
       },
     );
 
-    it('keeps an extension that the system does not know', async () => {
+    test('keeps an extension that the system does not know', async () => {
       const file = addExport(device.disk, {
         name: 'Order.bpmn',
         mimeType: 'application/xml',
@@ -40,7 +40,7 @@ describe.each(PLATFORMS)('system sheets on %s', platform => {
       expect(device.sheets.deliveredFiles[0].name).toBe('Order.bpmn');
     });
 
-    it('rejects with diskFull when there is no space for the copy', async () => {
+    test('rejects with diskFull when there is no space for the copy', async () => {
       device.disk.isFull = true;
       await expect(
         sendFile(device, addExport(device.disk)),
@@ -51,18 +51,18 @@ describe.each(PLATFORMS)('system sheets on %s', platform => {
   describe.each(Object.entries(CANCELLABLE_DESTINATIONS))(
     'result of %s',
     (method, sendFile) => {
-      it('is true when the sheet completes', async () => {
+      test('is true when the sheet completes', async () => {
         expect(await sendFile(device, addExport(device.disk))).toBe(true);
       });
 
-      it('is false when the sheet is cancelled', async () => {
+      test('is false when the sheet is cancelled', async () => {
         device.sheets.isCancelled = true;
         expect(await sendFile(device, addExport(device.disk))).toBe(false);
       });
     },
   );
 
-  it('mails the subject, message and MIME type', async () => {
+  test('mails the subject, message and MIME type', async () => {
     await device.share.mailFile(
       addExport(device.disk, { subject: 'Order', message: 'Attached.' }),
     );
@@ -76,14 +76,14 @@ describe.each(PLATFORMS)('system sheets on %s', platform => {
     ]);
   });
 
-  it('rejects mail when the device has no mail app', async () => {
+  test('rejects mail when the device has no mail app', async () => {
     device.sheets.hasMail = false;
     await expect(device.share.mailFile(addExport(device.disk))).rejects.toThrow(
       /not (available|installed)/,
     );
   });
 
-  it('rejects a save whose result holds an error', async () => {
+  test('rejects a save whose result holds an error', async () => {
     device.sheets.pickerModule.writeDocuments.mockResolvedValue([
       { error: 'No output stream' },
     ]);
@@ -92,7 +92,7 @@ describe.each(PLATFORMS)('system sheets on %s', platform => {
     ).rejects.toThrow('No output stream');
   });
 
-  it.each([
+  test.each([
     ['keeps', 0.5, true],
     ['deletes', 2, false],
   ])('%s a shared copy after %d days', async (verb, dayCount, isKept) => {

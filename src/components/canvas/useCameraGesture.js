@@ -10,7 +10,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clampCamera, zoomCamera } from '../../diagram/scene/camera';
-import { useStableCallback } from './useStableCallback';
+import { useStableCallback } from '../../hooks/useStableCallback';
 
 // Points per second.
 const MIN_INERTIA_SPEED = 120;

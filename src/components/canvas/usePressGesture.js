@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { TOUCH_TARGET_SIZE } from '../../constants/dimensions';
 import { addOrigin, convertToScene } from '../../diagram/scene/camera';
 import { findElementAt } from '../../diagram/scene/findElementAt';
-import { useStableCallback } from './useStableCallback';
+import { useStableCallback } from '../../hooks/useStableCallback';
 
 const LONG_PRESS_DURATION_MS = 450;
 const DOUBLE_TAP_DELAY_MS = 250;

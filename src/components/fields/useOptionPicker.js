@@ -1,18 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOverlays } from '../../context/OverlayContext';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
-import { SearchField } from '../common/SearchField';
 import { MenuSheet } from '../modals/MenuSheet';
-import { Sheet, SHEET_PADDING } from '../modals/Sheet';
+import { SearchableListSheet } from '../modals/SearchableListSheet';
+import { SHEET_PADDING } from '../modals/Sheet';
 import { filterByQuery } from './filterByQuery';
 import { NoMatchState } from './NoMatchState';
 
 const MAX_MENU_LENGTH = 12;
-const SCROLL_ANCHORING = { disabled: true };
 
 function getFullName({ label, subtitle }) {
   return subtitle ? `${label}, ${subtitle}` : label;
@@ -20,39 +17,27 @@ function getFullName({ label, subtitle }) {
 
 function SearchableMenuSheet({ title, items, onClose }) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const matchingItems = filterByQuery(items, query, getFullName);
   return (
-    <Sheet title={title} hasOwnList onClose={onClose}>
-      <SearchField
-        label={t('inspector.fields.search')}
-        value={query}
-        onChangeText={setQuery}
-        style={styles.search}
-      />
-      {matchingItems.length === 0 ? (
-        <NoMatchState />
-      ) : (
-        <FlashList
-          data={matchingItems}
-          keyExtractor={item => String(item.value)}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
-          renderItem={({ item }) => (
-            <ListRow
-              aria-label={getFullName(item)}
-              aria-selected={item.isSelected}
-              leading={item.leading}
-              title={item.label}
-              subtitle={item.subtitle}
-              trailing={item.isSelected && <Icon name="check" />}
-              onPress={() => onClose(item)}
-              style={styles.row}
-            />
-          )}
+    <SearchableListSheet
+      title={title}
+      searchLabel={t('inspector.fields.search')}
+      listMatches={query => filterByQuery(items, query, getFullName)}
+      getItemKey={item => String(item.value)}
+      renderRow={item => (
+        <ListRow
+          aria-label={getFullName(item)}
+          aria-selected={item.isSelected}
+          leading={item.leading}
+          title={item.label}
+          subtitle={item.subtitle}
+          trailing={item.isSelected && <Icon name="check" />}
+          onPress={() => onClose(item)}
+          style={styles.row}
         />
       )}
-    </Sheet>
+      emptyState={<NoMatchState />}
+      onClose={onClose}
+    />
   );
 }
 
@@ -79,6 +64,5 @@ export function useOptionPicker() {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: SHEET_PADDING, marginBottom: 8 },
   row: { paddingHorizontal: SHEET_PADDING, paddingVertical: 8 },
 });

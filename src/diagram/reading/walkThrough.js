@@ -41,7 +41,7 @@ function createListRoute(model) {
 }
 
 /** The object, its relations with their notes and data, and the options that `moves` offer. */
-function listLitIds(model, object, moves) {
+function listEmphasizedIds(model, object, moves) {
   const relations = listIncidentEdges(model, [object]).filter(
     edge => !isExit(model, edge),
   );
@@ -72,8 +72,8 @@ function listPathIds(model, history) {
 
 /**
  * Returns where `madeMoves` lead in `model`, skipping objects that were since deleted or hidden:
- * { phase, history, objectId, moves, litIds, canGoBack, stepNumber, totalCount }. `phase` is 'start'
- * while a start has to be chosen, 'step' or 'end'. `litIds` is null when nothing is dimmed, and
+ * { phase, history, objectId, moves, emphasizedIds, canGoBack, stepNumber, totalCount }. `phase` is 'start'
+ * while a start has to be chosen, 'step' or 'end'. `emphasizedIds` is null when nothing is dimmed, and
  * `totalCount` is null in a flow, where choices decide it.
  */
 export function resolveWalk(model, madeMoves) {
@@ -93,19 +93,23 @@ export function resolveWalk(model, madeMoves) {
     canGoBack: history.length > 1 || lastMove?.kind === 'start',
   };
   if (!lastMove) {
-    const litIds = firstMoves.map(({ objectId }) => objectId);
-    return { ...walk, phase: 'start', moves: firstMoves, litIds };
+    const emphasizedIds = firstMoves.map(({ objectId }) => objectId);
+    return { ...walk, phase: 'start', moves: firstMoves, emphasizedIds };
   }
   if (lastMove.objectId === null) {
-    const litIds = hasExits ? listPathIds(model, history) : null;
-    return { ...walk, phase: 'end', moves: [], litIds };
+    const emphasizedIds = hasExits ? listPathIds(model, history) : null;
+    return { ...walk, phase: 'end', moves: [], emphasizedIds };
   }
   const moves = route.listMoves(lastMove);
   return {
     ...walk,
     phase: 'step',
     moves,
-    litIds: listLitIds(model, model.objects[lastMove.objectId], moves),
+    emphasizedIds: listEmphasizedIds(
+      model,
+      model.objects[lastMove.objectId],
+      moves,
+    ),
     stepNumber: route.getStepNumber(history),
   };
 }

@@ -10,7 +10,7 @@ import { Text } from '../../components/common/Text';
 import { TextField } from '../../components/common/TextField';
 import { Sheet } from '../../components/modals/Sheet';
 import { MAX_NAME_LENGTH, nameSchema } from '../../diagram/model/names';
-import { RadioChips } from '../exports/components/RadioChips';
+import { RadioChips } from '../../components/common/RadioChips';
 
 const PROVIDERS = ['Dropbox', 'Google Drive', 'OneDrive', 'Box', 'Nextcloud'];
 const OTHER_PROVIDER = '';

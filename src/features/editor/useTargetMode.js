@@ -13,7 +13,7 @@ import {
   listFittingEdgeItems,
 } from '../../diagram/operations/connect';
 import { moveAfter } from '../../diagram/operations/moveAfter';
-import { EdgeSymbol } from './EdgeSymbol';
+import { EdgeSymbol } from '../../components/canvas/EdgeSymbol';
 import { getElementName } from './getElementName';
 import {
   getRequestedEnds,

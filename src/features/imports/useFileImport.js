@@ -6,6 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { ImportError } from '../../formats/ImportError';
 import { useBusyDialog } from '../library/useBusyDialog';
 import { useNewProjectLanguages } from '../library/useNewProjectLanguages';
+import { getFailureKey } from '../storage/getFailureKey';
 import { storeFile } from './importThunks';
 
 function describeFailure(t, error) {
@@ -17,10 +18,7 @@ function describeFailure(t, error) {
   }
   return {
     title: t('imports.failedTitle'),
-    message:
-      error.code === 'diskFull'
-        ? t('common.diskFull')
-        : t('common.actionFailed'),
+    message: t(getFailureKey(error)),
   };
 }
 

@@ -2,7 +2,7 @@ import { groupItems } from '../../diagram/collections';
 import { drawItem } from '../../diagram/scene/drawItem';
 import { drawSilhouettes } from '../../diagram/scene/levelOfDetail';
 import { formatPoint } from '../../diagram/shapes/paths';
-import { drawPath } from '../../diagram/shapes/primitives';
+import { ANCHOR_POSITIONS, drawPath } from '../../diagram/shapes/primitives';
 
 // The typical size of a thumbnail on screen, and the thinnest stroke at that size.
 const SCREEN_SIZE = { width: 140, height: 90 };
@@ -16,7 +16,6 @@ const MAX_SHAPE_PATH_COUNT = 80;
 // Beyond this, items are smaller than a pixel, and a sample looks the same.
 const MAX_SILHOUETTE_COUNT = 1500;
 const CHARACTER_WIDTH_EM = 0.42;
-const ANCHOR_POSITIONS = { start: 0, middle: 0.5, end: 1 };
 
 /** Joins the paths that have the same paints and stroke width. */
 function mergePaths(paths) {

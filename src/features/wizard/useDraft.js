@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useOverlays } from '../../context/OverlayContext';
+import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { updateSettings } from '../settings/settingsThunks';
 import { getDraftSettingName } from '../storage/getDraftSettingName';
 
@@ -38,29 +38,25 @@ export function useDraft(diagramId, form, hasContent) {
     }
   }
 
-  const savePendingDraft = useEffectEvent(() => {
+  function savePendingDraft() {
     if (timer.current !== null || hasFailed.current) {
       saveDraft();
     }
-  });
+  }
 
+  const flushDraft = useEffectEvent(savePendingDraft);
+
+  useAppStateChange(savePendingDraft);
   useEffect(() => {
     const unsubscribe = form.subscribe({
       formState: { values: true },
       callback: () => {
-        timer.current ??= setTimeout(
-          () => savePendingDraft(),
-          SAVE_INTERVAL_MS,
-        );
+        timer.current ??= setTimeout(() => flushDraft(), SAVE_INTERVAL_MS);
       },
     });
-    const subscription = AppState.addEventListener('change', () =>
-      savePendingDraft(),
-    );
     return () => {
       unsubscribe();
-      subscription.remove();
-      savePendingDraft();
+      flushDraft();
     };
   }, [form]);
 

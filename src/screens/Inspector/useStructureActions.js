@@ -13,7 +13,7 @@ import { hasRole } from '../../diagram/operations/roles';
 import { getElementName } from '../../features/editor/getElementName';
 import { useEdit } from '../../features/editor/useEdit';
 import { useLanguageOrder } from '../../features/languages/useLanguageOrder';
-import { listParentIds } from './listParentIds';
+import { listParentIds } from '../../diagram/operations/listParentIds';
 
 /**
  * Returns the ListRow props of each structure action for `element`. An action that continues on the

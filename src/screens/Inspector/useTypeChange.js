@@ -14,13 +14,13 @@ import {
   STYLE_KEYS,
 } from '../../diagram/operations/paletteItems';
 import { getModelNotation } from '../../diagram/operations/roles';
-import { EdgeSymbol } from '../../features/editor/EdgeSymbol';
+import { EdgeSymbol } from '../../components/canvas/EdgeSymbol';
 import { getBuiltInName } from './bindings';
 import {
   changeEdgeType,
   findEdgeItem,
   listEdgeReplacements,
-} from './edgeTypes';
+} from '../../diagram/operations/changeEdgeType';
 
 /** Cheaper than listReplacementItems, which tries every item on a copy of the model. */
 function hasOtherType(model, element) {

@@ -13,8 +13,8 @@ import { useSetting } from '../../features/settings/useSetting';
 import { useSettingMenu } from '../../features/settings/useSettingMenu';
 import { INTERFACE_LANGUAGES } from '../../i18n';
 import { getLanguageName } from '../../i18n/modelLanguages';
-import { BackupRow } from '../Export/components/BackupRow';
-import { CloudServiceRow } from '../Export/components/CloudServiceRow';
+import { BackupRow } from './components/BackupRow';
+import { CloudServiceRow } from './components/CloudServiceRow';
 import { NavigationRow } from './components/NavigationRow';
 
 function ChoiceRow({ settingName, options, ...props }) {

@@ -20,7 +20,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-it('fades a new object in within 240 ms', async () => {
+test('fades a new object in within 240 ms', async () => {
   const { updateProps } = await renderCanvas(createChainModel(1));
   await updateProps({ model: createChainModel(2) });
   await advanceTime(80);
@@ -29,7 +29,7 @@ it('fades a new object in within 240 ms', async () => {
   expect(getGroupProps('Step 2').fillOpacity).toBe(1);
 });
 
-it('unmounts a deleted object once it has faded out', async () => {
+test('unmounts a deleted object once it has faded out', async () => {
   const { updateProps } = await renderCanvas(createChainModel(2));
   await updateProps({ model: createChainModel(1) });
   expect(listMountedLines()).toEqual(['Step 1', 'Step 2']);
@@ -37,14 +37,14 @@ it('unmounts a deleted object once it has faded out', async () => {
   expect(listMountedLines()).toEqual(['Step 1']);
 });
 
-it('changes at once under reduced motion', async () => {
+test('changes at once under reduced motion', async () => {
   useReducedMotion.mockReturnValue(true);
   const { updateProps } = await renderCanvas(createChainModel(1));
   await updateProps({ model: createChainModel(2) });
   expect(getGroupProps('Step 2').fillOpacity).toBe(1);
 });
 
-it('zooms to an element gradually', async () => {
+test('zooms to an element gradually', async () => {
   const { callMethod } = await renderCanvas(createChainModel(3), {
     size: { width: 1040, height: 700 },
   });
@@ -56,7 +56,7 @@ it('zooms to an element gradually', async () => {
   expect(getZoomPercent()).toBe(200);
 });
 
-it('does not report the touch that stops a fling as a tap', async () => {
+test('does not report the touch that stops a fling as a tap', async () => {
   const { onTap } = await renderCanvas(createChainModel(3));
   await panCanvas({ y: 10, velocityY: 400 });
   await advanceTime(80);

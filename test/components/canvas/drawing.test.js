@@ -11,12 +11,12 @@ import {
 import { pressControl } from '../../helpers/renderApp';
 import { createChainModel, renderCanvas } from './renderCanvas';
 
-it('draws the label of each object', async () => {
+test('draws the label of each object', async () => {
   await renderCanvas(createChainModel(2));
   expect(listMountedLines()).toEqual(['Step 1', 'Step 2']);
 });
 
-it('draws a label from another language in the italic font', async () => {
+test('draws a label from another language in the italic font', async () => {
   const objects = [
     { id: 'a', objectType: 'flowStep', label: { de: 'Prüfen' } },
   ];
@@ -26,22 +26,22 @@ it('draws a label from another language in the italic font', async () => {
   ).toBe('NunitoSans-SemiBoldItalic');
 });
 
-it('draws a ring around the selected object', async () => {
+test('draws a ring around the selected object', async () => {
   await renderCanvas(createChainModel(3), { selectedId: 'Step 2' });
   expect(getSelectedLabel()).toBe('Step 2');
 });
 
-it('draws a ring along the selected edge', async () => {
+test('draws a ring along the selected edge', async () => {
   await renderCanvas(createChainModel(3), { selectedId: 'Step 1>Step 2' });
   expect(screen.getByTestId('canvas-selection')).toBeOnTheScreen();
 });
 
-it('draws a glow around the highlighted object', async () => {
+test('draws a glow around the highlighted object', async () => {
   await renderCanvas(createChainModel(3), { highlightedId: 'Step 3' });
   expect(getHighlightedLabel()).toBe('Step 3');
 });
 
-it('dims the objects outside activeIds', async () => {
+test('dims the objects outside activeIds', async () => {
   await renderCanvas(createChainModel(3), { activeIds: new Set(['Step 2']) });
   expect(listCanvasLabels().filter(isElementDimmed)).toEqual([
     'Step 1',
@@ -49,12 +49,12 @@ it('dims the objects outside activeIds', async () => {
   ]);
 });
 
-it('draws a badge on the objects in warningIds', async () => {
+test('draws a badge on the objects in warningIds', async () => {
   await renderCanvas(createChainModel(3), { warningIds: new Set(['Step 3']) });
   expect(listCanvasLabels().filter(hasWarningBadge)).toEqual(['Step 3']);
 });
 
-it('offers the add handle as a button', async () => {
+test('offers the add handle as a button', async () => {
   const { onAddHandlePress } = await renderCanvas(createChainModel(1), {
     selectedId: 'Step 1',
     hasAddHandle: true,
@@ -63,7 +63,7 @@ it('offers the add handle as a button', async () => {
   expect(onAddHandlePress).toHaveBeenCalledTimes(1);
 });
 
-it('shows no add handle for a selection that is not in the scene', async () => {
+test('shows no add handle for a selection that is not in the scene', async () => {
   await renderCanvas(createChainModel(1), {
     selectedId: 'Step 2',
     hasAddHandle: true,
@@ -71,7 +71,7 @@ it('shows no add handle for a selection that is not in the scene', async () => {
   expect(screen.queryByLabelText('Add after selection')).toBeNull();
 });
 
-it('hides the zoom pill during a presentation', async () => {
+test('hides the zoom pill during a presentation', async () => {
   await renderCanvas(createChainModel(1), { isPresenting: true });
   expect(screen.queryByLabelText('Fit to screen')).toBeNull();
 });

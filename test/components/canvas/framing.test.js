@@ -17,53 +17,53 @@ function listHiddenLabels() {
 }
 
 describe('fit', () => {
-  it('opens a small diagram centered at 100%', async () => {
+  test('opens a small diagram centered at 100%', async () => {
     await renderCanvas(createChainModel(3));
     expect(getZoomPercent()).toBe(100);
     expect(isElementCentered('Step 2')).toBe(true);
   });
 
-  it('opens a medium diagram with every object visible', async () => {
+  test('opens a medium diagram with every object visible', async () => {
     await renderCanvas(createChainModel(15));
     expect(listHiddenLabels()).toEqual([]);
   });
 
-  it('opens a long diagram at its first step, at a readable zoom', async () => {
+  test('opens a long diagram at its first step, at a readable zoom', async () => {
     await renderCanvas(createChainModel(60));
     expect(getZoomPercent()).toBe(70);
     expect(isElementVisible('Step 1')).toBe(true);
   });
 
-  it('opens a long diagram at its selection', async () => {
+  test('opens a long diagram at its selection', async () => {
     await renderCanvas(createChainModel(60), { selectedId: 'Step 40' });
     expect(isElementCentered('Step 40')).toBe(true);
   });
 
-  it('shows all of a long diagram on request', async () => {
+  test('shows all of a long diagram on request', async () => {
     const { callMethod } = await renderCanvas(createChainModel(60));
     await callMethod('fitToScreen');
     expect(listHiddenLabels()).toEqual([]);
   });
 
-  it('uses the size of the first layout event', async () => {
+  test('uses the size of the first layout event', async () => {
     await renderCanvas(createChainModel(8));
     await resizeCanvas({ width: 300, height: 300 });
     expect(listHiddenLabels()).toEqual([]);
   });
 
-  it('keeps the diagram clear of contentInsets', async () => {
+  test('keeps the diagram clear of contentInsets', async () => {
     await renderCanvas(createChainModel(8), { contentInsets: { bottom: 200 } });
     const { y, height } = getElementFrame('Step 8');
     expect(y + height).toBeLessThan(400);
   });
 
-  it('centers the first object of an empty diagram', async () => {
+  test('centers the first object of an empty diagram', async () => {
     const { updateProps } = await renderCanvas(createChainModel(0));
     await updateProps({ model: createChainModel(1) });
     expect(isElementCentered('Step 1')).toBe(true);
   });
 
-  it('fits again when the layout direction changes', async () => {
+  test('fits again when the layout direction changes', async () => {
     const model = createChainModel(4);
     const { updateProps } = await renderCanvas(model);
     const diagram = { ...model.diagram, layoutDirection: 'right' };
@@ -71,13 +71,13 @@ describe('fit', () => {
     expect(listHiddenLabels()).toEqual([]);
   });
 
-  it('enlarges beyond 100% for a presentation', async () => {
+  test('enlarges beyond 100% for a presentation', async () => {
     const { updateProps } = await renderCanvas(createChainModel(2));
     await updateProps({ isPresenting: true });
     expect(getZoomPercent()).toBeGreaterThan(150);
   });
 
-  it('follows the toolbars that return after a presentation', async () => {
+  test('follows the toolbars that return after a presentation', async () => {
     const { updateProps } = await renderCanvas(createChainModel(8), {
       isPresenting: true,
     });
@@ -101,25 +101,25 @@ describe('selection', () => {
     return { ...canvas, initialFrame };
   }
 
-  it('stays in place when the layout changes', async () => {
+  test('stays in place when the layout changes', async () => {
     const { initialFrame } = await insertBeforeSelection();
     expect(getElementFrame('B')).toEqual(initialFrame);
   });
 
-  it('leaves the moved objects tappable where they are drawn', async () => {
+  test('leaves the moved objects tappable where they are drawn', async () => {
     const { onTap } = await insertBeforeSelection();
     await tapElement('A');
     expect(onTap.mock.calls).toEqual([['A']]);
   });
 
-  it('is scrolled into view when it was just added', async () => {
+  test('is scrolled into view when it was just added', async () => {
     const { updateProps } = await renderCanvas(createChainModel(3));
     await updateProps({ model: createChainModel(9), selectedId: 'Step 9' });
     expect(isElementVisible('Step 9')).toBe(true);
     expect(getZoomPercent()).toBe(100);
   });
 
-  it('is shown at 100% when it was added at an unreadable zoom', async () => {
+  test('is shown at 100% when it was added at an unreadable zoom', async () => {
     const { updateProps, callMethod } = await renderCanvas(
       createChainModel(60),
     );
@@ -129,7 +129,7 @@ describe('selection', () => {
     expect(isElementCentered('Step 61')).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['zooms in from 50% when the keyboard opens', 300, 100],
     ['keeps 50% when only a banner appears', 550, 50],
   ])('%s', async (_, height, expectedPercent) => {
@@ -140,7 +140,7 @@ describe('selection', () => {
     expect(getZoomPercent()).toBe(expectedPercent);
   });
 
-  it('stays visible when the keyboard leaves 100 points', async () => {
+  test('stays visible when the keyboard leaves 100 points', async () => {
     await renderCanvas(createChainModel(2), {
       selectedId: 'Step 2',
       contentInsets: { top: 60, bottom: 70 },
@@ -152,7 +152,7 @@ describe('selection', () => {
     expect(y + height).toBeLessThan(100);
   });
 
-  it('does not pull the camera back after the user pans away', async () => {
+  test('does not pull the camera back after the user pans away', async () => {
     const { updateProps, callMethod } = await renderCanvas(
       createChainModel(20),
       { selectedId: 'Step 1' },
@@ -165,14 +165,14 @@ describe('selection', () => {
 });
 
 describe('ref', () => {
-  it('centerElement centers the object at a readable zoom', async () => {
+  test('centerElement centers the object at a readable zoom', async () => {
     const { callMethod } = await renderCanvas(createChainModel(30));
     await callMethod('centerElement', 'Step 30');
     expect(isElementCentered('Step 30')).toBe(true);
     expect(getZoomPercent()).toBe(100);
   });
 
-  it('spotlightElement enlarges the object on a large canvas', async () => {
+  test('spotlightElement enlarges the object on a large canvas', async () => {
     const { callMethod } = await renderCanvas(createChainModel(3), {
       size: { width: 1040, height: 700 },
     });
@@ -181,21 +181,21 @@ describe('ref', () => {
     expect(getZoomPercent()).toBe(200);
   });
 
-  it('revealElement leaves a visible object in place', async () => {
+  test('revealElement leaves a visible object in place', async () => {
     const { callMethod } = await renderCanvas(createChainModel(3));
     const frame = getElementFrame('Step 3');
     await callMethod('revealElement', 'Step 3');
     expect(getElementFrame('Step 3')).toEqual(frame);
   });
 
-  it('waits for an element that is not in the scene yet', async () => {
+  test('waits for an element that is not in the scene yet', async () => {
     const { callMethod, updateProps } = await renderCanvas(createChainModel(3));
     await callMethod('revealElement', 'Step 12');
     await updateProps({ model: createChainModel(12) });
     expect(isElementVisible('Step 12')).toBe(true);
   });
 
-  it('applies a call from before the first layout event to the measured size', async () => {
+  test('applies a call from before the first layout event to the measured size', async () => {
     const { callMethod } = await renderCanvas(createChainModel(12));
     await callMethod('centerElement', 'Step 9');
     await resizeCanvas({ width: 320, height: 400 });
@@ -203,7 +203,7 @@ describe('ref', () => {
   });
 });
 
-it('fits a fitted diagram again when a sidebar narrows the canvas', async () => {
+test('fits a fitted diagram again when a sidebar narrows the canvas', async () => {
   const { updateProps } = await renderCanvas(createChainModel(3));
   await resizeCanvas({ width: 400, height: 600 });
   await updateProps({ hasSidebar: true });
@@ -211,7 +211,7 @@ it('fits a fitted diagram again when a sidebar narrows the canvas', async () => 
   expect(listHiddenLabels()).toEqual([]);
 });
 
-it('keeps the zoom and the center when the canvas rotates', async () => {
+test('keeps the zoom and the center when the canvas rotates', async () => {
   await renderCanvas(createChainModel(3));
   await resizeCanvas({ width: 400, height: 600 });
   await pinchCanvas(2);

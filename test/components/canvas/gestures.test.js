@@ -18,37 +18,37 @@ import { pressControl } from '../../helpers/renderApp';
 import { createChainModel, renderCanvas } from './renderCanvas';
 
 describe('touches', () => {
-  it('reports the tapped object', async () => {
+  test('reports the tapped object', async () => {
     const { onTap } = await renderCanvas(createChainModel(3));
     await tapElement('Step 2');
     expect(onTap.mock.calls).toEqual([['Step 2']]);
   });
 
-  it('reports the tapped edge', async () => {
+  test('reports the tapped edge', async () => {
     const { onTap } = await renderCanvas(createChainModel(3));
     await tapEdge('Step 1', 'Step 2');
     expect(onTap.mock.calls).toEqual([['Step 1>Step 2']]);
   });
 
-  it('reports null for the background', async () => {
+  test('reports null for the background', async () => {
     const { onTap } = await renderCanvas(createChainModel(3));
     await tapBackground();
     expect(onTap.mock.calls).toEqual([[null]]);
   });
 
-  it('reports a long press', async () => {
+  test('reports a long press', async () => {
     const { onLongPress } = await renderCanvas(createChainModel(3));
     await longPressElement('Step 3');
     expect(onLongPress.mock.calls).toEqual([['Step 3']]);
   });
 
-  it('zooms in at a double tap in a presentation', async () => {
+  test('zooms in at a double tap in a presentation', async () => {
     await renderCanvas(createChainModel(9), { isPresenting: true });
     await doubleTapElement('Step 1');
     expect(getZoomPercent()).toBe(200);
   });
 
-  it('lets a tap wait for a second one only in a presentation', async () => {
+  test('lets a tap wait for a second one only in a presentation', async () => {
     const { updateProps } = await renderCanvas(createChainModel(3));
     expect(getGesture('tap').config.requireToFail).toEqual([]);
     await updateProps({ isPresenting: true });
@@ -57,7 +57,7 @@ describe('touches', () => {
     );
   });
 
-  it('keeps a hit area of 44 points at 25%', async () => {
+  test('keeps a hit area of 44 points at 25%', async () => {
     const { onTap } = await renderCanvas(createChainModel(1));
     await pinchCanvas(0.25);
     const { x, y } = getCenter(getElementFrame('Step 1'));
@@ -68,7 +68,7 @@ describe('touches', () => {
 });
 
 describe('pinch', () => {
-  it.each([
+  test.each([
     [2, '200%'],
     [10, '400%'],
     [0.01, '25%'],
@@ -78,14 +78,14 @@ describe('pinch', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('keeps the object between the fingers in place', async () => {
+  test('keeps the object between the fingers in place', async () => {
     await renderCanvas(createChainModel(3));
     const focalPoint = getCenter(getElementFrame('Step 1'));
     await pinchCanvas(2, focalPoint);
     expect(getCenter(getElementFrame('Step 1'))).toEqual(focalPoint);
   });
 
-  it('zooms out to the fit scale when that is below 25%', async () => {
+  test('zooms out to the fit scale when that is below 25%', async () => {
     const { callMethod } = await renderCanvas(createChainModel(40));
     await callMethod('fitToScreen');
     const fitPercent = getZoomPercent();
@@ -95,7 +95,7 @@ describe('pinch', () => {
     expect(getZoomPercent()).toBe(fitPercent);
   });
 
-  it('is undone by Fit to screen', async () => {
+  test('is undone by Fit to screen', async () => {
     await renderCanvas(createChainModel(3));
     const fittedFrame = getElementFrame('Step 1');
     await pinchCanvas(3);
@@ -105,21 +105,21 @@ describe('pinch', () => {
 });
 
 describe('pan', () => {
-  it('moves the diagram with the finger', async () => {
+  test('moves the diagram with the finger', async () => {
     await renderCanvas(createChainModel(3));
     const { x, y } = getElementFrame('Step 1');
     await panCanvas({ x: 30, y: -40 });
     expect(getElementFrame('Step 1')).toMatchObject({ x: x + 30, y: y - 40 });
   });
 
-  it('continues after a fling', async () => {
+  test('continues after a fling', async () => {
     await renderCanvas(createChainModel(3));
     const { y } = getElementFrame('Step 1');
     await panCanvas({ y: 10, velocityY: 300 });
     await waitFor(() => expect(getElementFrame('Step 1').y).toBe(y + 100));
   });
 
-  it('cannot move the diagram off the screen', async () => {
+  test('cannot move the diagram off the screen', async () => {
     await renderCanvas(createChainModel(3));
     await panCanvas({ x: 5000, y: 5000 });
     expect(isElementVisible('Step 1')).toBe(true);

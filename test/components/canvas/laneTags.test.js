@@ -19,12 +19,12 @@ function queryTag() {
 }
 
 describe.each(['right', 'down'])('in direction %s', direction => {
-  it('shows no tag while the header of the lane is in view', async () => {
+  test('shows no tag while the header of the lane is in view', async () => {
     await renderCanvas(createLaneModel(direction));
     expect(queryTag()).toBeNull();
   });
 
-  it('names the lane once its header is out of view', async () => {
+  test('names the lane once its header is out of view', async () => {
     const { callMethod } = await renderCanvas(createLaneModel(direction));
     await callMethod('centerElement', 'G');
     expect(queryTag()).toHaveTextContent('Finance');

@@ -56,7 +56,7 @@ async function renderLongChain() {
   return canvas;
 }
 
-it('mounts at most 1,500 SVG elements for 5,000 objects at any zoom', async () => {
+test('mounts at most 1,500 SVG elements for 5,000 objects at any zoom', async () => {
   const { callMethod } = await renderCanvas(createDenseModel(5000), {
     size: { width: 1366, height: 1024 },
   });
@@ -70,13 +70,13 @@ it('mounts at most 1,500 SVG elements for 5,000 objects at any zoom', async () =
   expect(Math.max(...elementCounts)).toBeLessThanOrEqual(1500);
 });
 
-it('mounts only the objects near the screen', async () => {
+test('mounts only the objects near the screen', async () => {
   await renderLongChain();
   expect(listMountedLines()).toContain('Step 5');
   expect(listMountedLines()).not.toContain('Step 15');
 });
 
-it('does not render during a pan within the overscan', async () => {
+test('does not render during a pan within the overscan', async () => {
   const { onCommit } = await renderLongChain();
   const { y } = getElementFrame('Step 5');
   await dragByFrames(30, -3);
@@ -84,14 +84,14 @@ it('does not render during a pan within the overscan', async () => {
   expect(onCommit).not.toHaveBeenCalled();
 });
 
-it('draws ahead of a long pan, once per 100 points', async () => {
+test('draws ahead of a long pan, once per 100 points', async () => {
   const { onCommit } = await renderLongChain();
   await dragByFrames(200, -5);
   expect(listMountedLines()).toContain('Step 15');
   expect(onCommit.mock.calls.length).toBeLessThanOrEqual(10);
 });
 
-it('renders only the renamed object', async () => {
+test('renders only the renamed object', async () => {
   const model = createChainModel(4);
   const { updateProps } = await renderCanvas(model);
   const draft = createDraft(model);
@@ -102,7 +102,7 @@ it('renders only the renamed object', async () => {
   expect(Primitives).toHaveBeenCalledTimes(1);
 });
 
-it('renders only the appended object and its edge', async () => {
+test('renders only the appended object and its edge', async () => {
   const model = createChainModel(3);
   const { updateProps } = await renderCanvas(model);
   const draft = createDraft(model);

@@ -19,12 +19,12 @@ async function renderScene(initialModel) {
   return hook;
 }
 
-it('has no scene while there is no model', async () => {
+test('has no scene while there is no model', async () => {
   const { result } = await renderScene(null);
   expect(result.current).toMatchObject({ scene: null, isComputing: false });
 });
 
-it('keeps the previous scene while the next one is computed', async () => {
+test('keeps the previous scene while the next one is computed', async () => {
   const { result, rerender } = await renderScene(createChainModel(1));
   const { scene } = result.current;
   rerender(createChainModel(2));
@@ -35,7 +35,7 @@ it('keeps the previous scene while the next one is computed', async () => {
   expect(result.current.isComputing).toBe(false);
 });
 
-it('discards the layout of an edit that was undone meanwhile', async () => {
+test('discards the layout of an edit that was undone meanwhile', async () => {
   const model = createChainModel(1);
   const { result, rerender } = await renderScene(model);
   rerender(createChainModel(2));
@@ -44,7 +44,7 @@ it('discards the layout of an edit that was undone meanwhile', async () => {
   expect(result.current.scene.items).toHaveLength(1);
 });
 
-it('reports a failed layout, and recovers through reloadScene', async () => {
+test('reports a failed layout, and recovers through reloadScene', async () => {
   const error = new Error('Layout failed');
   computeLayout.mockRejectedValueOnce(error);
   const { result } = await renderScene(createChainModel(1));

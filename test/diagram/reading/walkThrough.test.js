@@ -27,12 +27,12 @@ function walkModel(model, ...choiceIds) {
 describe('a decision', () => {
   const model = createProcess(['a ask yes z', 'ask no z'], { ask: GATEWAY });
 
-  it('offers each branch', () => {
+  test('offers each branch', () => {
     expect(listObjectIds(walkModel(model).moves)).toEqual(['yes', 'no']);
   });
 
-  it('lights only the chosen path at the end', () => {
-    expect(walkModel(model, 'no').litIds).toEqual([
+  test('lights only the chosen path at the end', () => {
+    expect(walkModel(model, 'no').emphasizedIds).toEqual([
       'a',
       'a>ask',
       'ask',
@@ -47,7 +47,7 @@ describe('a decision', () => {
 describe('a parallel split', () => {
   const gateways = { split: PARALLEL_GATEWAY, join: PARALLEL_GATEWAY };
 
-  it('shows every branch before the join', () => {
+  test('shows every branch before the join', () => {
     const model = createProcess(
       ['split a1 a2 join z', 'split b join', 'split c join'],
       gateways,
@@ -55,14 +55,14 @@ describe('a parallel split', () => {
     expect(getPath(walkModel(model))).toBe('split a1 a2 b c join z');
   });
 
-  it('shows branches that never join', () => {
+  test('shows branches that never join', () => {
     const model = createProcess(['split a', 'split b'], {
       split: PARALLEL_GATEWAY,
     });
     expect(getPath(walkModel(model))).toBe('split a b');
   });
 
-  it('reaches the join when the last branch ends elsewhere', () => {
+  test('reaches the join when the last branch ends elsewhere', () => {
     const model = createProcess(
       ['split a join z', 'split ask join', 'ask stop'],
       { ...gateways, ask: GATEWAY },
@@ -70,7 +70,7 @@ describe('a parallel split', () => {
     expect(getPath(walkModel(model, 'stop'))).toBe('split a ask stop join z');
   });
 
-  it('finishes a nested split first', () => {
+  test('finishes a nested split first', () => {
     const model = createProcess(
       ['split fork a merge join', 'fork b merge', 'split c join'],
       { ...gateways, fork: PARALLEL_GATEWAY },

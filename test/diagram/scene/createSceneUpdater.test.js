@@ -25,7 +25,7 @@ async function updateAfterEdit(editDraft) {
   return updateScene(draft, ['en']);
 }
 
-it('shows a new label without a layout when the size is unchanged', async () => {
+test('shows a new label without a layout when the size is unchanged', async () => {
   const scene = await updateAfterEdit(draft =>
     updateObject(draft, 'A', { label: { en: 'Pack' } }),
   );
@@ -33,19 +33,19 @@ it('shows a new label without a layout when the size is unchanged', async () => 
   expect(computeLayout).not.toHaveBeenCalled();
 });
 
-it('lays out again when a label enlarges its shape', async () => {
+test('lays out again when a label enlarges its shape', async () => {
   await updateAfterEdit(draft =>
     updateObject(draft, 'A', { label: { en: 'Pack the order '.repeat(9) } }),
   );
   expect(computeLayout).toHaveBeenCalledTimes(1);
 });
 
-it('lays out again when a connection changes', async () => {
+test('lays out again when a connection changes', async () => {
   await updateAfterEdit(draft => removeEdge(draft, 'A>B'));
   expect(computeLayout).toHaveBeenCalledTimes(1);
 });
 
-it('resolves a superseded update to null', async () => {
+test('resolves a superseded update to null', async () => {
   const { updateScene } = createSceneUpdater();
   const [staleScene, scene] = await Promise.all([
     updateScene(MODEL, ['en']),
@@ -55,7 +55,7 @@ it('resolves a superseded update to null', async () => {
   expect([...scene.itemsById.keys()]).toEqual(['C']);
 });
 
-it('stops measuring a large model when it is aborted', async () => {
+test('stops measuring a large model when it is aborted', async () => {
   const labels = Array.from({ length: 600 }, (_, index) => `Step ${index}`);
   const { updateScene, abortUpdate } = createSceneUpdater();
   computeLayout.mockClear();
@@ -67,7 +67,7 @@ it('stops measuring a large model when it is aborted', async () => {
   expect(computeLayout).not.toHaveBeenCalled();
 });
 
-it('signals a running layout to stop', async () => {
+test('signals a running layout to stop', async () => {
   const { updateScene, abortUpdate } = createSceneUpdater();
   const scenePromise = updateScene(MODEL, ['en']);
   abortUpdate();

@@ -33,7 +33,7 @@ const SCENE = createTestScene({
   ],
 });
 
-it.each([
+test.each([
   ['inside a node', 450, 100, 'task'],
   ['within 44 points around a small node', 120, 79, 'start'],
   ['past the hit area of a small node', 120, 77, null],
@@ -53,15 +53,15 @@ it.each([
   expect(findElementAt(SCENE, { x, y }, 44)).toBe(expectedId);
 });
 
-it('widens the hit area of an edge at 25% zoom', () => {
+test('widens the hit area of an edge at 25% zoom', () => {
   expect(findElementAt(SCENE, { x: 300, y: 185 }, 176)).toBe('edge');
 });
 
-it('leaves free space in a filled lane at 25% zoom', () => {
+test('leaves free space in a filled lane at 25% zoom', () => {
   expect(findElementAt(SCENE, { x: 650, y: 190 }, 176)).toBeNull();
 });
 
-it('does not find a tree connector', () => {
+test('does not find a tree connector', () => {
   const scene = createTestScene({
     type: 'mindMap',
     objects: [
@@ -86,7 +86,7 @@ it('does not find a tree connector', () => {
   expect(findElementAt(scene, { x: 200, y: 30 }, 44)).toBeNull();
 });
 
-it('finds nothing in an empty scene', () => {
+test('finds nothing in an empty scene', () => {
   const scene = createTestScene({ objects: [] });
   expect(findElementAt(scene, { x: 0, y: 0 }, 44)).toBeNull();
 });

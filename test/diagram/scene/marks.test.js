@@ -3,7 +3,7 @@ import { buildRingPath } from '../../../src/diagram/scene/markPaths';
 import { createStepScene, createTestScene } from './sceneFixtures';
 
 describe('add handle', () => {
-  it.each([
+  test.each([
     ['down', { x: 50, y: 60, normalX: 0, normalY: 1 }],
     ['right', { x: 100, y: 30, normalX: 1, normalY: 0 }],
   ])('follows the layout direction %s', (direction, expected) => {
@@ -13,7 +13,7 @@ describe('add handle', () => {
     );
   });
 
-  it('is on the side of an edge that its label leaves free', () => {
+  test('is on the side of an edge that its label leaves free', () => {
     const edge = {
       kind: 'edge',
       points: [
@@ -29,7 +29,7 @@ describe('add handle', () => {
     });
   });
 
-  it('is on the left of a topic in the left half of a mind map', () => {
+  test('is on the left of a topic in the left half of a mind map', () => {
     const scene = createTestScene({
       type: 'mindMap',
       objects: [
@@ -68,7 +68,7 @@ describe('selection ring', () => {
     { x: 0, y: 30 },
   ];
 
-  it.each([
+  test.each([
     ['clockwise', triangle, 'M95 95L155 95L95 140Z'],
     ['counterclockwise', [...triangle].reverse(), 'M95 140L155 95L95 95Z'],
   ])('runs outside a %s outline', (_, outline, expected) => {

@@ -11,7 +11,7 @@ function listEnds({ edges }) {
   return edges.map(({ sourceId, targetId }) => `${sourceId}>${targetId}`);
 }
 
-it.each([
+test.each([
   ['a long sentence', 'Inspect the returned item for damage '.repeat(6)],
   ['a long word', 'Kraftfahrzeughaftpflichtversicherung'],
   ['Chinese', '检查退回的商品是否损坏并记录结果'.repeat(4)],
@@ -24,7 +24,7 @@ it.each([
   expect(height).toBeGreaterThan(text.height);
 });
 
-it('uses the italic font for a missing translation', () => {
+test('uses the italic font for a missing translation', () => {
   expect(
     measureStep({ de: 'Prüfen' }, ['en', 'de']).metrics.text,
   ).toMatchObject({
@@ -33,7 +33,7 @@ it('uses the italic font for a missing translation', () => {
   });
 });
 
-it('measures only the edited object again', () => {
+test('measures only the edited object again', () => {
   const model = createTestModel(createStepChain(['A', 'B']));
   const before = measureModel(model, ['en']).objects;
   const draft = createDraft(model);
@@ -43,7 +43,7 @@ it('measures only the edited object again', () => {
   expect(after[1].content.text).toBe('Pack');
 });
 
-it('measures an edge label again in another language', () => {
+test('measures an edge label again in another language', () => {
   const { objects, edges } = createStepChain(['A', 'B']);
   const model = createTestModel({
     objects,
@@ -55,7 +55,7 @@ it('measures an edge label again in another language', () => {
   ]);
 });
 
-it('restyles an unchanged edge when its source changes type', () => {
+test('restyles an unchanged edge when its source changes type', () => {
   const model = createTestModel({
     type: 'bpmnCollaboration',
     objects: [
@@ -79,7 +79,7 @@ it('restyles an unchanged edge when its source changes type', () => {
   );
 });
 
-it('derives the connectors of a tree from parentId', () => {
+test('derives the connectors of a tree from parentId', () => {
   const model = createTestModel({
     type: 'mindMap',
     objects: [
@@ -119,18 +119,18 @@ describe('a collapsed container', () => {
       ['en'],
     );
 
-  it('hides all its descendants', () => {
+  test('hides all its descendants', () => {
     const { objects } = measureCollapsed();
     expect(objects.map(({ object }) => object.id)).toEqual(['task', 'outer']);
   });
 
-  it('takes over an edge to a hidden object', () => {
+  test('takes over an edge to a hidden object', () => {
     expect(listEnds(measureCollapsed(['task', 'first']))).toEqual([
       'task>outer',
     ]);
   });
 
-  it('omits an edge between two hidden objects', () => {
+  test('omits an edge between two hidden objects', () => {
     expect(listEnds(measureCollapsed(['first', 'second']))).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import { listItemsInArea } from '../../../src/diagram/scene/spatialIndex';
 
-it.each([10, 3000])('lists the items that touch an area among %i', length => {
+test.each([10, 3000])('lists the items that touch an area among %i', length => {
   const items = Array.from({ length }, (_, id) => ({
     id,
     bounds: { x: 100 * id, y: id === 3 ? 51 : 0, width: 50, height: 50 },

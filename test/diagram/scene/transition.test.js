@@ -22,7 +22,7 @@ function getHalfwayItem(transition, itemId) {
   return interpolateItems(transition, 0.5).find(({ id }) => id === itemId);
 }
 
-it('moves an object from its old position to its new one', () => {
+test('moves an object from its old position to its new one', () => {
   const transition = planChange(
     createStepScene({ a: [0, 0], b: [0, 100] }),
     createStepScene({ a: [0, 0], b: [200, 300] }),
@@ -33,7 +33,7 @@ it('moves an object from its old position to its new one', () => {
   });
 });
 
-it('holds the selection still and moves the others around it', () => {
+test('holds the selection still and moves the others around it', () => {
   const transition = planChange(
     createStepScene({ a: [0, 0], b: [0, 100] }),
     createStepScene({ a: [0, 0], b: [0, 300] }),
@@ -43,7 +43,7 @@ it('holds the selection still and moves the others around it', () => {
   expect(getHalfwayItem(transition, 'a').frame.y).toBe(100);
 });
 
-it('holds the object nearest to the center still when nothing is selected', () => {
+test('holds the object nearest to the center still when nothing is selected', () => {
   const transition = planChange(
     createStepScene({ a: [0, 0], b: [0, 100] }),
     createStepScene({ a: [0, 200], b: [0, 100] }),
@@ -52,7 +52,7 @@ it('holds the object nearest to the center still when nothing is selected', () =
   expect(getHalfwayItem(transition, 'a').frame.y).toBe(200);
 });
 
-it('follows an object that leaves the drawn area', () => {
+test('follows an object that leaves the drawn area', () => {
   const transition = planChange(
     createStepScene({ a: [0, 0], b: [0, 100] }),
     createStepScene({ a: [0, 0], b: [0, 1500] }),
@@ -60,7 +60,7 @@ it('follows an object that leaves the drawn area', () => {
   expect(getHalfwayItem(transition, 'b').frame.y).toBe(800);
 });
 
-it('keeps an edge on both objects while it gains a bend', () => {
+test('keeps an edge on both objects while it gains a bend', () => {
   const createScene = (targetX, points) =>
     createTestScene({
       objects: [
@@ -81,14 +81,14 @@ it('keeps an edge on both objects while it gains a bend', () => {
   ]);
 });
 
-it('plans nothing when no item moves', () => {
+test('plans nothing when no item moves', () => {
   const positions = { a: [0, 0], b: [0, 100] };
   expect(
     planChange(createStepScene(positions), createStepScene(positions)),
   ).toBeNull();
 });
 
-it('plans nothing for 200 items in the drawn area', () => {
+test('plans nothing for 200 items in the drawn area', () => {
   const positions = Array.from({ length: 200 }, (_, index) => [index, index]);
   expect(
     planChange(createStepScene({ a: [0, 0] }), createStepScene(positions)),

@@ -14,12 +14,12 @@ import { createStepScene } from './sceneFixtures';
 const ORIGIN = { x: 0, y: 0 };
 
 describe('camera', () => {
-  it('does not jump when a pinch starts below the lower bound', () => {
+  test('does not jump when a pinch starts below the lower bound', () => {
     const camera = { ...ORIGIN, scale: 0.1 };
     expect(zoomCamera(camera, ORIGIN, 0.9, 0.25)).toEqual(camera);
   });
 
-  it.each([
+  test.each([
     ['a pan', { x: -70, y: 20, scale: 1 }, 70],
     ['zooming out', { x: 100, y: 150, scale: 0.5 }, 300],
     ['zooming in', { x: -200, y: -300, scale: 2 }, -100],
@@ -30,7 +30,7 @@ describe('camera', () => {
     );
   });
 
-  it('ignores insets that would leave no room', () => {
+  test('ignores insets that would leave no room', () => {
     const insets = { top: 60, right: 0, bottom: 70, left: 80 };
     expect(getClearArea({ width: 800, height: 100 }, insets)).toEqual({
       x: 80,
@@ -40,7 +40,7 @@ describe('camera', () => {
     });
   });
 
-  it('leaves an empty corner of the diagram for the nearest object', () => {
+  test('leaves an empty corner of the diagram for the nearest object', () => {
     const view = {
       scene: createStepScene({ a: [0, 0], b: [3000, 3000] }),
       clearArea: { ...ORIGIN, width: 400, height: 400 },
@@ -54,11 +54,11 @@ describe('camera', () => {
 });
 
 describe('overscan', () => {
-  it('is 200 points on a phone', () => {
+  test('is 200 points on a phone', () => {
     expect(getOverscan({ width: 390, height: 650 }, 3)).toBe(200);
   });
 
-  it.each([
+  test.each([
     [1480, 924, 2],
     [1280, 800, 3],
     [411, 960, 4],
@@ -80,7 +80,7 @@ describe('level of detail', () => {
     Array.from({ length: 1000 }, (_, index) => [0, index * 100]),
   );
 
-  it('spends the element budget on the items nearest to the center', () => {
+  test('spends the element budget on the items nearest to the center', () => {
     const { detailedItems } = splitByDetail(items, { x: 50, y: 50000 }, 0.5);
     expect([detailedItems[0].id, detailedItems.at(-1).id]).toEqual([
       '325',
@@ -88,7 +88,7 @@ describe('level of detail', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['none of a few items', 10, 0.2, 0],
     [
       'all items when they exceed the budget at an unreadable zoom',
@@ -106,7 +106,7 @@ describe('level of detail', () => {
     expect(simplifiedItems).toHaveLength(expectedCount);
   });
 
-  it('merges objects of one color into one path', () => {
+  test('merges objects of one color into one path', () => {
     expect(drawSilhouettes(items.slice(0, 2), 0.05)).toMatchObject([
       { d: 'M0 0h100v60h-100ZM0 100h100v60h-100Z', strokeWidth: 10 },
     ]);

@@ -3,7 +3,7 @@ import { measureText } from '../../../src/diagram/text/measureText';
 const STYLE = { font: 'semiBold', fontSize: 10 };
 
 // The expected values are the sums of the advance widths in the font files.
-it.each([
+test.each([
   ['regular', 11519],
   ['semiBold', 11703],
   ['bold', 11923],
@@ -13,7 +13,7 @@ it.each([
   expect(measureText(text, { font, fontSize: 1000 })).toBe(expectedWidth);
 });
 
-it.each([
+test.each([
   ['empty text', '', 0],
   ['Chinese', '订单', 20.4],
   ['Korean', '주문', 20.4],
@@ -27,6 +27,6 @@ it.each([
   expect(measureText(text, STYLE)).toBeCloseTo(expectedWidth);
 });
 
-it('measures a decomposed accent like a composed one', () => {
+test('measures a decomposed accent like a composed one', () => {
   expect(measureText('e\u0301', STYLE)).toBe(measureText('é', STYLE));
 });

@@ -6,7 +6,7 @@ function wrapLines(text, maxWidth = 100) {
   return wrapText(text, { maxWidth }).lines;
 }
 
-it.each([
+test.each([
   ['at spaces', 'Inspect the returned item', ['Inspect the', 'returned item']],
   [
     'after a hyphen',
@@ -24,7 +24,7 @@ it.each([
   expect(wrapLines(text)).toEqual(expectedLines);
 });
 
-it('gives blank text no lines and no size', () => {
+test('gives blank text no lines and no size', () => {
   expect(wrapText(' \n ', { maxWidth: 100 })).toMatchObject({
     lines: [],
     width: 0,
@@ -32,35 +32,35 @@ it('gives blank text no lines and no size', () => {
   });
 });
 
-it('collapses tabs and repeated spaces', () => {
+test('collapses tabs and repeated spaces', () => {
   expect(wrapLines('  Pack \t it  ')).toEqual(['Pack it']);
 });
 
-it('does not break at a no-break space', () => {
+test('does not break at a no-break space', () => {
   expect(wrapLines('Pay 100\u00a0EUR', 60)).toEqual(['Pay', '100\u00a0EUR']);
 });
 
-it('starts no line with closing CJK punctuation', () => {
+test('starts no line with closing CJK punctuation', () => {
   expect(wrapLines('检查退回的商品，然后')).toEqual([
     '检查退回的商',
     '品，然后',
   ]);
 });
 
-it('widens the block to keep a long word whole', () => {
+test('widens the block to keep a long word whole', () => {
   const { lines, width } = wrapText('Rechnungsprüfung', { maxWidth: 100 });
   expect(lines).toEqual(['Rechnungsprüfung']);
   expect(width).toBeGreaterThan(100);
 });
 
-it('splits a word that is far too long, and loses no character', () => {
+test('splits a word that is far too long, and loses no character', () => {
   const word = 'abcdefghij'.repeat(8);
   const { lines, width } = wrapText(word, { maxWidth: 100 });
   expect(lines.join('')).toBe(word);
   expect(width).toBeLessThanOrEqual(100);
 });
 
-it.each([
+test.each([
   ['a joined emoji', FAMILY_EMOJI],
   ['a flag', '🇩🇪'],
   ['an emoji with a skin tone', '👍🏽'],
@@ -73,7 +73,7 @@ it.each([
   ]);
 });
 
-it('keeps a long label wider than it is high', () => {
+test('keeps a long label wider than it is high', () => {
   const label = { text: 'Inspect the item '.repeat(30), isFallback: false };
   const { width, height } = wrapLabel(label, { maxWidth: 100 });
   expect(width).toBeGreaterThan(height);

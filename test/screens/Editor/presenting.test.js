@@ -83,13 +83,13 @@ test('the back button of Android leaves the mode, not the screen', async () => {
 });
 
 describe('a double tap', () => {
-  it('zooms to an object', async () => {
+  test('zooms to an object', async () => {
     await openPresentation(LONG_FLOW);
     await doubleTapElement('B');
     expect([getZoomPercent(), isElementCentered('B')]).toEqual([200, true]);
   });
 
-  it('zooms back out when it is repeated', async () => {
+  test('zooms back out when it is repeated', async () => {
     await openPresentation(LONG_FLOW);
     const fitPercent = getZoomPercent();
     await doubleTapElement('B');
@@ -97,7 +97,7 @@ describe('a double tap', () => {
     expect(getZoomPercent()).toBe(fitPercent);
   });
 
-  it('zooms into a lane that is as long as the diagram', async () => {
+  test('zooms into a lane that is as long as the diagram', async () => {
     const objects = [
       { id: 'lane', objectType: 'flowLane', label: 'Sales' },
       ...LONG_FLOW.objects.map(object => ({ ...object, parentId: 'lane' })),
@@ -119,19 +119,19 @@ describe('a live edit', () => {
     return context;
   }
 
-  it('is saved, and the presentation goes on', async () => {
+  test('is saved, and the presentation goes on', async () => {
     const { readObject } = await renameStep();
     expect(await readObject('Check')).toMatchObject({ id: 'Inspect' });
     expect(isPresenting()).toBe(true);
   });
 
-  it('can be undone', async () => {
+  test('can be undone', async () => {
     await renameStep();
     await pressControl('Undo');
     expect(listCanvasLabels()).toEqual(['Receive', 'Inspect', 'Refund']);
   });
 
-  it('keeps a small diagram whole while it grows', async () => {
+  test('keeps a small diagram whole while it grows', async () => {
     await openPresentation(THREE_STEPS);
     await tapElement('Refund');
     await pressControl('Add next');
@@ -139,7 +139,7 @@ describe('a live edit', () => {
     expect(['Receive', 'Archive'].map(isElementVisible)).toEqual([true, true]);
   });
 
-  it('zooms into a large diagram until nothing is selected', async () => {
+  test('zooms into a large diagram until nothing is selected', async () => {
     await openPresentation(createStepChain([...'ABCDEFGHIJKLMNOP']));
     await tapElement('P');
     await pressControl('Add next');
@@ -168,20 +168,20 @@ describe('a linked diagram', () => {
     return context;
   }
 
-  it('opens in the presentation', async () => {
+  test('opens in the presentation', async () => {
     await followLink();
     expect(listCanvasLabels()).toEqual(['Receive', 'Inspect', 'Refund']);
     expect(isPresenting()).toBe(true);
   });
 
-  it('goes back to a diagram that still presents', async () => {
+  test('goes back to a diagram that still presents', async () => {
     const { services } = await followLink();
     await pressControl('Back to the previous diagram');
     expect(listCanvasLabels()).toEqual(['Handle return']);
     expect(getDeviceState(services)).toEqual(PRESENTING_STATE);
   });
 
-  it('ends the presentation of the previous diagram too', async () => {
+  test('ends the presentation of the previous diagram too', async () => {
     await followLink();
     await pressControl('Exit presentation');
     await pressControl('Back');

@@ -1,10 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListRow } from '../../../components/common/ListRow';
-import { SearchField } from '../../../components/common/SearchField';
 import { Text } from '../../../components/common/Text';
+import { SearchableListSheet } from '../../../components/modals/SearchableListSheet';
 import { Sheet, SHEET_PADDING } from '../../../components/modals/Sheet';
 import { getIndentWidth } from '../folderTree';
 import { filterByName } from '../itemNames';
@@ -15,7 +13,6 @@ const MAX_PLAIN_ROW_COUNT = 10;
 /** `destinations` is [{ id, name, subtitle, icon, depth, disabled }]. Calls `onClose(destination)`. */
 export function DestinationSheet({ title, destinations, onClose }) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
   const renderRow = (destination, key) => (
     <ListRow
       key={key}
@@ -39,30 +36,23 @@ export function DestinationSheet({ title, destinations, onClose }) {
     );
   }
   return (
-    <Sheet title={title} hasOwnList onClose={onClose}>
-      <SearchField
-        label={t('library.filterByName')}
-        value={query}
-        onChangeText={setQuery}
-        style={styles.filter}
-      />
-      <FlashList
-        data={filterByName(destinations, query)}
-        renderItem={({ item }) => renderRow(item)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
-          <Text color="textMuted" align="center" style={styles.noResult}>
-            {t('library.noResultTitle')}
-          </Text>
-        }
-      />
-    </Sheet>
+    <SearchableListSheet
+      title={title}
+      searchLabel={t('library.filterByName')}
+      listMatches={query => filterByName(destinations, query)}
+      getItemKey={({ id }) => String(id)}
+      renderRow={renderRow}
+      emptyState={
+        <Text color="textMuted" align="center" style={styles.noResult}>
+          {t('library.noResultTitle')}
+        </Text>
+      }
+      onClose={onClose}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   rows: { paddingHorizontal: 0 },
-  filter: { marginHorizontal: SHEET_PADDING, marginBottom: 8 },
   noResult: { padding: 32 },
 });

@@ -37,10 +37,10 @@ function StatusPills({ editor, onCheck }) {
 
 /** Returns the Set outside which the canvas is dimmed, or null. Typing lifts a walk-through's dimming. */
 function useActiveIds({ targetIds, selectedId, labelMode }, walk) {
-  const litIds = targetIds ?? (labelMode ? null : walk?.litIds);
+  const emphasizedIds = targetIds ?? (labelMode ? null : walk?.emphasizedIds);
   return useMemo(
-    () => (litIds ? new Set([...litIds, selectedId]) : null),
-    [litIds, selectedId],
+    () => (emphasizedIds ? new Set([...emphasizedIds, selectedId]) : null),
+    [emphasizedIds, selectedId],
   );
 }
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { PickerField } from '../../../components/common/PickerField';
 import { Text } from '../../../components/common/Text';
 import { isReadableAsBitmap } from '../../../features/exports/bitmapSize';
-import { RadioChips } from '../../../features/exports/components/RadioChips';
+import { RadioChips } from '../../../components/common/RadioChips';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getLanguageName } from '../../../i18n/modelLanguages';
-import { SegmentedControl } from './SegmentedControl';
+import { SegmentedControl } from '../../../components/common/SegmentedControl';
 
 /** The format, and the page size and content language where they apply. `choices` is the result of useExportChoices. */
 export function FormatOptions({ choices, scene }) {

@@ -6,7 +6,7 @@ import { useOverlays } from '../../../context/OverlayContext';
 import { getText } from '../../../diagram/model/localizedText';
 import { getNotation } from '../../../diagram/notations/registry';
 import { listDrawableModels } from '../../../features/exports/exportOptions';
-import { SegmentedControl } from './SegmentedControl';
+import { SegmentedControl } from '../../../components/common/SegmentedControl';
 
 /** Chooses between one diagram and the project and, unless `isDiagramFixed`, which diagram. */
 export function ScopeSelector({

@@ -5,7 +5,7 @@ import { FormField } from '../../../components/fields/FormField';
 import { LinesField } from '../../../components/fields/LinesField';
 import { SuggestingTextField } from '../../../components/fields/SuggestingTextField';
 import { SwitchField } from '../../../components/fields/SwitchField';
-import { EdgeSymbol } from '../../../features/editor/EdgeSymbol';
+import { EdgeSymbol } from '../../../components/canvas/EdgeSymbol';
 import { getElementName } from '../../../features/editor/getElementName';
 import { getBuiltInName, getElementType } from '../bindings';
 

@@ -8,7 +8,7 @@ import { IconTile } from '../../../components/common/IconTile';
 import { Text } from '../../../components/common/Text';
 import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { getText } from '../../../diagram/model/localizedText';
-import { EdgeSymbol } from '../../../features/editor/EdgeSymbol';
+import { EdgeSymbol } from '../../../components/canvas/EdgeSymbol';
 import { getElementName } from '../../../features/editor/getElementName';
 import { useWindowClass } from '../../../hooks/useWindowClass';
 import { getElementType } from '../bindings';

@@ -4,7 +4,7 @@ import { ColorField } from '../../../components/fields/ColorField';
 import { FormField } from '../../../components/fields/FormField';
 import { IconField } from '../../../components/fields/IconField';
 import { TileField } from '../../../components/fields/TileField';
-import { EdgeSymbol } from '../../../features/editor/EdgeSymbol';
+import { EdgeSymbol } from '../../../components/canvas/EdgeSymbol';
 import { getElementType } from '../bindings';
 
 const ARROW_HEADS = [

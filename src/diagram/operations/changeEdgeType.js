@@ -1,11 +1,8 @@
-import { updateEdge } from '../../diagram/model/draft';
-import { getEdgeType } from '../../diagram/notations/registry';
-import { listFittingEdgeItems } from '../../diagram/operations/connect';
-import {
-  filterBuiltIn,
-  listVariantKeys,
-} from '../../diagram/operations/paletteItems';
-import { omitEdge } from '../../diagram/operations/refitEdges';
+import { updateEdge } from '../model/draft';
+import { getEdgeType } from '../notations/registry';
+import { listFittingEdgeItems } from './connect';
+import { filterBuiltIn, listVariantKeys } from './paletteItems';
+import { omitEdge } from './refitEdges';
 
 /** Returns the edge items that may join the two ends of `edge` in its stead. */
 export function listEdgeReplacements(model, edge) {

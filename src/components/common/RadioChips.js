@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/common/Chip';
+import { Chip } from './Chip';
 
 /** Chips of which one is selected. `options` is [{ value, label }]; `label` names the group. */
 export function RadioChips({ label, options, value, onChange }) {

@@ -1,9 +1,6 @@
-import { listChildren } from '../../diagram/model/queries';
-import {
-  listParentCandidates,
-  validateMove,
-} from '../../diagram/operations/moveToParent';
-import { hasRole, isStepLike } from '../../diagram/operations/roles';
+import { listChildren } from '../model/queries';
+import { listParentCandidates, validateMove } from './moveToParent';
+import { hasRole, isStepLike } from './roles';
 
 /** Returns the ids of the parents to offer for `object`, its current one included. null is the top level. */
 export function listParentIds(model, object) {

@@ -1,13 +1,9 @@
 import { View } from 'react-native';
-import { FittedText } from '../../../components/common/FittedText';
-import { Touchable } from '../../../components/common/Touchable';
-import {
-  RADII,
-  SHADOWS,
-  TOUCH_TARGET_SIZE,
-} from '../../../constants/dimensions';
-import { MAX_FONT_SCALE } from '../../../constants/fonts';
-import { createThemedStyles } from '../../../context/ThemeContext';
+import { FittedText } from './FittedText';
+import { Touchable } from './Touchable';
+import { RADII, SHADOWS, TOUCH_TARGET_SIZE } from '../../constants/dimensions';
+import { MAX_FONT_SCALE } from '../../constants/fonts';
+import { createThemedStyles } from '../../context/ThemeContext';
 
 /** `options` is [{ value, label }]; `label` names the group. */
 export function SegmentedControl({ label, options, value, onChange }) {

@@ -1,4 +1,4 @@
-import { Drawing } from '../../components/canvas/Drawing';
+import { Drawing } from './Drawing';
 import { createEdge } from '../../diagram/model/entities';
 import { measureEdge } from '../../diagram/scene/measureEdge';
 import { drawEdge } from '../../diagram/shapes/drawEdge';
