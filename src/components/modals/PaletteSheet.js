@@ -5,6 +5,7 @@ import { MAX_FORM_WIDTH, RADII } from '../../constants/dimensions';
 import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { groupItems } from '../../diagram/collections';
+import { getNotation } from '../../diagram/notations/registry';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { ObjectSymbol } from '../canvas/ObjectSymbol';
 import { EmptyState } from '../common/EmptyState';
@@ -17,6 +18,25 @@ import { Sheet, SHEET_PADDING } from './Sheet';
 
 const MIN_TILE_WIDTH = 112;
 const TILE_MARGIN = 4;
+const ROLE_SYNONYMS_KEYS = {
+  decision: 'editor.palette.synonyms.decision',
+  lane: 'editor.palette.synonyms.lane',
+  pool: 'editor.palette.synonyms.pool',
+};
+
+/** Includes synonyms, for users who do not know the notation's terms. */
+function getSearchText(t, diagramType, item) {
+  const { role } = getNotation(diagramType).objectTypes[item.fields.objectType];
+  return [
+    item.nameKey,
+    item.groupKey,
+    item.synonymsKey,
+    ROLE_SYNONYMS_KEYS[role],
+  ]
+    .filter(Boolean)
+    .map(key => t(key))
+    .join(' ');
+}
 
 function PaletteTile({ diagramType, item, isSelected, onPress }) {
   const { t } = useTranslation();
@@ -61,10 +81,8 @@ export function PaletteSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const matchingItems = filterByQuery(
-    items,
-    query,
-    ({ nameKey, groupKey }) => `${t(nameKey)} ${t(groupKey)}`,
+  const matchingItems = filterByQuery(items, query, item =>
+    getSearchText(t, diagramType, item),
   );
   const groups = [...groupItems(matchingItems, item => item.groupKey)];
   return (

@@ -1,13 +1,39 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { mapValues } from '../../diagram/collections';
 import { findElement } from '../../diagram/model/queries';
 import { addAfter, addNext } from '../../diagram/operations/addNext';
 import { getNextItem } from '../../diagram/operations/continuation';
 import { findRefusal } from '../../diagram/operations/refusal';
+import { isDeepEqual } from '../../diagram/scene/isDeepEqual';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** Returns the actions that add an object and open the label bar for it. */
 export function useAddition(editor, { addAndLabel }, leaveMode) {
   const { t } = useTranslation();
   const { getModel } = editor;
+  const lastRequest = useRef(null);
+
+  /** Returns `addObject` guarded against a quick second call with nothing typed in between. */
+  function ignoreDoubleTap(addObject) {
+    return argument => {
+      const previous = lastRequest.current;
+      const isDoubleTap =
+        previous?.labelMode === editor.getState().labelMode &&
+        isDeepEqual(previous.argument, argument) &&
+        Date.now() - previous.timeMs < DOUBLE_TAP_INTERVAL_MS;
+      if (!isDoubleTap) {
+        addObject(argument);
+        const { labelMode } = editor.getState();
+        lastRequest.current = labelMode && {
+          argument,
+          labelMode,
+          timeMs: Date.now(),
+        };
+      }
+    };
+  }
 
   /** After a refusal, offers to add the object alone if that is allowed. */
   function addFields(anchorId, fields, { hasDefaultType = false } = {}) {
@@ -27,7 +53,7 @@ export function useAddition(editor, { addAndLabel }, leaveMode) {
     }
   }
 
-  return {
+  const actions = {
     /** Adds a palette item at the selection. */
     addItem({ fields }) {
       leaveMode();
@@ -52,4 +78,5 @@ export function useAddition(editor, { addAndLabel }, leaveMode) {
       }
     },
   };
+  return mapValues(actions, ignoreDoubleTap);
 }

@@ -19,13 +19,18 @@ export function OutlineList({ editor, elementActions, bottomInset }) {
   const [isLoaded, setIsLoaded] = useState(false);
   const [height, setHeight] = useState(0);
 
-  const revealSelection = useEffectEvent(() => {
+  const revealSelection = useEffectEvent(async () => {
     const index = rows.findIndex(({ elementId }) => elementId === selectedId);
     const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
     const isInView =
       index > startIndex && index <= endIndex - COVERED_ROW_COUNT;
-    if (index >= 0 && !isInView) {
-      listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
+    if (index < 0 || isInView) {
+      return;
+    }
+    await listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
+    // scrollToIndex stops short of the end padding, which lifts the last rows above the action bar.
+    if (index >= rows.length - COVERED_ROW_COUNT) {
+      listRef.current?.getNativeScrollRef().scrollToEnd({ animated: false });
     }
   });
   useEffect(() => {

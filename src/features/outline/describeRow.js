@@ -1,6 +1,10 @@
 import { resolveText } from '../../diagram/model/localizedText';
 import { getEdgeType, getObjectType } from '../../diagram/notations/registry';
-import { getModelNotation, hasRole } from '../../diagram/operations/roles';
+import {
+  getModelNotation,
+  hasRole,
+  listOutgoingFlows,
+} from '../../diagram/operations/roles';
 import { getReadingGraph } from '../../diagram/reading/getReadingGraph';
 import { getElementName } from '../editor/getElementName';
 
@@ -55,14 +59,28 @@ function describeObject(context, object, label) {
   };
 }
 
-function getEdgeTitle({ t, model, getName }, row, edge) {
+/** An unlabeled merge has no name to recognize, so the step after it stands in. */
+function getDestinationName({ model, getName }, { targetId }) {
+  const target = model.objects[targetId];
+  const exits = listOutgoingFlows(model, targetId);
+  const isUnlabeledMerge =
+    hasRole(model, target, 'decision', 'parallel') &&
+    Object.keys(target.label).length === 0 &&
+    exits.length === 1;
+  return getName(isUnlabeledMerge ? exits[0].targetId : targetId);
+}
+
+function getEdgeTitle(context, row, edge) {
+  const { t, model, getName } = context;
   const type = t(getEdgeType(model, edge).nameKey);
   const name = getName(row.isIncoming ? edge.sourceId : edge.targetId);
   if (row.kind === 'join') {
-    return t('outline.continuesAt', { name });
+    return t('outline.continuesAt', {
+      name: getDestinationName(context, edge),
+    });
   }
   if (row.kind === 'loop') {
-    return t('outline.returnsTo', { name });
+    return t('outline.returnsTo', { name: getDestinationName(context, edge) });
   }
   return row.isIncoming
     ? t('outline.relationFrom', { type, name })

@@ -23,6 +23,7 @@ function recordOffer(display) {
 export function useExternalDisplay({
   isPresenting,
   hasPreviousDiagram,
+  hasNextDiagram,
   startPresenting,
   stopPresenting,
 }) {
@@ -46,7 +47,8 @@ export function useExternalDisplay({
     const previousValue =
       wasExternal.current ?? (hasPreviousDiagram && isExternal);
     wasExternal.current = isExternal;
-    if (isExternal && !previousValue) {
+    // Only the topmost diagram answers a connection.
+    if (isExternal && !previousValue && !hasNextDiagram) {
       handleConnection();
     } else if (!isExternal && previousValue) {
       setIsOffered(false);
@@ -56,12 +58,13 @@ export function useExternalDisplay({
     }
   });
 
+  const isObserving = isFocused || hasNextDiagram;
   useEffect(
     () =>
-      isFocused
+      isObserving
         ? display.subscribe(isExternal => handleDisplayState(isExternal))
         : undefined,
-    [display, isFocused],
+    [display, isObserving],
   );
 
   if (isOffered && isPresenting) {

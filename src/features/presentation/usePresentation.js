@@ -6,17 +6,22 @@ import {
   useRoute,
 } from '@react-navigation/native';
 
+function useHasDiagramAt(route, stackOffset) {
+  return useNavigationState(({ routes }) => {
+    const index = routes.findIndex(({ key }) => key === route.key);
+    return routes[index + stackOffset]?.name === route.name;
+  });
+}
+
 /**
- * Returns { isPresenting, hasPreviousDiagram, startPresenting, stopPresenting }.
+ * Returns { isPresenting, hasPreviousDiagram, hasNextDiagram, startPresenting, stopPresenting }.
  * Diagrams that were opened through links share the mode.
  */
 export function usePresentation({ selectElement }) {
   const navigation = useNavigation();
   const route = useRoute();
-  const hasPreviousDiagram = useNavigationState(({ routes }) => {
-    const index = routes.findIndex(({ key }) => key === route.key);
-    return routes[index - 1]?.name === route.name;
-  });
+  const hasPreviousDiagram = useHasDiagramAt(route, -1);
+  const hasNextDiagram = useHasDiagramAt(route, 1);
 
   function setPresenting(isPresenting) {
     navigation
@@ -33,6 +38,7 @@ export function usePresentation({ selectElement }) {
   return {
     isPresenting: Boolean(route.params.isPresenting),
     hasPreviousDiagram,
+    hasNextDiagram,
     startPresenting() {
       selectElement(null);
       setPresenting(true);

@@ -30,6 +30,10 @@ export function useElementActions(editor) {
   }
 
   function openLink(diagramId) {
+    // The audience returns to a picture without selection and action bar.
+    if (isPresenting) {
+      editor.selectElement(null);
+    }
     navigation.push('Editor', { diagramId, isPresenting, isOutlineOpen });
   }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   areConnected,
   listConnections,
@@ -29,6 +29,30 @@ test.each(['Add after selection', 'Add next', 'Add Document'])(
     expect(listConnections()).toEqual(INSERTED_CONNECTIONS);
   },
 );
+
+test.each(['Add after selection', 'Add next', 'Add Document'])(
+  'a double tap on "%s" adds one object',
+  async controlName => {
+    const { readObjects } = await openEditor(THREE_STEPS);
+    await tapElement('Receive');
+    const button = queryButton(controlName);
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    expect(await readObjects()).toHaveLength(4);
+  },
+);
+
+test.each([
+  ['timeout', 'Timer boundary event'],
+  ['decision', 'Exclusive gateway'],
+])('searching all elements for "%s" offers "%s"', async (query, itemName) => {
+  await openEditor({ type: 'bpmnCollaboration' });
+  await pressControl('All elements');
+  await typeText('Search elements', query);
+  expect(queryButton(itemName)).toBeOnTheScreen();
+});
 
 test('Add next splits the selected edge', async () => {
   await openEditor(THREE_STEPS);

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../../src/navigation/AppNavigator';
 import { createTestBundle } from '../../helpers/bundles';
@@ -72,6 +73,20 @@ describe('with the setting on', () => {
     expect(isPresenting()).toBe(false);
     await setConnected(true);
     expect(isPresenting()).toBe(true);
+  });
+
+  it('stays out of the mode after a connection and Exit in a linked diagram', async () => {
+    const setConnected = await openOnDisplay(settings);
+    await setConnected(false);
+    await act(async () =>
+      navigationRef.dispatch(
+        StackActions.push('Editor', { diagramId: 'diagram' }),
+      ),
+    );
+    await setConnected(true);
+    await pressControl('Exit presentation');
+    await pressControl('Back');
+    expect(isPresenting()).toBe(false);
   });
 
   it('stays out of the mode after Exit, also on returning from another screen', async () => {

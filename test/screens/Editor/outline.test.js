@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { EXAMPLES } from '../../../src/diagram/examples';
+import { createEdgeChain } from '../../../src/diagram/examples/createEdgeChain';
 import { getSelectedLabel, tapElement } from '../../helpers/canvas';
 import { flushPromises, pressControl } from '../../helpers/renderApp';
 import { enterText, openEditor, THREE_STEPS } from './editorTestKit';
@@ -155,4 +156,21 @@ describe('with a screen reader', () => {
     await performAction(/^Receive, .* to “Inspect”/, 'Delete');
     expect(Object.keys((await readModel()).edges)).toEqual(['Inspect>Refund']);
   });
+});
+
+it('names the step after an unlabeled merge as the target of a loop', async () => {
+  await openWithScreenReader({
+    objects: [
+      ...THREE_STEPS.objects,
+      { id: 'merge', objectType: 'flowDecision' },
+    ],
+    edges: createEdgeChain('flow', [
+      'Receive',
+      'merge',
+      'Inspect',
+      'Refund',
+      'merge',
+    ]),
+  });
+  expect(listRowLabels()).toContain('Refund, Goes back to “Inspect”');
 });

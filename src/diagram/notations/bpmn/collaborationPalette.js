@@ -13,15 +13,24 @@ import {
   THROW_EVENT_NAME_KEYS,
 } from './variantNames';
 
+const EVENT_SYNONYMS_KEYS = {
+  timer: 'bpmn.synonyms.timer',
+  message: 'bpmn.synonyms.message',
+  error: 'bpmn.synonyms.error',
+};
+
 const listEventItems = (objectType, nameKeys) =>
-  listVariantItems(objectType, 'eventDefinition', nameKeys);
+  listVariantItems(objectType, 'eventDefinition', nameKeys).map(item => ({
+    ...item,
+    synonymsKey: EVENT_SYNONYMS_KEYS[item.fields.builtIn.eventDefinition],
+  }));
 
 const throwEventItems = listEventItems(
   'bpmnIntermediateEvent',
   THROW_EVENT_NAME_KEYS,
-).map(({ id, nameKey, fields }) => ({
+).map(({ id, fields, ...item }) => ({
+  ...item,
   id: `${id}.throw`,
-  nameKey,
   fields: { ...fields, builtIn: { ...fields.builtIn, isThrowing: true } },
 }));
 
