@@ -12,13 +12,11 @@ const TITLE_WIDTH_RATIO = 1.15;
 const WORD_PATTERN = /[^\s\u2E80-\uFFFF-]+-?/g;
 
 /** Returns the parts of `children` that must stay on one line. Nested elements are not measured. */
-function listUnbreakableTexts(children, numberOfLines) {
+function listUnbreakableTexts(children, isSingleLine) {
   if (typeof children !== 'string') {
     return [];
   }
-  return numberOfLines === 1
-    ? [children]
-    : (children.match(WORD_PATTERN) ?? []);
+  return isSingleLine ? [children] : (children.match(WORD_PATTERN) ?? []);
 }
 
 /** Returns an upper bound of the width of the widest of `texts`. */
@@ -44,9 +42,12 @@ export function FittedText({
   const [width, setWidth] = useState(Infinity);
   const fontScale = Math.min(useWindowClass().fontScale, maxFontSizeMultiplier);
   const font = StyleSheet.flatten([TEXT_STYLES[variant], style]);
-  const texts = listUnbreakableTexts(children, props.numberOfLines);
+  const isSingleLine = props.numberOfLines === 1;
+  const texts = listUnbreakableTexts(children, isSingleLine);
   const fittingScale = width / measureWidestText(texts, font);
-  const ratio = Math.min(1, Math.max(MIN_FONT_SCALE, fittingScale) / fontScale);
+  // A broken word is worse than small text; an ellipsis is not.
+  const minScale = MIN_FONT_SCALE * (isSingleLine ? fontScale : 1);
+  const ratio = Math.min(1, Math.max(minScale, fittingScale) / fontScale);
   return (
     <Text
       variant={variant}

@@ -50,7 +50,7 @@ export function Header({
   const { width, fontScale, isLandscape, isTablet } = useWindowClass();
   const { showMenu } = useOverlays();
   const reservedWidth =
-    RESERVED_WIDTH * Math.min(fontScale, MAX_FONT_SCALE.bar);
+    RESERVED_WIDTH * Math.min(Math.max(1, fontScale), MAX_FONT_SCALE.bar);
   const slotCount = Math.floor(
     (width - insets.left - insets.right - reservedWidth) / TOUCH_TARGET_SIZE,
   );
@@ -136,6 +136,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   compactBar: { minHeight: 48 },
   brand: { paddingLeft: 12, paddingRight: 4 },
-  titles: { flex: 1, paddingHorizontal: 4 },
+  titles: { flex: 1, paddingLeft: 4 },
   trailing: { paddingHorizontal: 8 },
 }));

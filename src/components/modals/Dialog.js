@@ -1,5 +1,5 @@
 import { ScrollView, View } from 'react-native';
-import { RADII, SHADOWS } from '../../constants/dimensions';
+import { MAX_FORM_WIDTH, RADII, SHADOWS } from '../../constants/dimensions';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useContentInsets } from '../../hooks/useContentInsets';
@@ -24,6 +24,7 @@ export function Dialog({
   const styles = useStyles();
   const insets = useContentInsets();
   const { fontScale, isNarrowForText } = useWindowClass();
+  const maxWidth = Math.min(MAX_WIDTH * fontScale, MAX_FORM_WIDTH);
   const hasIcon = Boolean(icon) && !isNarrowForText;
   const align = hasIcon ? 'center' : 'left';
   useAnnouncement(title);
@@ -35,10 +36,7 @@ export function Dialog({
         { paddingTop: insets.top + 8, paddingBottom: insets.bottom + 8 },
       ]}
     >
-      <View
-        role="dialog"
-        style={[styles.surface, { maxWidth: MAX_WIDTH * fontScale }]}
-      >
+      <View role="dialog" style={[styles.surface, { maxWidth }]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={styles.scroller}

@@ -98,6 +98,6 @@ export function SearchScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  field: { marginRight: 8, marginVertical: 8 },
+  field: { marginRight: 12, marginVertical: 8 },
   summary: { ...FORM_COLUMN_STYLE, paddingTop: 16, marginBottom: -6 },
 });

@@ -22,6 +22,8 @@ export function ActionBar({ name, actions }) {
     width,
     BAR_WIDTH * Math.min(fontScale, MAX_FONT_SCALE.bar),
   );
+  // A second row of pills would cover the selection.
+  const hasPillIcons = width / fontScale >= MIN_FULL_CAPTION_WIDTH;
   const barActions = actions.filter(({ isContextual }) => !isContextual);
   const pillActions = actions.filter(({ isContextual }) => isContextual);
   return (
@@ -59,7 +61,12 @@ export function ActionBar({ name, actions }) {
       {pillActions.length > 0 && (
         <View style={styles.rows}>
           {pillActions.map(({ icon, label, onPress }) => (
-            <Pill key={label} icon={icon} label={label} onPress={onPress} />
+            <Pill
+              key={label}
+              icon={hasPillIcons && icon}
+              label={label}
+              onPress={onPress}
+            />
           ))}
         </View>
       )}

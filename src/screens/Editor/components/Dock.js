@@ -7,14 +7,18 @@ import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { createThemedStyles } from '../../../context/ThemeContext';
+import { useWindowClass } from '../../../hooks/useWindowClass';
 
 // The dock of the smallest phone shows this many items without scrolling.
 const MAX_COUNT_WITHOUT_SHEET = 3;
+const MAX_VERTICAL_BUTTON_WIDTH = 132;
 
 function DockButton({ caption, isVertical, children, ...props }) {
   const styles = useStyles();
+  const fontScale = Math.min(useWindowClass().fontScale, MAX_FONT_SCALE.bar);
+  const maxWidth = MAX_VERTICAL_BUTTON_WIDTH * fontScale;
   return (
-    <Touchable style={styles.button} {...props}>
+    <Touchable style={[styles.button, isVertical && { maxWidth }]} {...props}>
       <View style={styles.symbol}>{children}</View>
       <Text
         variant="caption"
@@ -100,7 +104,6 @@ const useStyles = createThemedStyles(colors => ({
   allBelow: { marginVertical: 0, borderTopWidth: 1 },
   button: {
     minWidth: 60,
-    maxWidth: 116,
     alignItems: 'center',
     gap: 4,
     paddingHorizontal: 6,
