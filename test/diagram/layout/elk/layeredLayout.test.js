@@ -82,6 +82,14 @@ describe.each(['right', 'down'])('in direction %s', direction => {
     );
     expect(listDefects()).toEqual([]);
   });
+
+  test('a self loop with end labels ends on the outline of a diamond', async () => {
+    const { listDefects } = await layOutLayers(
+      [['a a', { sourceLabel: LABEL, targetLabel: LABEL }]],
+      { direction, nodes: { a: 'decision' } },
+    );
+    expect(listDefects()).toEqual([]);
+  });
 });
 
 test('edges into a small symbol share one arrow head', async () => {

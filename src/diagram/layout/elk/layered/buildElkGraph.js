@@ -145,8 +145,7 @@ export function buildElkGraph({ nodes, edges, options }) {
     createElkEdge(edge, index, { nodes, elkNodes, loopSides }),
   );
   moveLoopLabels(edges, elkEdges, loopSides);
-  // An outline would lose its proportions, so the edges of such a node move closer together instead.
-  elkNodes.filter((_, index) => !nodes[index].outline).forEach(fitPorts);
+  elkNodes.forEach((elkNode, index) => fitPorts(elkNode, nodes[index]));
   return {
     id: 'root',
     layoutOptions: {

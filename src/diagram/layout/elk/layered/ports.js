@@ -4,6 +4,8 @@ import { SPACING } from '../../spacing';
 // Keeps a label clear of the widest marker on its edge.
 const MARKER_CLEARANCE = 9;
 const PORT_SPACING = 20;
+// An outline loses its proportions when it grows, so its edges move closer together first.
+const OUTLINE_PORT_SPACING = 2;
 
 const getSide = port => port.layoutOptions['elk.port.side'];
 const isFlowSide = side => side === 'EAST' || side === 'WEST';
@@ -28,15 +30,13 @@ export function createPort(id, side, label) {
 }
 
 /** Enlarges `elkNode` until its ports fit side by side. */
-export function fitPorts(elkNode) {
+export function fitPorts(elkNode, { outline }) {
+  const spacing = outline ? OUTLINE_PORT_SPACING : PORT_SPACING;
   for (const side of new Set(elkNode.ports.map(getSide))) {
     const sizeKey = isFlowSide(side) ? 'height' : 'width';
     const sideLength = elkNode.ports
       .filter(port => getSide(port) === side)
-      .reduce(
-        (length, port) => length + port[sizeKey] + PORT_SPACING,
-        PORT_SPACING,
-      );
+      .reduce((length, port) => length + port[sizeKey] + spacing, spacing);
     elkNode[sizeKey] = Math.max(elkNode[sizeKey], sideLength);
   }
 }
