@@ -1,3 +1,4 @@
+import { groupItems } from '../../../diagram/collections';
 import { getCenter } from '../../../diagram/geometry';
 import { isSwimlane } from '../../../diagram/notations/bpmn/predicates';
 import { readBoolean } from '../elements';
@@ -50,6 +51,42 @@ function assignOrder(rows) {
 }
 
 /**
+ * The layout draws a gateway's first branch straight, the third above it and the
+ * others below. Returns `branches`, sorted from the top, in that order.
+ */
+function sortByCorner(branches) {
+  const main = branches.find(({ offset }) => offset === 0) ?? branches[1];
+  const others = branches.filter(branch => branch !== main);
+  const [upper, lower, ...rest] = others;
+  return main === branches[0] ? branches : [main, lower, upper, ...rest];
+}
+
+/** Returns the `connections` that leave one node as { edge }, in the order that lays them out as drawn. */
+function sortExits(drawing, connections, crossAxis) {
+  const exits = connections
+    .map(({ edge, sourceNode, targetNode }) => {
+      const offset =
+        getDrawnCenter(drawing, targetNode)[crossAxis] -
+        getDrawnCenter(drawing, sourceNode)[crossAxis];
+      return {
+        edge,
+        offset: Math.abs(offset) <= STRAIGHT_TOLERANCE ? 0 : offset,
+        isLocalBranch:
+          edge.edgeType === 'sequence' &&
+          sourceNode.object.objectType === 'bpmnGateway' &&
+          sourceNode.object.parentId === targetNode.object.parentId,
+      };
+    })
+    .sort((a, b) => a.offset - b.offset || a.edge.order - b.edge.order);
+  const branches = exits.filter(exit => exit.isLocalBranch);
+  const leadingExits =
+    branches.length > 2
+      ? sortByCorner(branches)
+      : exits.filter(({ offset }) => offset === 0);
+  return [...new Set([...leadingExits, ...exits])];
+}
+
+/**
  * Orders pools and lanes across the flow and other objects along it. Of an object's branches, the one
  * drawn straight comes first, which makes it the main path. Undrawn elements keep document order.
  */
@@ -64,18 +101,13 @@ export function orderAsDrawn(drawing, nodes, connections, direction) {
       return { entity: node.object, keys: [mainPosition, center[crossAxis]] };
     }),
   );
+  const exitsByNode = groupItems(connections, ({ sourceNode }) => sourceNode);
   assignOrder(
-    connections.map(({ edge, sourceNode, targetNode }) => {
-      const start = getDrawnCenter(drawing, sourceNode)[crossAxis];
-      const end = getDrawnCenter(drawing, targetNode)[crossAxis];
-      const isStraight = Math.abs(end - start) <= STRAIGHT_TOLERANCE;
-      return {
+    [...exitsByNode].flatMap(([{ object }, exits]) =>
+      sortExits(drawing, exits, crossAxis).map(({ edge }, index) => ({
         entity: edge,
-        keys: [
-          sourceNode.object.order,
-          isStraight ? Number.MIN_SAFE_INTEGER : end,
-        ],
-      };
-    }),
+        keys: [object.order, index],
+      })),
+    ),
   );
 }

@@ -58,6 +58,15 @@ function validateEnds(source, element, [sourceNode, targetNode]) {
     : null;
 }
 
+/** Whether the file draws edges and both `endNodes`, but not `element`. */
+function isOmittedFromDrawing({ hasEdges, figuresById }, element, endNodes) {
+  return (
+    hasEdges &&
+    !figuresById.has(element.attributes.id) &&
+    endNodes.every(node => figuresById.has(node.figureId))
+  );
+}
+
 /** Returns the connections under `roots` that join two of `nodes`. */
 export function readConnections(source, roots, nodes) {
   const connections = [];
@@ -91,7 +100,7 @@ export function readConnections(source, roots, nodes) {
     }
   }
 
-  /** An association with undrawn data, such as a process variable, stays in its activity's source. */
+  /** An association that the drawing omits, or one with a process variable, stays in its activity's source. */
   function readDataAssociation(element, ownerNode) {
     const isInput = element.name === 'dataInputAssociation';
     const reference = findChildren(
@@ -101,8 +110,11 @@ export function readConnections(source, roots, nodes) {
       child =>
         nodes.has(readText(child)) && isData(nodes.get(readText(child)).object),
     );
-    if (reference) {
-      const dataNode = nodes.get(readText(reference));
+    const dataNode = reference && nodes.get(readText(reference));
+    if (
+      dataNode &&
+      !isOmittedFromDrawing(source.drawing, element, [dataNode, ownerNode])
+    ) {
       source.consumedElements.add(reference);
       addConnection(
         element,

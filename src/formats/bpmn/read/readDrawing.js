@@ -32,7 +32,7 @@ function indexFrames(frames) {
 const getArea = ({ bounds }) => bounds.width * bounds.height;
 
 /**
- * Returns { planes, figuresById, listFrameIds }. A plane is { name, rootId }. A figure is the first
+ * Returns { planes, figuresById, hasEdges, listFrameIds }. A plane is { name, rootId }. A figure is the first
  * shape or edge drawn for an element: { id, plane, element, bounds }.
  * `listFrameIds(id)` gives the pools, lanes and groups drawn around an element, smallest first.
  */
@@ -80,5 +80,8 @@ export function readDrawing(definitions, elementsById) {
           .map(frame => frame.id)
       : [];
   }
-  return { planes, figuresById, listFrameIds };
+  const hasEdges = [...figuresById.values()].some(
+    ({ element }) => element.name === 'bpmndi:BPMNEdge',
+  );
+  return { planes, figuresById, hasEdges, listFrameIds };
 }

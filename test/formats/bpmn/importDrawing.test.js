@@ -1,0 +1,100 @@
+import { computeLayout } from '../../../src/diagram/layout/computeLayout';
+import { removeObject } from '../../../src/diagram/model/draft';
+import { editModel } from '../../../src/diagram/model/patches';
+import { buildLayoutGraph } from '../../../src/diagram/scene/buildLayoutGraph';
+import { measureModel } from '../../../src/diagram/scene/measureModel';
+import { findChild, getTextContent } from '../../../src/formats/xml/xmlTree';
+import { exportXml, importXml, wrapDefinitions } from './bpmnFiles';
+
+const NAMESPACES =
+  'xmlns:d="http://www.omg.org/spec/BPMN/20100524/DI" xmlns:c="http://www.omg.org/spec/DD/20100524/DC"';
+
+/** Imports a process of which the file draws `positions`, a record of [x, y] by id, and `edgeIds`. */
+function importDrawnProcess(content, positions, edgeIds = []) {
+  const figures = [
+    ...Object.entries(positions).map(
+      ([id, [x, y]]) =>
+        `<d:BPMNShape bpmnElement="${id}"><c:Bounds x="${x}" y="${y}" width="50" height="50"/></d:BPMNShape>`,
+    ),
+    ...edgeIds.map(id => `<d:BPMNEdge bpmnElement="${id}"/>`),
+  ];
+  return importXml(
+    wrapDefinitions(
+      `<process id="process">${content}</process>
+      <d:BPMNDiagram><d:BPMNPlane bpmnElement="process">${figures.join('')}</d:BPMNPlane></d:BPMNDiagram>`,
+      NAMESPACES,
+    ),
+  );
+}
+
+test.each([
+  ['three branches', { b: 0, c: 100, a: -100 }, 'abc'],
+  ['no straight branch', { b: 50, c: 150, a: -50 }, 'abc'],
+  ['four branches', { d: 200, b: 0, c: 100, a: -100 }, 'abcd'],
+])(
+  'lays out a split with %s in the drawn order',
+  async (_, offsets, expected) => {
+    const ids = Object.keys(offsets);
+    const branches = ids.map(
+      id =>
+        `<task id="${id}"/><sequenceFlow sourceRef="split" targetRef="${id}"/>`,
+    );
+    const { model, findEntity } = importDrawnProcess(
+      `<exclusiveGateway id="split"/>${branches.join('')}`,
+      {
+        split: [0, 0],
+        ...Object.fromEntries(ids.map(id => [id, [300, offsets[id]]])),
+      },
+    );
+    const { nodes } = await computeLayout(
+      buildLayoutGraph(measureModel(model, ['en'])),
+    );
+    const getY = id => nodes.get(findEntity(id).id).y;
+    expect(ids.sort((a, b) => getY(a) - getY(b)).join('')).toBe(expected);
+  },
+);
+
+describe('a data association without coordinates', () => {
+  const content = `
+    <startEvent id="start"/>
+    <task id="save">
+      <dataOutputAssociation id="write"><targetRef>archive</targetRef></dataOutputAssociation>
+    </task>
+    <dataStoreReference id="archive"/>
+    <sequenceFlow id="flow" sourceRef="start" targetRef="save"/>`;
+  const flowPositions = { start: [0, 0], save: [100, 0] };
+  const positions = { ...flowPositions, archive: [100, 100] };
+  const { bundle, model, findEntity } = importDrawnProcess(content, positions, [
+    'flow',
+  ]);
+
+  test('is not shown', () => {
+    expect(findEntity('write')).toBeUndefined();
+  });
+
+  test('is exported again', async () => {
+    const { findElement } = await exportXml(bundle);
+    expect(getTextContent(findChild(findElement('write'), 'targetRef'))).toBe(
+      'archive',
+    );
+  });
+
+  test('is left out of the export once its data is deleted', async () => {
+    const edited = editModel(model, draft =>
+      removeObject(draft, findEntity('archive').id),
+    );
+    const { findElement } = await exportXml({
+      ...bundle,
+      models: [edited.model],
+    });
+    expect(findElement('write')).toBeUndefined();
+  });
+
+  test.each([
+    ['no edge at all', positions, []],
+    ['only one of its ends', flowPositions, ['flow']],
+  ])('is shown when the file draws %s', (_, drawnPositions, edgeIds) => {
+    const imported = importDrawnProcess(content, drawnPositions, edgeIds);
+    expect(imported.findEntity('write').edgeType).toBe('dataAssociation');
+  });
+});
