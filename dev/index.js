@@ -5,6 +5,7 @@ import { App } from '../src/App';
 import { openDatabase } from '../src/database/openDatabase';
 import { navigationRef } from '../src/navigation/AppNavigator';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { keepInputFocus } from './browser/keepInputFocus';
 import { openPersistentConnection } from './browser/persistentSql';
 import { suppressBrowserGestures } from './browser/suppressBrowserGestures';
 
@@ -39,5 +40,6 @@ function Preview() {
   return areFontsLoaded && <App services={services} />;
 }
 
+keepInputFocus();
 suppressBrowserGestures();
 registerRootComponent(Preview);

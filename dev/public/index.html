@@ -8,7 +8,9 @@
     <style>
       html, body, #root { height: 100%; margin: 0; overflow: hidden; }
       #root { display: flex; }
-    </style>
+      /* TextField draws its own focus border. */
+ input, textarea { outline: none; }
+</style>
   </head>
   <body>
     <div id="root"></div>

@@ -8,13 +8,14 @@ import {
 import {
   getEdgeType,
   getNotation,
-  getObjectType,
+  getTypeNameKey,
+  listVisibleFields,
 } from '../diagram/notations/registry';
 import { formatAttributeValue } from './formatValues';
-import { listInReadingOrder } from './listInReadingOrder';
+import { listAllInReadingOrder } from '../diagram/reading/listAllInReadingOrder';
 
 function getTypeName(object, { model, t }) {
-  return t(getObjectType(model, object).getNameKey(object));
+  return t(getTypeNameKey(model, object));
 }
 
 /** An object without a label goes by its type. */
@@ -47,17 +48,15 @@ function formatFieldValue(field, element, context) {
   }
 }
 
-function describeElement(element, elementType, context) {
+function describeElement(element, context) {
   const { model, languageOrder, t } = context;
   return {
     label: getText(element.label, languageOrder),
     description: getText(element.description, languageOrder),
-    fields: elementType.fields
-      .filter(field => field.isVisible?.(element, model) ?? true)
-      .flatMap(field => {
-        const value = formatFieldValue(field, element, context);
-        return value ? { type: field.type, name: t(field.nameKey), value } : [];
-      }),
+    fields: listVisibleFields(model, element).flatMap(field => {
+      const value = formatFieldValue(field, element, context);
+      return value ? { type: field.type, name: t(field.nameKey), value } : [];
+    }),
   };
 }
 
@@ -87,8 +86,8 @@ function listAttributes({ objectType, attributes }, context) {
 }
 
 function describeObject(object, context) {
-  const { model, models, languageOrder, t } = context;
-  const row = describeElement(object, getObjectType(model, object), context);
+  const { models, languageOrder, t } = context;
+  const row = describeElement(object, context);
   const linkedModel =
     object.linkedDiagramId &&
     models.find(({ diagram }) => diagram.id === object.linkedDiagramId);
@@ -111,7 +110,7 @@ function describeObject(object, context) {
 function describeEdge(edge, context) {
   const edgeType = getEdgeType(context.model, edge);
   return {
-    ...describeElement(edge, edgeType, context),
+    ...describeElement(edge, context),
     typeName: context.t(edgeType.nameKey),
     sourceName: getObjectName(edge.sourceId, context),
     targetName: getObjectName(edge.targetId, context),
@@ -143,7 +142,7 @@ export function describeModel(model, bundle, options) {
   return {
     name: getText(model.diagram.name, options.languageOrder),
     notationName: options.t(getNotation(model.diagram.type).nameKey),
-    objects: listInReadingOrder(model).map(object =>
+    objects: listAllInReadingOrder(model).map(object =>
       describeObject(object, context),
     ),
     edges: listEdges(model).map(edge => describeEdge(edge, context)),

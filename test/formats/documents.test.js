@@ -1,6 +1,6 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { computeScene } from '../../src/diagram/scene/computeScene';
-import { listInReadingOrder } from '../../src/formats/listInReadingOrder';
+import { listAllInReadingOrder } from '../../src/diagram/reading/listAllInReadingOrder';
 import { buildDiagramPage } from '../../src/formats/pdf/buildDiagramPage';
 import { buildHandbook } from '../../src/formats/pdf/buildHandbook';
 import { serializeSvg } from '../../src/formats/svg/serializeSvg';
@@ -198,6 +198,25 @@ describe('tables', () => {
     ]);
   });
 
+  test('the content of a collapsed subprocess is listed after it', () => {
+    const model = createTestModel({
+      type: 'bpmnCollaboration',
+      objects: [
+        { id: 'inner', objectType: 'bpmnTask', parentId: 'subprocess' },
+        {
+          id: 'subprocess',
+          objectType: 'bpmnSubprocess',
+          builtIn: { isCollapsed: true },
+        },
+      ],
+    });
+
+    expect(listAllInReadingOrder(model).map(({ id }) => id)).toEqual([
+      'subprocess',
+      'inner',
+    ]);
+  });
+
   test('a flow is listed from its start, with a merge after its branches', () => {
     const model = createTestModel({
       objects: createStepChain(['merge', 'no', 'start', 'yes']).objects,
@@ -207,7 +226,7 @@ describe('tables', () => {
       ],
     });
 
-    expect(listInReadingOrder(model).map(({ id }) => id)).toEqual([
+    expect(listAllInReadingOrder(model).map(({ id }) => id)).toEqual([
       'start',
       'yes',
       'no',

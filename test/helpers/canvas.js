@@ -123,10 +123,6 @@ export function tapEdge(sourceLabel, targetLabel) {
   return touchEdge('tap', sourceLabel, targetLabel);
 }
 
-export function longPressEdge(sourceLabel, targetLabel) {
-  return touchEdge('longPress', sourceLabel, targetLabel);
-}
-
 /** Taps beside the top left corner of the diagram. */
 export async function tapBackground() {
   const { camera } = await waitFor(getCanvasState);

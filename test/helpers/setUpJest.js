@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () =>
@@ -30,6 +30,16 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   useReducedMotion: jest.fn(() => true),
 }));
+
+// A frame comes from the platform, like a touch, so it runs inside `act` as fireEvent does.
+// The stack navigator and FlashList set state a few frames after they mount.
+const requestFrame = global.requestAnimationFrame;
+global.requestAnimationFrame = callback =>
+  requestFrame(timestamp =>
+    act(() => {
+      callback(timestamp);
+    }),
+  );
 
 setUpTests();
 configure({ asyncUtilTimeout: 10000 });

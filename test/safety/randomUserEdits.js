@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import { updateDiagram, updateElement } from '../../src/diagram/model/draft';
 import { listEdges, listObjects } from '../../src/diagram/model/queries';
 import { createInitialModel } from '../../src/diagram/notations/createInitialModel';
+import { getElementType } from '../../src/diagram/notations/registry';
 import {
   canCollapse,
   setCollapsed,
 } from '../../src/diagram/operations/collapse';
 import { setLabel } from '../../src/diagram/operations/setLabel';
-import { getElementType } from '../../src/screens/Inspector/bindings';
 import {
   applyRandomEdit,
   randomEditArbitrary,

@@ -52,7 +52,7 @@ describe.each(PLATFORMS)('receiving a file on %s', platform => {
   });
 
   describe('incomingFiles', () => {
-    async function subscribe({ incomingFiles }) {
+    async function subscribeToFiles({ incomingFiles }) {
       const files = [];
       const errors = [];
       const unsubscribe = incomingFiles.subscribe(
@@ -65,14 +65,14 @@ describe.each(PLATFORMS)('receiving a file on %s', platform => {
 
     test('delivers a file opened while the app runs', async () => {
       const device = loadWithSource();
-      const { files } = await subscribe(device);
+      const { files } = await subscribeToFiles(device);
       device.emitUrl(openedUrl);
       await flushPromises();
       expect(files).toMatchObject([{ name: NAME, size: 14 }]);
     });
 
     test('delivers the file that launched the app', async () => {
-      const { files } = await subscribe(
+      const { files } = await subscribeToFiles(
         loadWithSource({ launchUrl: openedUrl }),
       );
       expect(files).toMatchObject([{ name: NAME }]);
@@ -80,21 +80,23 @@ describe.each(PLATFORMS)('receiving a file on %s', platform => {
 
     test('does not repeat the launch file for a second subscriber', async () => {
       const device = loadWithSource({ launchUrl: openedUrl });
-      const { unsubscribe } = await subscribe(device);
+      const { unsubscribe } = await subscribeToFiles(device);
       unsubscribe();
-      expect((await subscribe(device)).files).toEqual([]);
+      expect((await subscribeToFiles(device)).files).toEqual([]);
     });
 
     test('holds a file that arrives between two subscriptions', async () => {
       const device = loadWithSource();
-      const { unsubscribe } = await subscribe(device);
+      const { unsubscribe } = await subscribeToFiles(device);
       unsubscribe();
       device.emitUrl(openedUrl);
-      expect((await subscribe(device)).files).toMatchObject([{ name: NAME }]);
+      expect((await subscribeToFiles(device)).files).toMatchObject([
+        { name: NAME },
+      ]);
     });
 
     test('reports a file that cannot be read', async () => {
-      const { errors } = await subscribe(
+      const { errors } = await subscribeToFiles(
         loadServices(platform, { launchUrl: openedUrl }),
       );
       expect(errors).toMatchObject([{ code: 'ENOENT' }]);
@@ -102,7 +104,10 @@ describe.each(PLATFORMS)('receiving a file on %s', platform => {
 
     test('ignores a URL that is not a file', async () => {
       const device = loadServices(platform, { launchUrl: 'laneway://open' });
-      expect(await subscribe(device)).toMatchObject({ files: [], errors: [] });
+      expect(await subscribeToFiles(device)).toMatchObject({
+        files: [],
+        errors: [],
+      });
     });
   });
 });

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { G } from 'react-native-svg';
 import { drawItem } from '../../diagram/scene/drawItem';
-import { isDeepEqual } from '../../diagram/scene/isDeepEqual';
+import { isDeepEqual } from '../../diagram/isDeepEqual';
 import { formatPoint } from '../../diagram/shapes/paths';
 import { Primitives } from './Primitives';
 

@@ -66,8 +66,6 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.inputStroke,
     borderRadius: RADII.input,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     backgroundColor: colors.surfaceBackground,
     color: colors.textDefault,
     fontFamily: FONTS.regular,

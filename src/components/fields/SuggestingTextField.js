@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../common/Chip';
 import { TextField } from '../common/TextField';
-import { filterByQuery } from './filterByQuery';
+import { filterByQuery } from '../../diagram/text/filterByQuery';
 
 const MAX_SUGGESTION_COUNT = 8;
 

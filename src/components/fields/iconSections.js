@@ -1,6 +1,6 @@
 import { getIconPath, ICON_CATEGORIES } from '../../diagram/icons/iconLibrary';
 import { foldText } from '../../diagram/text/foldText';
-import { createQueryMatcher } from './filterByQuery';
+import { createQueryMatcher } from '../../diagram/text/filterByQuery';
 
 function getNameAndSynonyms(t, iconId) {
   return t(`icons.names.${iconId}`);

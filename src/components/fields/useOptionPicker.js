@@ -6,7 +6,7 @@ import { ListRow } from '../common/ListRow';
 import { MenuSheet } from '../modals/MenuSheet';
 import { SearchableListSheet } from '../modals/SearchableListSheet';
 import { SHEET_PADDING } from '../modals/Sheet';
-import { filterByQuery } from './filterByQuery';
+import { filterByQuery } from '../../diagram/text/filterByQuery';
 import { NoMatchState } from './NoMatchState';
 
 const MAX_MENU_LENGTH = 12;

@@ -13,7 +13,7 @@ import { FittedText } from '../common/FittedText';
 import { SearchField } from '../common/SearchField';
 import { SectionHeading } from '../common/SectionHeading';
 import { Touchable } from '../common/Touchable';
-import { filterByQuery } from '../fields/filterByQuery';
+import { filterByQuery } from '../../diagram/text/filterByQuery';
 import { Sheet, SHEET_PADDING } from './Sheet';
 
 const MIN_TILE_WIDTH = 112;

@@ -32,3 +32,8 @@ export function setText(localizedText, language, text) {
   }
   return result;
 }
+
+/** True when an object or edge has a label in any language. */
+export function hasLabel({ label }) {
+  return Object.keys(label).length > 0;
+}

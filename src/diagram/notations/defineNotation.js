@@ -1,7 +1,7 @@
 // Fills in the defaults of a notation definition. docs/notations.md describes each field.
 import { mapValues } from '../collections';
 
-export const CONTAINER_ROLES = ['pool', 'lane', 'container'];
+const CONTAINER_ROLES = ['pool', 'lane', 'container'];
 export const FLOW_NODE_ROLES = ['start', 'step', 'decision', 'parallel', 'end'];
 
 function defineObjectType({

@@ -1,3 +1,4 @@
+import { hasLabel } from '../model/localizedText';
 import { listEdges, listObjects } from '../model/queries';
 import { getRole, getScopeId, isFlowNode } from './flowRules';
 
@@ -114,9 +115,7 @@ function listUnlabeledBranches(vertices, needsBranchLabel) {
     )
     .flatMap(({ object, outgoingEdges }) =>
       outgoingEdges.filter(
-        edge =>
-          Object.keys(edge.label).length === 0 &&
-          needsBranchLabel(edge, object),
+        edge => !hasLabel(edge) && needsBranchLabel(edge, object),
       ),
     );
 }

@@ -39,3 +39,23 @@ export function getObjectType(model, object) {
 export function getEdgeType(model, edge) {
   return getNotation(model.diagram.type).edgeTypes[edge.edgeType];
 }
+
+/** An element is an object or an edge. */
+export function getElementType(model, element) {
+  return element.objectType
+    ? getObjectType(model, element)
+    : getEdgeType(model, element);
+}
+
+/** Returns the translation key of an element's type, or of its variant, such as "User task". */
+export function getTypeNameKey(model, element) {
+  const { getNameKey, nameKey } = getElementType(model, element);
+  return getNameKey?.(element) ?? nameKey;
+}
+
+/** Returns the built-in fields that apply to `element` with its current values. */
+export function listVisibleFields(model, element) {
+  return getElementType(model, element).fields.filter(
+    field => field.isVisible?.(element, model) ?? true,
+  );
+}

@@ -1,5 +1,7 @@
+import { hasLabel } from '../model/localizedText';
 import { getObjectType } from '../notations/registry';
 import { foldText } from '../text/foldText';
+import { isQuestion } from '../text/textPredicates';
 import {
   getModelNotation,
   hasLayoutKind,
@@ -8,10 +10,6 @@ import {
   listIncomingFlows,
   listOutgoingFlows,
 } from './roles';
-
-const QUESTION_PATTERN = /[?？؟]\s*$/;
-
-const hasLabel = element => Object.keys(element.label).length > 0;
 
 function isMerge(model, object) {
   return (
@@ -49,10 +47,10 @@ export function suggestBranchLabel(model, edge, answers, language) {
 /** Returns the `fields` of a decision if `text` is a question on a step, and otherwise null. */
 export function findQuestionFields(model, object, text) {
   const fields = getModelNotation(model).wizard?.decision;
-  const isQuestion =
-    QUESTION_PATTERN.test(text) &&
+  const isDecision =
+    isQuestion(text) &&
     fields &&
     hasRole(model, fields, 'decision') &&
     hasRole(model, object, 'step');
-  return isQuestion ? fields : null;
+  return isDecision ? fields : null;
 }

@@ -2,7 +2,9 @@
 // An exit is a flow edge that orders two objects of one scope. Only flow diagrams have exits.
 import { groupItems } from '../collections';
 import { listEdges } from '../model/queries';
+import { getScopeId } from '../notations/flowRules';
 import {
+  getModelNotation,
   hasLayoutKind,
   hasRole,
   isFlowEdge,
@@ -17,14 +19,11 @@ function createLookup(items, getKey) {
   return key => groups.get(key) ?? [];
 }
 
-export function getScopeId(model, object) {
-  let parent = model.objects[object.parentId];
-  if (!hasRole(model, object, 'lane')) {
-    while (parent && hasRole(model, parent, 'lane')) {
-      parent = model.objects[parent.parentId];
-    }
-  }
-  return parent?.id ?? null;
+/** A lane is read inside its parent, even when that is another lane. */
+export function getReadingScopeId(model, object) {
+  return hasRole(model, object, 'lane')
+    ? object.parentId
+    : getScopeId(getModelNotation(model), model, object);
 }
 
 export function isExit(model, edge) {
@@ -34,7 +33,7 @@ export function isExit(model, edge) {
     hasLayoutKind(model, 'flow') &&
     isFlowEdge(model, edge) &&
     isStepLike(model, target) &&
-    getScopeId(model, source) === getScopeId(model, target)
+    getReadingScopeId(model, source) === getReadingScopeId(model, target)
   );
 }
 
@@ -44,7 +43,7 @@ function isHosted(model, object) {
     Boolean(host) &&
     hasRole(model, object, 'boundary') &&
     isStepLike(model, host) &&
-    getScopeId(model, host) === getScopeId(model, object)
+    getReadingScopeId(model, host) === getReadingScopeId(model, object)
   );
 }
 
@@ -121,7 +120,7 @@ function buildReadingGraph(model) {
     listBoundaries,
     listRoots: createLookup(
       freeObjects.filter(({ id }) => listEntries(id).length === 0),
-      object => getScopeId(model, object),
+      object => getReadingScopeId(model, object),
     ),
   };
 }

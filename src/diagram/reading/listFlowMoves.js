@@ -1,8 +1,9 @@
 // A move is { kind, objectId, edgeId, pendingEdgeIds }; walkThrough.js describes the fields.
+import { hasLabel } from '../model/localizedText';
 import { listObjects } from '../model/queries';
 import { getObjectType } from '../notations/registry';
 import { getModelNotation, hasRole, isStepLike } from '../operations/roles';
-import { getReadingGraph, getScopeId } from './getReadingGraph';
+import { getReadingGraph, getReadingScopeId } from './getReadingGraph';
 
 export function createMove(kind, objectId, fields) {
   return { kind, objectId, edgeId: null, pendingEdgeIds: [], ...fields };
@@ -23,8 +24,7 @@ function isChoice(model, object, exits) {
   return (
     exits.length > 1 &&
     !isParallelSplit(model, object) &&
-    (hasRole(model, object, 'decision') ||
-      exits.some(({ label }) => Object.keys(label).length > 0))
+    (hasRole(model, object, 'decision') || exits.some(hasLabel))
   );
 }
 
@@ -63,11 +63,12 @@ function followEdge(model, edge, pendingEdgeIds) {
 
 /** At the end of a path, continues with a pending branch, or else behind the enclosing subprocess. */
 function listResumingMoves(model, object, pendingEdgeIds) {
-  const scopeId = getScopeId(model, object);
+  const scopeId = getReadingScopeId(model, object);
   const edge = pendingEdgeIds
     .map(id => model.edges[id])
     .find(
-      ({ targetId }) => getScopeId(model, model.objects[targetId]) === scopeId,
+      ({ targetId }) =>
+        getReadingScopeId(model, model.objects[targetId]) === scopeId,
     );
   if (edge) {
     return [followEdge(model, edge, pendingEdgeIds)];

@@ -1,9 +1,9 @@
 import { computeLayout } from '../layout/computeLayout';
-import { runStepsAtOnce, runStepsInSlices } from '../layout/flow/runSteps';
+import { runStepsAtOnce, runStepsInSlices } from '../runSteps';
 import { listObjects } from '../model/queries';
 import { buildLayoutGraph } from './buildLayoutGraph';
 import { buildScene } from './buildScene';
-import { isDeepEqual } from './isDeepEqual';
+import { isDeepEqual } from '../isDeepEqual';
 import { measureModelInSteps } from './measureModel';
 
 const MAX_UNINTERRUPTED_OBJECT_COUNT = 500;

@@ -8,7 +8,7 @@ import {
   MAX_SCALE,
   revealRectangle,
 } from './camera';
-import { isDeepEqual } from './isDeepEqual';
+import { isDeepEqual } from '../isDeepEqual';
 import { getFocusFrame, isNode } from './itemGeometry';
 import { findNearestItem, listItemsInArea } from './spatialIndex';
 

@@ -2,7 +2,7 @@ import { resolveText } from '../model/localizedText';
 import { getEdgeType } from '../notations/registry';
 import { getSwatchName } from '../shapes/paints';
 import { wrapLabel } from '../text/wrapText';
-import { isDeepEqual } from './isDeepEqual';
+import { isDeepEqual } from '../isDeepEqual';
 
 const LABEL_STYLE = { maxWidth: 110, fontSize: 13 };
 const measurementCache = new WeakMap();

@@ -1,4 +1,4 @@
-import { runStepsAtOnce, visitInBatches } from '../layout/flow/runSteps';
+import { runStepsAtOnce, visitInBatches } from '../runSteps';
 import { listAncestors, listEdges, listObjects } from '../model/queries';
 import { getNotation } from '../notations/registry';
 import { listVisibleObjects } from './listVisibleObjects';

@@ -1,4 +1,4 @@
-import { isDeepEqual } from './isDeepEqual';
+import { isDeepEqual } from '../isDeepEqual';
 import { listItemsInArea } from './spatialIndex';
 
 // Each frame redraws every item in the drawn area. Above this count it would stutter.

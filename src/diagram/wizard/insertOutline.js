@@ -2,7 +2,7 @@ import { setText } from '../model/localizedText';
 import { expandAncestors } from '../operations/collapse';
 import { getDefaultParentId, placeObject } from '../operations/placement';
 import { getModelNotation } from '../operations/roles';
-import { isSameText } from './steps';
+import { isSameText } from '../text/textPredicates';
 
 /** Returns the tree node that receives an outline while `selectedId` is selected, or null for the top level. */
 export function findOutlineParent(model, selectedId) {

@@ -1,3 +1,4 @@
+import { hasLabel } from '../model/localizedText';
 import { listObjects } from '../model/queries';
 import { isFlowNode } from '../notations/flowRules';
 import { listUpstreamObjects } from '../operations/linkIntoFlow';
@@ -17,8 +18,7 @@ function findInterruptedFlow(model, anchor) {
     return null;
   }
   const isJoin =
-    listIncomingFlows(model, anchor.id).length > 1 &&
-    Object.keys(flows[0].label).length === 0;
+    listIncomingFlows(model, anchor.id).length > 1 && !hasLabel(flows[0]);
   return isJoin || !hasRole(model, anchor, 'decision', 'parallel')
     ? flows[0]
     : null;

@@ -2,16 +2,13 @@
 // `kind` is one of STEP_KINDS, or 'jump', which leads back to the step `targetId`.
 // A `branchId` of null names the main sequence.
 import { createId } from '../model/entities';
-import { foldText } from '../text/foldText';
+import { isSameText } from '../text/textPredicates';
 
 export const STEP_KINDS = ['task', 'event', 'decision', 'end', 'parallel'];
 export const MAX_STEP_COUNT = 500;
 export const MAX_LABEL_LENGTH = 500;
 export const MIN_BRANCH_COUNT = 2;
 
-export const isQuestion = text => /[?？؟]\s*$/.test(text);
-export const isSameText = (first, second) =>
-  foldText(first) === foldText(second);
 export const isSplit = ({ kind }) => kind === 'decision' || kind === 'parallel';
 export const isTerminal = ({ kind }) => kind === 'end' || kind === 'jump';
 export const needsLabel = kind => ['task', 'event', 'decision'].includes(kind);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useOverlays } from '../../context/OverlayContext';
+import { joinDetails } from '../../diagram/text/joinDetails';
 import { selectSettings } from '../settings/settingsSlice';
 import { connectCloudService } from './cloudThunks';
 import { ConnectSheet } from './ConnectSheet';
@@ -15,7 +16,7 @@ export function useCloudLink() {
   const { showOverlay } = useOverlays();
   const cloudLink = useSelector(state => selectSettings(state).cloudLink);
   const statusText = cloudLink
-    ? [cloudLink.provider, cloudLink.accountLabel].filter(Boolean).join(' · ')
+    ? joinDetails([cloudLink.provider, cloudLink.accountLabel])
     : t('exports.cloud.notConnected');
 
   async function requestCloudLink() {

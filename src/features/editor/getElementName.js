@@ -1,22 +1,19 @@
-import { resolveText } from '../../diagram/model/localizedText';
-import { getEdgeType, getObjectType } from '../../diagram/notations/registry';
+import { getText } from '../../diagram/model/localizedText';
+import { findElement } from '../../diagram/model/queries';
+import { getTypeNameKey } from '../../diagram/notations/registry';
 
-const MAX_NAME_LENGTH = 60;
+const MAX_CHARACTER_COUNT = 60;
 
 function shortenText(text) {
   const characters = [...text.replace(/\s+/g, ' ')];
-  return characters.length > MAX_NAME_LENGTH
-    ? `${characters.slice(0, MAX_NAME_LENGTH).join('').trimEnd()}…`
+  return characters.length > MAX_CHARACTER_COUNT
+    ? `${characters.slice(0, MAX_CHARACTER_COUNT).join('').trimEnd()}…`
     : characters.join('');
 }
 
 /** Returns a short name for an object or edge: its label or, without one, its type. */
 export function getElementName(t, model, elementId, languageOrder) {
-  const object = model.objects[elementId];
-  const edge = model.edges[elementId];
-  const nameKey = object
-    ? getObjectType(model, object).getNameKey(object)
-    : getEdgeType(model, edge).nameKey;
-  const { text } = resolveText((object ?? edge).label, languageOrder);
-  return shortenText(text) || t(nameKey);
+  const element = findElement(model, elementId);
+  const label = getText(element.label, languageOrder);
+  return shortenText(label) || t(getTypeNameKey(model, element));
 }

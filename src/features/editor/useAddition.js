@@ -5,7 +5,7 @@ import { findElement } from '../../diagram/model/queries';
 import { addAfter, addNext } from '../../diagram/operations/addNext';
 import { getNextItem } from '../../diagram/operations/continuation';
 import { findRefusal } from '../../diagram/operations/refusal';
-import { isDeepEqual } from '../../diagram/scene/isDeepEqual';
+import { isDeepEqual } from '../../diagram/isDeepEqual';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 

@@ -10,7 +10,7 @@ import { buildDiagramPage } from '../../formats/pdf/buildDiagramPage';
 import { buildHandbook } from '../../formats/pdf/buildHandbook';
 import { serializeSvg } from '../../formats/svg/serializeSvg';
 import { exportXhtml } from '../../formats/xhtml/exportXhtml';
-import { waitForTimeout } from '../library/waitForTimeout';
+import { waitForTimeout } from '../../diagram/waitForTimeout';
 
 // The share of the page's height that each attempt fills, until the printer reports one page.
 const PAGE_HEIGHT_RATIOS = [1, 0.92, 0.75];

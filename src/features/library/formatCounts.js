@@ -16,8 +16,3 @@ export function formatCounts(t, counts) {
     )
     .join(', ');
 }
-
-/** Joins the non-empty `details` into one line of secondary text. */
-export function joinDetails(details) {
-  return details.filter(Boolean).join(' · ');
-}

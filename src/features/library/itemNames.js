@@ -1,4 +1,4 @@
-import { foldText } from '../../diagram/text/foldText';
+import { filterByQuery } from '../../diagram/text/filterByQuery';
 
 /** Returns `baseName`, numbered from 2 on when it is among `existingNames`. */
 export function suggestName(baseName, existingNames) {
@@ -12,11 +12,7 @@ export function suggestName(baseName, existingNames) {
 
 /** Returns the entities whose `name` contains each word of `query`, ignoring case and accents. */
 export function filterByName(entities, query) {
-  const words = foldText(query).split(/\s+/);
-  return entities.filter(({ name }) => {
-    const foldedName = foldText(name);
-    return words.every(word => foldedName.includes(word));
-  });
+  return filterByQuery(entities, query, ({ name }) => name);
 }
 
 export function getCopySuffix(t) {

@@ -1,24 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupItems } from '../../diagram/collections';
 import { compareOrder } from '../../diagram/model/queries';
+import { listUndeleted } from './folderTree';
 
 const EMPTY_LIST = [];
 
 export const selectProject = (state, projectId) =>
   state.library.projects[projectId];
 
-export const selectDiagram = (state, diagramId) =>
-  state.library.diagrams[diagramId];
-
 /** Returns a Map from projectId to its entities in `order`, without deleted ones. */
 export function groupByProject(entitiesById) {
-  const entities = Object.values(entitiesById).filter(
-    ({ deletedAt }) => !deletedAt,
-  );
+  const entities = listUndeleted(entitiesById);
   return groupItems(entities.sort(compareOrder), entity => entity.projectId);
 }
 
-export const selectDiagramsByProject = createSelector(
+const selectDiagramsByProject = createSelector(
   state => state.library.diagrams,
   groupByProject,
 );

@@ -1,16 +1,19 @@
-import { resolveText } from '../../diagram/model/localizedText';
-import { getEdgeType, getObjectType } from '../../diagram/notations/registry';
+import { hasLabel, resolveText } from '../../diagram/model/localizedText';
+import {
+  getEdgeType,
+  getTypeNameKey,
+  listVisibleFields,
+} from '../../diagram/notations/registry';
 import {
   getModelNotation,
   hasRole,
   listOutgoingFlows,
 } from '../../diagram/operations/roles';
 import { getReadingGraph } from '../../diagram/reading/getReadingGraph';
+import { joinDetails } from '../../diagram/text/joinDetails';
 import { getElementName } from '../editor/getElementName';
 
 const MAX_SPOKEN_PREDECESSOR_COUNT = 3;
-
-const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
 
 /** Says in words what indentation and order show. */
 function listContextParts({ t, model, getName }, object) {
@@ -33,15 +36,14 @@ function listContextParts({ t, model, getName }, object) {
 
 /** The texts that a shape shows besides its label, such as the members of a class. */
 function listFieldTexts(model, object) {
-  return getObjectType(model, object)
-    .fields.filter(({ type }) => type === 'text' || type === 'lines')
-    .filter(({ isVisible }) => isVisible?.(object, model) ?? true)
+  return listVisibleFields(model, object)
+    .filter(({ type }) => type === 'text' || type === 'lines')
     .flatMap(({ key }) => object.builtIn[key] ?? []);
 }
 
 function describeObject(context, object, label) {
   const { t, model, getName } = context;
-  const typeName = t(getObjectType(model, object).getNameKey(object));
+  const typeName = t(getTypeNameKey(model, object));
   const parent = model.objects[object.parentId];
   const state = object.builtIn.isCollapsed && t('outline.collapsed');
   const laneName =
@@ -49,7 +51,7 @@ function describeObject(context, object, label) {
   const facts = [state, ...listFieldTexts(model, object)];
   return {
     title: label || typeName,
-    detail: joinParts([laneName, label && typeName, ...facts], ' · '),
+    detail: joinDetails([laneName, label && typeName, ...facts]),
     spokenParts: [
       typeName,
       label,
@@ -65,7 +67,7 @@ function getDestinationName({ model, getName }, { targetId }) {
   const exits = listOutgoingFlows(model, targetId);
   const isUnlabeledMerge =
     hasRole(model, target, 'decision', 'parallel') &&
-    Object.keys(target.label).length === 0 &&
+    !hasLabel(target) &&
     exits.length === 1;
   return getName(isUnlabeledMerge ? exits[0].targetId : targetId);
 }
@@ -97,13 +99,10 @@ function describeEdge(context, row, edge, label) {
   }
   const title = getEdgeTitle(context, row, edge);
   const endLabels = getEdgeType(model, edge).getEndLabels(edge);
-  const detail = joinParts(
-    [
-      !row.hasBranchRow && label,
-      endLabels.some(Boolean) && endLabels.join(' → ').trim(),
-    ],
-    ' · ',
-  );
+  const detail = joinDetails([
+    !row.hasBranchRow && label,
+    endLabels.some(Boolean) && endLabels.join(' → ').trim(),
+  ]);
   return { title, detail, spokenParts: [name, title, detail] };
 }
 
@@ -131,6 +130,6 @@ export function describeRow(t, { model, languageOrder }, row, warnings) {
     isFallback,
     detail,
     warningText,
-    spokenLabel: joinParts([...spokenParts, spokenWarning], ', '),
+    spokenLabel: [...spokenParts, spokenWarning].filter(Boolean).join(', '),
   };
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { groupItems } from '../../diagram/collections';
+import { hasLabel } from '../../diagram/model/localizedText';
 import { buildOutline } from '../../diagram/reading/buildOutline';
 
 /**
@@ -15,7 +16,7 @@ export function useOutlineRows({ model, warnings, selectedId }) {
         kind !== 'next' ||
         elementId === selectedId ||
         warningsById.has(elementId) ||
-        Object.keys(model.edges[elementId].label).length > 0,
+        hasLabel(model.edges[elementId]),
     );
     return { rows, warningsById };
   }, [allRows, model, warnings, selectedId]);

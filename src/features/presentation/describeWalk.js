@@ -1,12 +1,13 @@
 import { getText, resolveText } from '../../diagram/model/localizedText';
-import { getObjectType } from '../../diagram/notations/registry';
+import { getTypeNameKey } from '../../diagram/notations/registry';
+import { joinDetails } from '../../diagram/text/joinDetails';
 import { getElementName } from '../editor/getElementName';
 
 function describeStep(t, { model, languageOrder }, walk) {
   const { objectId, history, stepNumber: number, totalCount: total } = walk;
   const object = model.objects[objectId];
   const label = resolveText(object.label, languageOrder);
-  const typeName = t(getObjectType(model, object).getNameKey(object));
+  const typeName = t(getTypeNameKey(model, object));
   const isParallel = history[history.length - 1].pendingEdgeIds.length > 0;
   const contextParts = [
     total === null
@@ -16,7 +17,7 @@ function describeStep(t, { model, languageOrder }, walk) {
     isParallel && t('presentation.walk.parallel'),
   ];
   return {
-    context: contextParts.filter(Boolean).join(' · '),
+    context: joinDetails(contextParts),
     title: label.text.replace(/\s+/g, ' ') || typeName,
     isTitleFallback: label.isFallback,
     description: resolveText(object.description, languageOrder),
@@ -47,7 +48,7 @@ export function describeWalk(t, editor, walk) {
 
 /** The starts of several pools often share one name, so the parent tells them apart. */
 function getStartLabel({ id, parentId }, getName) {
-  return [id, parentId].filter(Boolean).map(getName).join(' · ');
+  return joinDetails([id, parentId].filter(Boolean).map(getName));
 }
 
 /** A branch without a label is named after the object that it leads to. */

@@ -1,8 +1,5 @@
 import { groupItems } from '../../diagram/collections';
-import {
-  runStepsInSlices,
-  visitInBatches,
-} from '../../diagram/layout/flow/runSteps';
+import { runStepsInSlices, visitInBatches } from '../../diagram/runSteps';
 import { getText, resolveText } from '../../diagram/model/localizedText';
 import { listEdges, listObjects } from '../../diagram/model/queries';
 import { getEdgeType, getObjectType } from '../../diagram/notations/registry';

@@ -1,7 +1,7 @@
 import { getLanguageOrder } from '../../diagram/model/localizedText';
 import { createSceneUpdater } from '../../diagram/scene/createSceneUpdater';
 import { selectProject } from '../library/librarySelectors';
-import { waitForTimeout } from '../library/waitForTimeout';
+import { waitForTimeout } from '../../diagram/waitForTimeout';
 import { loadModel } from '../storage/storageThunks';
 import { drawThumbnail } from './drawThumbnail';
 import { readThumbnailFile, writeThumbnailFile } from './thumbnailFiles';

@@ -1,3 +1,4 @@
+import { isSameText } from '../../diagram/text/textPredicates';
 import {
   appendSteps,
   dropStep,
@@ -5,7 +6,7 @@ import {
   removeRow,
 } from '../../diagram/wizard/editSteps';
 import { getOuterBranchId } from '../../diagram/wizard/stepRows';
-import { createStep, isSameText } from '../../diagram/wizard/steps';
+import { createStep } from '../../diagram/wizard/steps';
 import { receiveInputText } from '../editor/labelInput';
 import {
   addBranch,

@@ -1,14 +1,13 @@
 // The wizard's one input takes a new step, edits the step or branch `editedId`, or takes the name
 // for `nameField` ('who' or 'recipient'). Each mode suspends the entry that it interrupts.
 // Every function maps the form's values to new values.
+import { isQuestion, isSameText } from '../../diagram/text/textPredicates';
 import { renameBranch, replaceStep } from '../../diagram/wizard/editSteps';
 import { listEnclosingBranchIds } from '../../diagram/wizard/stepRows';
 import {
   completeBranches,
   findBranch,
   findStep,
-  isQuestion,
-  isSameText,
   needsLabel,
 } from '../../diagram/wizard/steps';
 import { replaceInputText } from '../editor/labelInput';

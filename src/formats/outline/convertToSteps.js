@@ -1,9 +1,8 @@
+import { isQuestion, isSameText } from '../../diagram/text/textPredicates';
 import {
   completeBranches,
   createBranch,
   createStep,
-  isQuestion,
-  isSameText,
 } from '../../diagram/wizard/steps';
 
 // "Card: charge it" and "Card -> charge it", but not "10:30".

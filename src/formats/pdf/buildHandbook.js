@@ -1,3 +1,4 @@
+import { joinDetails } from '../../diagram/text/joinDetails';
 import { describeModel } from '../describeModel';
 import { formatLongDate } from '../formatValues';
 import { getPictureFrame } from '../svg/serializeSvg';
@@ -123,7 +124,7 @@ function listDetailRows({ objects, edges }) {
     subtitleParts,
   ) => ({
     title,
-    subtitle: subtitleParts.filter(part => part && part !== title).join(' · '),
+    subtitle: joinDetails(subtitleParts.filter(part => part !== title)),
     description,
     entries: fields
       .filter(({ type }) => PRINTED_FIELD_TYPES.includes(type))

@@ -6,7 +6,7 @@ import { createHtmlElement, createHtmlRoot } from '../xhtml/htmlElements';
 import { serializeXml } from '../xml/serializeXml';
 
 /** The size at which a diagram prints when there is room: labels are 10.5 points high. */
-export const POINTS_PER_UNIT = 0.75;
+const POINTS_PER_UNIT = 0.75;
 /** A box of the page's full height could spill onto a second page through rounding. */
 export const PAGE_FILL_RATIO = 0.98;
 

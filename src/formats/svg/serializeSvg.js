@@ -4,7 +4,7 @@ import { roundCoordinate } from '../../diagram/shapes/paths';
 import { buildFontStyle, FONT_FACES, TEXT_FONT_STACK } from '../embedFonts';
 import { createXmlElement, serializeXmlDocument } from '../xml/serializeXml';
 
-export const SVG_MARGIN = 24;
+const SVG_MARGIN = 24;
 
 function buildPrimitiveElement(primitive, paints) {
   const { fill, font, transform } = primitive;

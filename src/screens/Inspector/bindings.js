@@ -1,8 +1,8 @@
 // A binding ties one input of the form to one value of an element:
 // { name, storedInput, schema, writeValue(element, value) }. `schema` turns an input into the value.
 import { z } from 'zod';
-import { getEdgeType, getObjectType } from '../../diagram/notations/registry';
-import { isDeepEqual } from '../../diagram/scene/isDeepEqual';
+import { getElementType } from '../../diagram/notations/registry';
+import { isDeepEqual } from '../../diagram/isDeepEqual';
 import {
   createInputSchema,
   formatInput,
@@ -36,12 +36,6 @@ const BUILT_IN_SCHEMAS = {
 
 export const getBuiltInName = key => `builtIn:${key}`;
 export const getAttributeName = definitionId => `attribute:${definitionId}`;
-
-export function getElementType(model, element) {
-  return element.objectType
-    ? getObjectType(model, element)
-    : getEdgeType(model, element);
-}
 
 export function listOwnDefinitions(definitions, element) {
   return definitions.filter(

@@ -5,7 +5,7 @@ import { updateElement } from '../../diagram/model/draft';
 import { findElement } from '../../diagram/model/queries';
 import { keepEdgesValid } from '../../diagram/operations/refitEdges';
 import { listIncidentEdges } from '../../diagram/operations/roles';
-import { isDeepEqual } from '../../diagram/scene/isDeepEqual';
+import { isDeepEqual } from '../../diagram/isDeepEqual';
 import { useEdit } from '../../features/editor/useEdit';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import {

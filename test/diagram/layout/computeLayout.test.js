@@ -14,11 +14,11 @@ describe.each(['right', 'down'])('direction %s', direction => {
   describe.each(Object.entries(HARD_CASES))('%s', (name, description) => {
     const graph = createGraph({ ...description, direction });
 
-    it('has no defect', async () => {
+    test('has no defect', async () => {
       expect(listLayoutDefects(graph, await computeLayout(graph))).toEqual([]);
     });
 
-    it('has no avoidable crossing', async () => {
+    test('has no avoidable crossing', async () => {
       expect(countCrossings(await computeLayout(graph))).toBe(
         description.crossingCount ?? 0,
       );
@@ -26,7 +26,7 @@ describe.each(['right', 'down'])('direction %s', direction => {
   });
 });
 
-it('lays out an empty graph', async () => {
+test('lays out an empty graph', async () => {
   expect(await computeLayout(createGraph({}))).toEqual({
     width: 0,
     height: 0,
@@ -35,7 +35,7 @@ it('lays out an empty graph', async () => {
   });
 });
 
-it('ends an edge on the outline rather than the bounding box', async () => {
+test('ends an edge on the outline rather than the bounding box', async () => {
   const outline = [
     { x: 20, y: 0 },
     { x: 110, y: 0 },
@@ -50,12 +50,12 @@ it('ends an edge on the outline rather than the bounding box', async () => {
 });
 
 describe('a large graph', () => {
-  it('may be one path of 5,000 nodes', async () => {
+  test('may be one path of 5,000 nodes', async () => {
     const layout = await computeLayout(createChain(5000));
     expect(layout).toMatchObject({ width: 5000 * 110 + 4999 * 36, height: 60 });
   });
 
-  it('resolves to null when a timer aborts its layout', async () => {
+  test('resolves to null when a timer aborts its layout', async () => {
     const graph = createChain(501);
     const controller = new AbortController();
     setTimeout(() => controller.abort(), 0);

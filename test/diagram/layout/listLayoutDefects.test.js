@@ -15,7 +15,7 @@ function moveTo(bounds, { x, y }) {
   Object.assign(bounds, { x: x + 5, y: y - 5 });
 }
 
-it.each([
+test.each([
   [
     'node a overlaps node c',
     ({ nodes }) => moveTo(nodes.get('c'), nodes.get('a')),

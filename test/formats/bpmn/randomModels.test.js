@@ -39,9 +39,9 @@ function summarizeModel(model) {
 /** Gives each object and edge the sourceData of an unrelated imported one, most of them several times. */
 function assignStaleSourceData(model, imported, offset) {
   let index = offset;
-  const assignFrom = donors => entity => ({
+  const assignFrom = importedElements => entity => ({
     ...entity,
-    sourceData: donors[index++ % donors.length].sourceData,
+    sourceData: importedElements[index++ % importedElements.length].sourceData,
   });
   return {
     diagram: { ...model.diagram, sourceData: imported.diagram.sourceData },

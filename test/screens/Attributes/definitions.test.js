@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createAttributeBundle } from '../../helpers/attributeBundle';
 import { createStepChain, createTestBundle } from '../../helpers/bundles';
 import { failWrites } from '../../helpers/failWrites';
+import { silenceNextWarning } from '../../helpers/libraryControls';
 import {
   flushPromises,
   openScreen,
@@ -209,7 +210,7 @@ describe('changing', () => {
   });
 
   test('a failed write changes nothing and keeps the input', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    silenceNextWarning();
     await pressControl(/^Risk/);
     await typeText('Option 1', 'Minor');
     const restoreWrites = failWrites(connection);

@@ -26,21 +26,21 @@ async function openOnDisplay({ presentationMode }) {
 describe('with the setting off', () => {
   const settings = { presentationMode: false };
 
-  it('presents only once the offer is accepted', async () => {
+  test('presents only once the offer is accepted', async () => {
     await openOnDisplay(settings);
     expect(isPresenting()).toBe(false);
     await pressControl('Present');
     expect(isPresenting()).toBe(true);
   });
 
-  it('does not offer again after the presentation', async () => {
+  test('does not offer again after the presentation', async () => {
     await openOnDisplay(settings);
     await pressControl('Present');
     await pressControl('Exit presentation');
     expect(isOffered()).toBe(false);
   });
 
-  it('does not offer again in the next editor', async () => {
+  test('does not offer again in the next editor', async () => {
     await openOnDisplay(settings);
     await pressControl('Not now');
     await act(async () => navigationRef.goBack());
@@ -48,7 +48,7 @@ describe('with the setting off', () => {
     expect(isOffered()).toBe(false);
   });
 
-  it('offers again at the next connection', async () => {
+  test('offers again at the next connection', async () => {
     const setConnected = await openOnDisplay(settings);
     await pressControl('Not now');
     await setConnected(false);
@@ -56,7 +56,7 @@ describe('with the setting off', () => {
     expect(isOffered()).toBe(true);
   });
 
-  it('withdraws the offer when the display disconnects', async () => {
+  test('withdraws the offer when the display disconnects', async () => {
     const setConnected = await openOnDisplay(settings);
     await setConnected(false);
     expect(isOffered()).toBe(false);
@@ -66,7 +66,7 @@ describe('with the setting off', () => {
 describe('with the setting on', () => {
   const settings = { presentationMode: true };
 
-  it('presents while the display is connected', async () => {
+  test('presents while the display is connected', async () => {
     const setConnected = await openOnDisplay(settings);
     expect(isPresenting()).toBe(true);
     await setConnected(false);
@@ -75,7 +75,7 @@ describe('with the setting on', () => {
     expect(isPresenting()).toBe(true);
   });
 
-  it('stays out of the mode after a connection and Exit in a linked diagram', async () => {
+  test('stays out of the mode after a connection and Exit in a linked diagram', async () => {
     const setConnected = await openOnDisplay(settings);
     await setConnected(false);
     await act(async () =>
@@ -89,7 +89,7 @@ describe('with the setting on', () => {
     expect(isPresenting()).toBe(false);
   });
 
-  it('stays out of the mode after Exit, also on returning from another screen', async () => {
+  test('stays out of the mode after Exit, also on returning from another screen', async () => {
     await openOnDisplay(settings);
     await pressControl('Exit presentation');
     await openScreen('Settings');

@@ -36,7 +36,7 @@ async function performAction(rowName, actionName) {
 }
 
 describe('on a phone', () => {
-  it('replaces the canvas until Diagram is pressed', async () => {
+  test('replaces the canvas until Diagram is pressed', async () => {
     await openEditor(THREE_STEPS);
     await chooseFromMenu('Outline');
     expect(screen.queryByTestId('canvas')).toBeNull();
@@ -51,12 +51,12 @@ describe('on a tablet', () => {
     await pressControl('Outline');
   });
 
-  it('selects a pressed row on the canvas', async () => {
+  test('selects a pressed row on the canvas', async () => {
     await pressControl(/^Step, Inspect/);
     expect(getSelectedLabel()).toBe('Inspect');
   });
 
-  it('selects the row of an object tapped on the canvas', async () => {
+  test('selects the row of an object tapped on the canvas', async () => {
     await tapElement('Refund');
     expect(
       screen.getByRole('button', { name: /^Step, Refund/ }),
@@ -65,7 +65,7 @@ describe('on a tablet', () => {
 });
 
 describe('with a screen reader', () => {
-  it('opens by itself, and says the type, label and context of each row', async () => {
+  test('opens by itself, and says the type, label and context of each row', async () => {
     await openWithScreenReader(DECISION_FLOW);
     expect(listRowLabels()).toEqual([
       'Start, Parcel arrives',
@@ -81,13 +81,13 @@ describe('with a screen reader', () => {
     ]);
   });
 
-  it.each(EXAMPLES)('lists a diagram of type $type', async example => {
+  test.each(EXAMPLES)('lists a diagram of type $type', async example => {
     await openWithScreenReader({ ...example, id: 'diagram' });
     const { label } = example.objects.find(object => object.label);
     expect(listRowLabels()).toContainEqual(expect.stringContaining(label));
   });
 
-  it('reads out a warning', async () => {
+  test('reads out a warning', async () => {
     await openWithScreenReader(DECISION_FLOW, {
       attributeDefinitions: [
         {
@@ -101,7 +101,7 @@ describe('with a screen reader', () => {
     expect(listRowLabels()[1]).toMatch(/Warning: “Owner” is required/);
   });
 
-  it('adds a step', async () => {
+  test('adds a step', async () => {
     await openWithScreenReader(THREE_STEPS);
     await performAction(/^Step, Receive/, 'Add next');
     await enterText('Unpack');
@@ -109,7 +109,7 @@ describe('with a screen reader', () => {
     expect(listRowLabels()).toContain('Step, Unpack, after “Receive”');
   });
 
-  it('returns the focus to the row when the label bar closes', async () => {
+  test('returns the focus to the row when the label bar closes', async () => {
     const { services } = await openWithScreenReader(THREE_STEPS);
     await performAction(/^Step, Receive/, 'Rename');
     await pressControl('Done');
@@ -118,7 +118,7 @@ describe('with a screen reader', () => {
     ).toMatch(/^Step, Receive/);
   });
 
-  it('renames a branch', async () => {
+  test('renames a branch', async () => {
     await openWithScreenReader(DECISION_FLOW);
     await performAction(/^No, Branch/, 'Rename');
     await enterText('Worn');
@@ -126,7 +126,7 @@ describe('with a screen reader', () => {
     expect(listRowLabels()).toContain('Worn, Branch of “Unused?”');
   });
 
-  it('connects two steps, and announces it', async () => {
+  test('connects two steps, and announces it', async () => {
     await openWithScreenReader(THREE_STEPS);
     await performAction(/^Step, Refund/, 'Connect');
     await pressControl(/^Step, Inspect/);
@@ -136,7 +136,7 @@ describe('with a screen reader', () => {
     );
   });
 
-  it('opens the details', async () => {
+  test('opens the details', async () => {
     await openWithScreenReader(DECISION_FLOW);
     await performAction(/^Step, Inspect/, 'Details');
     expect(
@@ -144,13 +144,13 @@ describe('with a screen reader', () => {
     ).toBeOnTheScreen();
   });
 
-  it('deletes a step', async () => {
+  test('deletes a step', async () => {
     const { readObject } = await openWithScreenReader(THREE_STEPS);
     await performAction(/^Step, Refund/, 'Delete');
     expect(await readObject('Refund')).toBeUndefined();
   });
 
-  it('deletes the line between two consecutive steps', async () => {
+  test('deletes the line between two consecutive steps', async () => {
     const { readModel } = await openWithScreenReader(THREE_STEPS);
     await performAction(/^Step, Receive/, 'Select the line to the next step');
     await performAction(/^Receive, .* to “Inspect”/, 'Delete');
@@ -158,7 +158,7 @@ describe('with a screen reader', () => {
   });
 });
 
-it('names the step after an unlabeled merge as the target of a loop', async () => {
+test('names the step after an unlabeled merge as the target of a loop', async () => {
   await openWithScreenReader({
     objects: [
       ...THREE_STEPS.objects,

@@ -5,6 +5,7 @@ import {
   openExport,
   startExport,
 } from '../../helpers/exportScreen';
+import { silenceNextWarning } from '../../helpers/libraryControls';
 import { pressControl } from '../../helpers/renderApp';
 
 const OFFLINE_TITLE = 'No connection—saved to shared files instead?';
@@ -67,7 +68,7 @@ test('offers the save sheet when storage permission is refused', async () => {
 test('says that the disk is full', async () => {
   const { services } = await openExport();
   services.fileSystem.setDiskFull(true);
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  silenceNextWarning();
 
   await completeExport('SVG');
 

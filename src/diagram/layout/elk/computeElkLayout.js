@@ -1,3 +1,4 @@
+import { waitForTimeout } from '../../waitForTimeout';
 import { runElk } from './runElk';
 
 const MAX_CACHE_SIZE = 32;
@@ -15,7 +16,7 @@ export async function computeElkLayout(elkGraph, { signal } = {}) {
   let resultJson = resultCache.get(inputJson);
   if (!resultJson) {
     // Keystrokes that arrived during the previous call supersede this one first.
-    await new Promise(resolve => setTimeout(resolve, 0));
+    await waitForTimeout(0);
     if (signal?.aborted) {
       throw new Error('signal aborted the elkjs layout');
     }

@@ -12,7 +12,7 @@ import { layOutForest } from './layOutForest';
 import { assignPorts } from './ports/assignPorts';
 import { routeEdges } from './routes/routeEdges';
 import { assignRows } from './rows/assignRows';
-import { runStepsAtOnce, runStepsInSlices } from './runSteps';
+import { runStepsAtOnce, runStepsInSlices } from '../../runSteps';
 import { assignTracks } from './tracks/assignTracks';
 
 /** Networks take several times as long per node as processes do. */

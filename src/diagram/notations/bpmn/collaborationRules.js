@@ -38,7 +38,7 @@ export function listSelfAndAncestors(model, object) {
 }
 
 /** Objects outside every pool count as one implicit pool. */
-export function isInSamePool(model, a, b) {
+function isInSamePool(model, a, b) {
   const getPoolId = object =>
     listSelfAndAncestors(model, object).find(isPool)?.id;
   return getPoolId(a) === getPoolId(b);

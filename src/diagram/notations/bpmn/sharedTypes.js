@@ -22,7 +22,7 @@ export function getGatewayType({ builtIn }) {
 }
 
 /** True for a gateway whose branches are chosen by conditions. */
-export function isDataBasedGateway(object) {
+function isDataBasedGateway(object) {
   return (
     ['bpmnGateway', 'choreographyGateway'].includes(object.objectType) &&
     !['parallel', 'eventBased'].includes(getGatewayType(object))

@@ -3,6 +3,7 @@ import { Badge } from '../../../components/common/Badge';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { resolveText } from '../../../diagram/model/localizedText';
+import { joinDetails } from '../../../diagram/text/joinDetails';
 import { DATA_TYPES } from '../../../features/attributes/attributeValues';
 import { useLanguageOrder } from '../../../features/languages/useLanguageOrder';
 
@@ -18,9 +19,7 @@ export function DefinitionRow({ definition, ...rowProps }) {
   const { projectId, name, dataType, options, required } = definition;
   const { text, isFallback } = resolveText(name, useLanguageOrder(projectId));
   const { icon, nameKey } = DATA_TYPES[dataType];
-  const subtitle = [t(nameKey), summarizeOptions(options)]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = joinDetails([t(nameKey), summarizeOptions(options)]);
   return (
     <ListRow
       aria-label={[text, subtitle, required && t('attributes.required')]

@@ -8,11 +8,9 @@ import { ListRow } from '../../../components/common/ListRow';
 import { RADII } from '../../../constants/dimensions';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { getText } from '../../../diagram/model/localizedText';
+import { joinDetails } from '../../../diagram/text/joinDetails';
 import { useLanguageOrder } from '../../../features/languages/useLanguageOrder';
-import {
-  formatCounts,
-  joinDetails,
-} from '../../../features/library/formatCounts';
+import { formatCounts } from '../../../features/library/formatCounts';
 
 export function DiagramRow({ diagram, counts }) {
   const { t } = useTranslation();

@@ -6,8 +6,9 @@ import { LinesField } from '../../../components/fields/LinesField';
 import { SuggestingTextField } from '../../../components/fields/SuggestingTextField';
 import { SwitchField } from '../../../components/fields/SwitchField';
 import { EdgeSymbol } from '../../../components/canvas/EdgeSymbol';
+import { listVisibleFields } from '../../../diagram/notations/registry';
 import { getElementName } from '../../../features/editor/getElementName';
-import { getBuiltInName, getElementType } from '../bindings';
+import { getBuiltInName } from '../bindings';
 
 function ElementSymbol({ model, element }) {
   return element.objectType ? (
@@ -81,15 +82,13 @@ function BuiltInField({ model, element, field, languageOrder }) {
 
 /** The fields that the notation defines for `element`, which holds the form's current input. */
 export function BuiltInFields({ model, element, languageOrder }) {
-  return getElementType(model, element)
-    .fields.filter(field => field.isVisible?.(element, model) ?? true)
-    .map(field => (
-      <BuiltInField
-        key={field.key}
-        model={model}
-        element={element}
-        field={field}
-        languageOrder={languageOrder}
-      />
-    ));
+  return listVisibleFields(model, element).map(field => (
+    <BuiltInField
+      key={field.key}
+      model={model}
+      element={element}
+      field={field}
+      languageOrder={languageOrder}
+    />
+  ));
 }

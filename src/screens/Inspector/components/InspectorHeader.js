@@ -9,9 +9,9 @@ import { Text } from '../../../components/common/Text';
 import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { getText } from '../../../diagram/model/localizedText';
 import { EdgeSymbol } from '../../../components/canvas/EdgeSymbol';
+import { getTypeNameKey } from '../../../diagram/notations/registry';
 import { getElementName } from '../../../features/editor/getElementName';
 import { useWindowClass } from '../../../hooks/useWindowClass';
-import { getElementType } from '../bindings';
 
 const MIN_WIDTH_WITH_CHIP = 360;
 
@@ -24,7 +24,6 @@ export function InspectorHeader({
 }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowClass();
-  const { nameKey, getNameKey } = getElementType(model, element);
   const TypeButton =
     width / fontScale >= MIN_WIDTH_WITH_CHIP ? Chip : IconButton;
   const getName = objectId => getElementName(t, model, objectId, languageOrder);
@@ -52,7 +51,7 @@ export function InspectorHeader({
           numberOfLines={3}
           maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         >
-          {t(getNameKey?.(element) ?? nameKey)}
+          {t(getTypeNameKey(model, element))}
         </FittedText>
         <Text
           variant="secondary"

@@ -5,7 +5,7 @@ import { FormField } from '../../../components/fields/FormField';
 import { IconField } from '../../../components/fields/IconField';
 import { TileField } from '../../../components/fields/TileField';
 import { EdgeSymbol } from '../../../components/canvas/EdgeSymbol';
-import { getElementType } from '../bindings';
+import { getElementType } from '../../../diagram/notations/registry';
 
 const ARROW_HEADS = [
   { value: 'none', nameKey: 'inspector.arrowHeads.none' },

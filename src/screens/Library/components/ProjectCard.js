@@ -10,7 +10,7 @@ import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { RADII } from '../../../constants/dimensions';
 import { createThemedStyles } from '../../../context/ThemeContext';
-import { joinDetails } from '../../../features/library/formatCounts';
+import { joinDetails } from '../../../diagram/text/joinDetails';
 import { listLanguageLabels } from '../../../features/library/listLanguageLabels';
 import { useWindowClass } from '../../../hooks/useWindowClass';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import { PAGE_MARGIN } from '../../../constants/dimensions';
-import { joinDetails } from '../../../features/library/formatCounts';
+import { joinDetails } from '../../../diagram/text/joinDetails';
 import { listLanguageLabels } from '../../../features/library/listLanguageLabels';
 
 export function ProjectChips({ languages, onOpenScreen, onCopy }) {

@@ -7,10 +7,8 @@ import {
   getText,
 } from '../../../diagram/model/localizedText';
 import { getNotation } from '../../../diagram/notations/registry';
-import {
-  formatCounts,
-  joinDetails,
-} from '../../../features/library/formatCounts';
+import { joinDetails } from '../../../diagram/text/joinDetails';
+import { formatCounts } from '../../../features/library/formatCounts';
 import {
   countContents,
   countRemainingDays,

@@ -8,7 +8,6 @@ import { findSplit, MIN_BRANCH_COUNT } from '../../../diagram/wizard/steps';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useToastOffset } from '../../../hooks/useToastOffset';
 import { useWindowClass } from '../../../hooks/useWindowClass';
-import { keepInputFocus } from '../keepInputFocus';
 import { EntryInput } from './EntryInput';
 import { KindChips } from './KindChips';
 import { WhoChips } from './WhoChips';
@@ -81,10 +80,7 @@ export function EntryBar({ wizard }) {
       style={isSideBySide ? styles.sideBySide : styles.stacked}
       onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
     >
-      <View
-        style={isSideBySide && styles.chipColumn}
-        onPointerDown={keepInputFocus}
-      >
+      <View style={isSideBySide && styles.chipColumn}>
         {hasWhoRow && <ChipRow>{whoChips}</ChipRow>}
         <ChipRow trailing={<EntryAction actions={actions} values={values} />}>
           {!hasWhoRow && whoChips}

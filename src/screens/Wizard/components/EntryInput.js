@@ -8,7 +8,6 @@ import { needsLabel } from '../../../diagram/wizard/steps';
 import { getRowName } from '../../../features/wizard/getRowName';
 import { LIMITS_BY_MESSAGE_KEY } from '../../../features/wizard/schemas';
 import { isEditingBranch } from '../../../features/wizard/entryModes';
-import { keepInputFocus } from '../keepInputFocus';
 
 const PARTICIPANT_PROMPT_KEYS = {
   who: 'wizard.who.fromPlaceholder',
@@ -74,7 +73,7 @@ export function EntryInput({ wizard, values, style }) {
         autoFocus
         style={styles.input}
       />
-      <View onPointerDown={keepInputFocus} style={styles.buttonCell}>
+      <View style={styles.buttonCell}>
         <Button
           isCompact
           label={isAdding ? t('wizard.entry.add') : t('common.done')}

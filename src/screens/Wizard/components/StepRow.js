@@ -9,6 +9,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { DragHandle } from '../../../components/fields/DragHandle';
 import { TOUCH_TARGET_SIZE } from '../../../constants/dimensions';
 import { createThemedStyles } from '../../../context/ThemeContext';
+import { joinDetails } from '../../../diagram/text/joinDetails';
 import {
   getStepName,
   KIND_NAME_KEYS,
@@ -22,12 +23,10 @@ const INDENT_WIDTH = 28;
 function describeStep(t, { step, startsFlow }) {
   const { kind, who, recipient } = step;
   const participants = kind === 'task' ? `${who} → ${recipient}` : '';
-  return [
+  return joinDetails([
     startsFlow && t('wizard.list.startsFlow'),
     recipient ? participants : who,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 /** A tap edits the step or, while `targetIds` is set, picks it as the step to go back to. */

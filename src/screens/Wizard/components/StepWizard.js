@@ -4,7 +4,6 @@ import { createThemedStyles } from '../../../context/ThemeContext';
 import { getElementName } from '../../../features/editor/getElementName';
 import { useStepWizard } from '../../../features/wizard/useStepWizard';
 import { useContentInsets } from '../../../hooks/useContentInsets';
-import { keepInputFocus } from '../keepInputFocus';
 import { EntryBar } from './EntryBar';
 import { StepList } from './StepList';
 import { WizardHeader } from './WizardHeader';
@@ -31,7 +30,7 @@ export function StepWizard({ parameters }) {
         subtitle={t(POSITION_KEYS[point.position], { name })}
         onFinish={actions.finishCapture}
       />
-      <View style={[styles.page, sideInsets]} onPointerDown={keepInputFocus}>
+      <View style={[styles.page, sideInsets]}>
         <StepList wizard={wizard} />
       </View>
       <View

@@ -4,7 +4,7 @@ const boundary = { role: 'boundary', hostId: 'host' };
 const nodes = { split: 'decision', timer: boundary };
 const paths = ['split main later', 'split host next'];
 
-it('puts a boundary node on the top border when its handler lies above', async () => {
+test('puts a boundary node on the top border when its handler lies above', async () => {
   const { timer, host } = await layOutGraph({
     nodes,
     paths: [...paths, 'timer later'],
@@ -12,7 +12,7 @@ it('puts a boundary node on the top border when its handler lies above', async (
   expect(timer.center.y).toBe(host.y);
 });
 
-it('keeps a second such boundary node on the bottom border', async () => {
+test('keeps a second such boundary node on the bottom border', async () => {
   const { error, host } = await layOutGraph({
     nodes: { ...nodes, error: boundary },
     paths: [...paths, 'timer later', 'error later'],
@@ -20,7 +20,7 @@ it('keeps a second such boundary node on the bottom border', async () => {
   expect(error.center.y).toBe(host.bottom);
 });
 
-it('keeps the top border of a container free for its title', async () => {
+test('keeps the top border of a container free for its title', async () => {
   const { timer, host } = await layOutGraph({
     nodes: { ...nodes, host: 'container', child: { parentId: 'host' } },
     paths: [...paths, 'timer later'],

@@ -11,19 +11,19 @@ const poolNodes = {
   y: { parentId: 'second' },
 };
 
-it('begins a short and a long branch in the same column', async () => {
+test('begins a short and a long branch in the same column', async () => {
   const { short, long } = await layOutGraph({
     paths: ['split short join', 'split long b c join'],
   });
   expect(short.x).toBe(long.x);
 });
 
-it('moves a second start up to the node that it leads to', async () => {
+test('moves a second start up to the node that it leads to', async () => {
   const { c, late } = await layOutGraph({ paths: ['a b c d', 'late d'] });
   expect(late.x).toBe(c.x);
 });
 
-it.each(['c y', 'y c'])('lines up the ends of the message %s', async path => {
+test.each(['c y', 'y c'])('lines up the ends of the message %s', async path => {
   const { c, y } = await layOutGraph({
     nodes: poolNodes,
     paths: ['a b c', 'x y', [path, message]],
@@ -31,7 +31,7 @@ it.each(['c y', 'y c'])('lines up the ends of the message %s', async path => {
   expect(y.x).toBe(c.x);
 });
 
-it('lines up one of two messages that contradict each other', async () => {
+test('lines up one of two messages that contradict each other', async () => {
   const { c, x } = await layOutGraph({
     nodes: poolNodes,
     paths: ['a b c', 'x y', ['a y', message], ['c x', message]],
@@ -39,7 +39,7 @@ it('lines up one of two messages that contradict each other', async () => {
   expect(x.x).toBe(c.x);
 });
 
-it('puts a single rework step into the column of its decision', async () => {
+test('puts a single rework step into the column of its decision', async () => {
   const { check, fix } = await layOutGraph({
     nodes: { check: 'decision' },
     paths: ['first write check publish', 'check fix write'],
@@ -47,12 +47,12 @@ it('puts a single rework step into the column of its decision', async () => {
   expect(fix.center.x).toBe(check.center.x);
 });
 
-it('wraps unconnected nodes into rows', async () => {
+test('wraps unconnected nodes into rows', async () => {
   const { a, c, d } = await layOutGraph({ paths: ['a', 'b', 'c', 'd'] });
   expect({ x: d.x, y: c.y }).toEqual({ x: a.x, y: a.y });
 });
 
-it('puts the target of a reversed edge first, and keeps the direction of its points', async () => {
+test('puts the target of a reversed edge first, and keeps the direction of its points', async () => {
   const result = await layOutGraph({
     paths: [['sub super', { isReversed: true }]],
   });
@@ -62,7 +62,7 @@ it('puts the target of a reversed edge first, and keeps the direction of its poi
   ]);
 });
 
-it('puts a join after the handlers of its branches', async () => {
+test('puts a join after the handlers of its branches', async () => {
   const { join, handler } = await layOutGraph({
     nodes: {
       fork: 'parallel',
@@ -74,7 +74,7 @@ it('puts a join after the handlers of its branches', async () => {
   expect(join.x).toBeGreaterThan(handler.right);
 });
 
-it('keeps predecessors and successors out of an overlay that spans lanes', async () => {
+test('keeps predecessors and successors out of an overlay that spans lanes', async () => {
   const inUpperLane = { parentId: 'upper' };
   const lowerMember = { parentId: 'lower', overlayId: 'group' };
   const { group, before, after } = await layOutGraph({

@@ -2,7 +2,7 @@ import { layOutGraph, sortIds } from '../layOutGraph';
 
 const attachment = { role: 'attachment' };
 
-it('keeps the first path that reaches an end straight', async () => {
+test('keeps the first path that reaches an end straight', async () => {
   const { split, b, end } = await layOutGraph({
     nodes: { split: 'decision', end: 'end' },
     paths: ['split a', 'split b end'],
@@ -10,7 +10,7 @@ it('keeps the first path that reaches an end straight', async () => {
   expect([b.center.y, end.center.y]).toEqual([split.center.y, split.center.y]);
 });
 
-it('keeps an earlier branch above the main path', async () => {
+test('keeps an earlier branch above the main path', async () => {
   const result = await layOutGraph({
     nodes: { split: 'decision', end: 'end' },
     paths: ['split a', 'split b end', 'split c'],
@@ -18,7 +18,7 @@ it('keeps an earlier branch above the main path', async () => {
   expect(sortIds(result, 'c b a', 'y')).toBe('a b c');
 });
 
-it('puts a nested branch closer to the main path', async () => {
+test('puts a nested branch closer to the main path', async () => {
   const result = await layOutGraph({
     nodes: { s1: 'decision', s2: 'decision' },
     paths: ['s1 s2 main j2 j1', 's1 outer j1', 's2 inner j2'],
@@ -26,7 +26,7 @@ it('puts a nested branch closer to the main path', async () => {
   expect(sortIds(result, 'outer inner main', 'y')).toBe('main inner outer');
 });
 
-it('puts a branch that joins again above when it would cross a message below', async () => {
+test('puts a branch that joins again above when it would cross a message below', async () => {
   const inPool = { parentId: 'pool' };
   const { main, branch } = await layOutGraph({
     nodes: {
@@ -46,7 +46,7 @@ it('puts a branch that joins again above when it would cross a message below', a
   expect(branch.bottom).toBeLessThan(main.y);
 });
 
-it('centers a fork on its branches', async () => {
+test('centers a fork on its branches', async () => {
   const { fork, a, c } = await layOutGraph({
     nodes: { fork: 'parallel' },
     paths: ['fork a join', 'fork b join', 'fork c join'],
@@ -54,7 +54,7 @@ it('centers a fork on its branches', async () => {
   expect(fork.center.y).toBe((a.center.y + c.center.y) / 2);
 });
 
-it('puts a handler directly below its host, also in a branch above the main path', async () => {
+test('puts a handler directly below its host, also in a branch above the main path', async () => {
   const result = await layOutGraph({
     nodes: {
       split: 'decision',
@@ -66,7 +66,7 @@ it('puts a handler directly below its host, also in a branch above the main path
   expect(sortIds(result, 'main handler host', 'y')).toBe('host handler main');
 });
 
-it('moves an attachment of the whole pool next to its owner', async () => {
+test('moves an attachment of the whole pool next to its owner', async () => {
   const { task, note } = await layOutGraph({
     nodes: {
       pool: 'pool',
@@ -83,7 +83,7 @@ it('moves an attachment of the whole pool next to its owner', async () => {
   });
 });
 
-it('keeps the attachments of one node away from its neighbors', async () => {
+test('keeps the attachments of one node away from its neighbors', async () => {
   const result = await layOutGraph({
     nodes: {
       p: 'attachment',
@@ -102,7 +102,7 @@ it('keeps the attachments of one node away from its neighbors', async () => {
   expect(['p', 'q', 'r', 's'].filter(isBetweenNeighbors)).toHaveLength(4);
 });
 
-it('stretches a bar over its branches', async () => {
+test('stretches a bar over its branches', async () => {
   const { fork, a, b } = await layOutGraph({
     nodes: { fork: { role: 'parallel', width: 8, height: 60, outline: null } },
     paths: ['fork a', 'fork b'],

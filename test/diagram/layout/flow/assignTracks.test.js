@@ -2,7 +2,7 @@ import { layOutGraph } from '../layOutGraph';
 
 const message = { role: 'message' };
 
-it('merges loops that return to one node', async () => {
+test('merges loops that return to one node', async () => {
   const result = await layOutGraph({
     paths: ['a b c d e', 'b a', 'c a', 'd a', 'e a'],
   });
@@ -14,7 +14,7 @@ it('merges loops that return to one node', async () => {
   );
 });
 
-it('gives unrelated edges in one channel separate tracks', async () => {
+test('gives unrelated edges in one channel separate tracks', async () => {
   const result = await layOutGraph({
     nodes: { first: 'pool', second: 'pool' },
     paths: [['first second first', message]],

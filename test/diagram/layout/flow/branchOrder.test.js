@@ -33,7 +33,7 @@ function insertStepAfter(graph, step) {
   };
 }
 
-it('keeps the order of branches when one of them gains a step', () =>
+test('keeps the order of branches when one of them gains a step', () =>
   fc.assert(
     fc.asyncProperty(
       fc.array(
@@ -73,7 +73,7 @@ it('keeps the order of branches when one of them gains a step', () =>
     { seed: 4, numRuns: 300 },
   ));
 
-it.each([1, 2, 3, 4, 23, 37])(
+test.each([1, 2, 3, 4, 23, 37])(
   'swaps no branches of process %i, with lanes, wherever a step is inserted',
   async seed => {
     const graph = createProcessGraph({ nodeCount: 25, seed });
@@ -91,7 +91,7 @@ describe('beside another pool', () => {
   const steps = { split: inPool, main: inPool, branch: inPool };
   const paths = ['split main', 'split branch'];
 
-  it('puts a branch on the side to which its own message leads', async () => {
+  test('puts a branch on the side to which its own message leads', async () => {
     const result = await layOutGraph({
       nodes: { partner: 'pool', pool: 'pool', ...steps },
       paths: [...paths, ['branch partner', { role: 'message' }]],
@@ -99,7 +99,7 @@ describe('beside another pool', () => {
     expect(sortIds(result, 'main branch', 'y')).toBe('branch main');
   });
 
-  it('keeps an open branch below when the main path gains a message', async () => {
+  test('keeps an open branch below when the main path gains a message', async () => {
     const result = await layOutGraph({
       nodes: { pool: 'pool', partner: 'pool', ...steps },
       paths: [...paths, ['main partner', { role: 'message' }]],

@@ -7,7 +7,7 @@ const nodes = {
   blackBox: 'pool',
 };
 
-it('fills a pool with its lanes, in their order', async () => {
+test('fills a pool with its lanes, in their order', async () => {
   expect(await layOutGraph({ nodes })).toMatchObject({
     pool: { x: 0, y: 0, width: 230, height: 180 },
     first: { x: 30, y: 0, width: 200, height: 90 },
@@ -15,17 +15,17 @@ it('fills a pool with its lanes, in their order', async () => {
   });
 });
 
-it('gives all pools one length, with a gap between them', async () => {
+test('gives all pools one length, with a gap between them', async () => {
   const { blackBox } = await layOutGraph({ nodes });
   expect(blackBox).toMatchObject({ x: 0, y: 220, width: 230, height: 60 });
 });
 
-it('turns lanes into columns for direction down', async () => {
+test('turns lanes into columns for direction down', async () => {
   const { second } = await layOutGraph({ nodes, direction: 'down' });
   expect(second).toMatchObject({ x: 200, y: 30 });
 });
 
-it('fits a container around its content and its header', async () => {
+test('fits a container around its content and its header', async () => {
   const { box, a } = await layOutGraph({
     nodes: { box: 'container', a: { parentId: 'box' } },
   });
@@ -35,7 +35,7 @@ it('fits a container around its content and its header', async () => {
   });
 });
 
-it('keeps a node that is no member out of an overlay', async () => {
+test('keeps a node that is no member out of an overlay', async () => {
   const member = { overlayId: 'group' };
   const { group, b } = await layOutGraph({
     nodes: { group: 'overlay', a: member, c: member },
@@ -44,7 +44,7 @@ it('keeps a node that is no member out of an overlay', async () => {
   expect(b.y).toBeGreaterThan(group.bottom);
 });
 
-it('leads the frame of an overlay with an edge around a container, not through it', async () => {
+test('leads the frame of an overlay with an edge around a container, not through it', async () => {
   const member = { overlayId: 'group' };
   const child = { parentId: 'box' };
   const { group, box } = await layOutGraph({

@@ -5,7 +5,7 @@ import { listLayoutDefects } from '../../../helpers/listLayoutDefects';
 import { arbitraryGraph } from '../arbitraryGraph';
 
 describe('random graphs', () => {
-  it('have no defect', () =>
+  test('have no defect', () =>
     fc.assert(
       fc.asyncProperty(arbitraryGraph, async graph => {
         const layout = await computeFlowLayout(graph);
@@ -15,7 +15,7 @@ describe('random graphs', () => {
       { seed: 1, numRuns: 200 },
     ));
 
-  it('lay out like a copy with other ids', () =>
+  test('lay out like a copy with other ids', () =>
     fc.assert(
       fc.asyncProperty(arbitraryGraph, async graph => {
         const copy = JSON.parse(
@@ -34,7 +34,7 @@ describe('random graphs', () => {
       { seed: 2, numRuns: 50 },
     ));
 
-  it('are not modified', () =>
+  test('are not modified', () =>
     fc.assert(
       fc.asyncProperty(arbitraryGraph, async graph => {
         const expected = JSON.stringify(graph);

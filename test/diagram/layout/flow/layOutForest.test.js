@@ -2,7 +2,7 @@ import { computeFlowLayout } from '../../../../src/diagram/layout/flow/computeFl
 import { listLayoutDefects } from '../../../helpers/listLayoutDefects';
 import { createGraph } from '../createGraph';
 
-it('centers a parent between its first and last child', async () => {
+test('centers a parent between its first and last child', async () => {
   const { nodes } = await computeFlowLayout(
     createGraph({ kind: 'tree', paths: ['root a a1', 'a a2', 'root b'] }),
   );
@@ -11,7 +11,7 @@ it('centers a parent between its first and last child', async () => {
   ]);
 });
 
-it.each(['right', 'down'])(
+test.each(['right', 'down'])(
   'makes room for a parent larger than its subtree, for direction %s',
   async direction => {
     const graph = createGraph({

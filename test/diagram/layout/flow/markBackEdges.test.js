@@ -1,6 +1,6 @@
 import { layOutGraph, sortIds } from '../layOutGraph';
 
-it('reverses the edge that returns toward the start, whatever the node order', async () => {
+test('reverses the edge that returns toward the start, whatever the node order', async () => {
   const result = await layOutGraph({
     nodes: { c: 'step', b: 'step', start: 'start' },
     paths: ['c a', 'start a b c'],
@@ -8,7 +8,7 @@ it('reverses the edge that returns toward the start, whatever the node order', a
   expect(sortIds(result, 'c b a start', 'x')).toBe('start a b c');
 });
 
-it('opens a cycle without a start at its first node', async () => {
+test('opens a cycle without a start at its first node', async () => {
   const result = await layOutGraph({
     nodes: { b: 'step' },
     paths: ['a b c a'],
@@ -16,7 +16,7 @@ it('opens a cycle without a start at its first node', async () => {
   expect(sortIds(result, 'a b c', 'x')).toBe('b c a');
 });
 
-it('keeps the content of a container in order when a loop returns to the container', async () => {
+test('keeps the content of a container in order when a loop returns to the container', async () => {
   const result = await layOutGraph({
     nodes: {
       a: { role: 'start', parentId: 'box' },
@@ -28,7 +28,7 @@ it('keeps the content of a container in order when a loop returns to the contain
   expect(sortIds(result, 'next b a', 'x')).toBe('a b next');
 });
 
-it('orders a container that is entered at a child and again through a loop', async () => {
+test('orders a container that is entered at a child and again through a loop', async () => {
   const inBox = { parentId: 'box' };
   const result = await layOutGraph({
     nodes: { box: 'container', split: inBox, open: inBox, join: inBox },

@@ -2,7 +2,7 @@ import { layOutGraph } from '../layOutGraph';
 
 const label = { width: 40, height: 16 };
 
-it.each(['right', 'down'])(
+test.each(['right', 'down'])(
   'centers the label of an end below it, for direction %s',
   async direction => {
     const { end } = await layOutGraph({
@@ -18,7 +18,7 @@ it.each(['right', 'down'])(
   },
 );
 
-it('moves the label of a gateway above it when a branch leaves below', async () => {
+test('moves the label of a gateway above it when a branch leaves below', async () => {
   const { split } = await layOutGraph({
     nodes: { split: { role: 'decision', label } },
     paths: ['first split a', 'split b'],
@@ -26,7 +26,7 @@ it('moves the label of a gateway above it when a branch leaves below', async () 
   expect(split.label.y).toBe(split.y - 21);
 });
 
-it('puts a branch label beside the first segment', async () => {
+test('puts a branch label beside the first segment', async () => {
   const { split, 'split-b': edge } = await layOutGraph({
     nodes: { split: 'decision' },
     paths: ['split a', ['split b', { label }]],
@@ -38,7 +38,7 @@ it('puts a branch label beside the first segment', async () => {
   });
 });
 
-it('puts the label of a branch that shares its first segment after the bend', async () => {
+test('puts the label of a branch that shares its first segment after the bend', async () => {
   const {
     split,
     d,
@@ -54,7 +54,7 @@ it('puts the label of a branch that shares its first segment after the bend', as
   });
 });
 
-it('puts a message label into the gap between the pools', async () => {
+test('puts a message label into the gap between the pools', async () => {
   const { pool, 'a-partner': edge } = await layOutGraph({
     nodes: { pool: 'pool', partner: 'pool', a: { parentId: 'pool' } },
     paths: [['a partner', { role: 'message', label }]],
@@ -62,7 +62,7 @@ it('puts a message label into the gap between the pools', async () => {
   expect(edge.label.y).toBe(pool.bottom + 10);
 });
 
-it('keeps each label at its boundary node when these have several edges', async () => {
+test('keeps each label at its boundary node when these have several edges', async () => {
   const boundary = {
     role: 'boundary',
     hostId: 'host',
@@ -83,7 +83,7 @@ it('keeps each label at its boundary node when these have several edges', async 
   ]);
 });
 
-it('keeps the labels of two branches apart', async () => {
+test('keeps the labels of two branches apart', async () => {
   const result = await layOutGraph({
     nodes: { split: { role: 'decision', label } },
     paths: [

@@ -5,7 +5,7 @@ const splitAndJoin = {
   paths: ['first split a join last', 'split b join'],
 };
 
-it('leads a branch from the corner of a gateway into the side of a step', async () => {
+test('leads a branch from the corner of a gateway into the side of a step', async () => {
   const { split, b, 'split-b': edge } = await layOutGraph(splitAndJoin);
   expect(edge.points).toEqual([
     { x: split.center.x, y: split.bottom },
@@ -14,7 +14,7 @@ it('leads a branch from the corner of a gateway into the side of a step', async 
   ]);
 });
 
-it('joins a branch at the corner of a gateway', async () => {
+test('joins a branch at the corner of a gateway', async () => {
   const { join, b, 'b-join': edge } = await layOutGraph(splitAndJoin);
   expect(edge.points).toEqual([
     { x: b.right, y: b.center.y },
@@ -23,7 +23,7 @@ it('joins a branch at the corner of a gateway', async () => {
   ]);
 });
 
-it('leads a loop along the channel below its row', async () => {
+test('leads a loop along the channel below its row', async () => {
   const { 'c-a': edge } = await layOutGraph({ paths: ['a b c a'] });
   expect(edge.points).toEqual([
     { x: 347, y: 60 },
@@ -33,7 +33,7 @@ it('leads a loop along the channel below its row', async () => {
   ]);
 });
 
-it('draws a request and its response as two straight lines', async () => {
+test('draws a request and its response as two straight lines', async () => {
   const result = await layOutGraph({
     nodes: { partner: 'pool', pool: 'pool', a: { parentId: 'pool' } },
     paths: [['a partner a', { role: 'message' }]],
@@ -45,7 +45,7 @@ it('draws a request and its response as two straight lines', async () => {
   expect(offsets).toEqual([-10, -10, 10, 10]);
 });
 
-it('ends an edge on the frame of an overlay', async () => {
+test('ends an edge on the frame of an overlay', async () => {
   const { group, 'note-group': edge } = await layOutGraph({
     nodes: { group: 'overlay', a: { overlayId: 'group' }, note: 'attachment' },
     paths: [['note group', { role: 'attachment' }]],

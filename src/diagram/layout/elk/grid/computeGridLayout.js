@@ -1,6 +1,6 @@
 import { mapValues } from '../../../collections';
 import { getBoundingBox, getCenter } from '../../../geometry';
-import { runStepsInSlices } from '../../flow/runSteps';
+import { runStepsInSlices } from '../../../runSteps';
 import { CROSS_AXES, SIZE_KEYS } from '../coordinates';
 import { buildGrid, GRID_GAP } from './buildGrid';
 import { buildSegments } from './buildSegments';

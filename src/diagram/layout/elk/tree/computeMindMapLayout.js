@@ -121,11 +121,11 @@ export async function computeMindMapLayout(graph, options) {
     ];
     const bounds = getBoundingBox(slots.map(slot => slot.frame));
     const offsetY = top - bounds.y;
-    const translate = part => ({ ...part, y: part.y + offsetY });
+    const applyOffset = part => ({ ...part, y: part.y + offsetY });
     for (const { vertex, frame, points } of slots) {
-      nodes.set(vertex.node.id, translate(frame));
+      nodes.set(vertex.node.id, applyOffset(frame));
       if (vertex.edge) {
-        edges.set(vertex.edge.id, { points: points.map(translate) });
+        edges.set(vertex.edge.id, { points: points.map(applyOffset) });
       }
     }
     top += bounds.height + MAIN_BRANCH_LENGTH;

@@ -1,5 +1,5 @@
 import { occupiesCells } from '../graph/buildFlowGraph';
-import { visitInBatches } from '../runSteps';
+import { visitInBatches } from '../../../runSteps';
 
 const MIN_ISOLATED_ROW_LENGTH = 3;
 

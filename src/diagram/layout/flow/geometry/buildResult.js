@@ -4,7 +4,7 @@ import {
   getHostOffset,
   getTerminalDistance,
 } from '../grid/nodeExtents';
-import { visitInBatches } from '../runSteps';
+import { visitInBatches } from '../../../runSteps';
 
 export function createBounds(x, y, width, height, isTransposed) {
   return isTransposed

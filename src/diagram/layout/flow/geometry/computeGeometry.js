@@ -1,6 +1,6 @@
 import { SPACING } from '../../spacing';
 import { getHostOffset } from '../grid/nodeExtents';
-import { visitInBatches } from '../runSteps';
+import { visitInBatches } from '../../../runSteps';
 import {
   LABEL_CLEARANCE,
   addItem,

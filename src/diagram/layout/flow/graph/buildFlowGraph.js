@@ -1,4 +1,4 @@
-import { visitInBatches } from '../runSteps';
+import { visitInBatches } from '../../../runSteps';
 import { createNode, transposeSize } from './createNode';
 
 const MIN_BAR_ASPECT_RATIO = 3;

@@ -8,7 +8,7 @@ import {
   getBoundaryHeading,
   getSideKey,
 } from '../routes/terminals';
-import { visitInBatches } from '../runSteps';
+import { visitInBatches } from '../../../runSteps';
 import {
   createLabelBox,
   findCollision,

@@ -1,4 +1,4 @@
-import { visitInBatches } from '../runSteps';
+import { visitInBatches } from '../../../runSteps';
 import { commitRoute, getSide } from './commitRoute';
 import { findDetour } from './findDetour';
 import { createSearch, findRoute } from './findRoute';

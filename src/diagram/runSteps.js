@@ -1,3 +1,5 @@
+import { waitForTimeout } from './waitForTimeout';
+
 const TIME_SLICE_MS = 12;
 const BATCH_SIZE = 250;
 
@@ -15,10 +17,6 @@ function visitRange(items, visit, start, end) {
   }
 }
 
-function yieldToEventLoop() {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
-
 /** Runs the generator `steps` to its end and returns its result. */
 export function runStepsAtOnce(steps) {
   let step = steps.next();
@@ -34,7 +32,7 @@ export function runStepsAtOnce(steps) {
  */
 export async function runStepsInSlices(steps, signal) {
   for (;;) {
-    await yieldToEventLoop();
+    await waitForTimeout(0);
     if (signal?.aborted) {
       return null;
     }

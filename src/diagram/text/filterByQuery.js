@@ -1,4 +1,4 @@
-import { foldText } from '../../diagram/text/foldText';
+import { foldText } from './foldText';
 
 /** Returns a function that tells whether a result of foldText contains every word of `query`. */
 export function createQueryMatcher(query) {

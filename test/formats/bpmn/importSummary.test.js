@@ -1,0 +1,67 @@
+import { importXml, wrapDefinitions, wrapProcess } from './bpmnFiles';
+
+describe('summary', () => {
+  test.each([
+    ['duplicateId', 'task', '<task id="a" name="X"/>'],
+    [
+      'missingEnd',
+      'sequenceFlow',
+      '<sequenceFlow name="X" sourceRef="a" targetRef="absent"/>',
+    ],
+    [
+      'invalidEnd',
+      'sequenceFlow',
+      '<subProcess><task id="b"/></subProcess><sequenceFlow name="X" sourceRef="a" targetRef="b"/>',
+    ],
+    [
+      'missingHost',
+      'boundaryEvent',
+      '<boundaryEvent name="X" attachedToRef="absent"/>',
+    ],
+    [
+      'danglingReference',
+      'sendTask',
+      '<sendTask name="X" messageRef="absent"/>',
+    ],
+    ['unsupported', 'choreographyTask', '<choreographyTask name="X"/>'],
+    ['invalidAttribute', 'task', '<task X="1"/>'],
+    [
+      'subprocessLane',
+      'lane',
+      '<subProcess><laneSet><lane name="X"/></laneSet></subProcess>',
+    ],
+    [
+      'undecodableText',
+      'task',
+      '<task name="X"><documentation>\ufffd</documentation></task>',
+    ],
+  ])('reports %s', (reason, elementType, content) => {
+    expect(importXml(wrapProcess(`<task id="a"/>${content}`)).skipped).toEqual([
+      { name: 'X', elementType, reasonKey: `exchange.skipped.${reason}` },
+    ]);
+  });
+});
+
+describe('refusals', () => {
+  test.each([
+    [
+      'unknownFormat',
+      '<definitions xmlns="https://www.omg.org/spec/DMN/20191111/MODEL/"/>',
+    ],
+    [
+      'onlyChoreography',
+      wrapDefinitions('<process/><choreography><participant/></choreography>'),
+    ],
+    [
+      'onlyConversation',
+      wrapDefinitions(
+        '<collaboration><participant/><conversation/></collaboration>',
+      ),
+    ],
+    ['noProcess', wrapDefinitions('<message/>')],
+  ])('refuses with %s', (errorName, xml) => {
+    expect(() => importXml(xml)).toThrow(
+      expect.objectContaining({ messageKey: `exchange.errors.${errorName}` }),
+    );
+  });
+});
