@@ -1,4 +1,4 @@
-import { END_RANK, getBandBias, reachesJoin } from './rankNodes';
+import { END_RANK } from './rankNodes';
 
 export const ABOVE = -1;
 export const BELOW = 1;
@@ -83,8 +83,8 @@ function findUncrossedSide(edge, mainExit) {
   if (head.bandIndex !== mainHead.bandIndex) {
     return head.bandIndex > mainHead.bandIndex ? BELOW : ABOVE;
   }
-  const mainBias = mainExit && reachesJoin(head) ? getBandBias(mainHead) : 0;
-  return Math.sign(getBandBias(head) - mainBias);
+  const mainBias = mainExit && head.isBeforeJoin ? mainHead.bandBias : 0;
+  return Math.sign(head.bandBias - mainBias);
 }
 
 /** `previous` is the sibling that is placed before this branch. */

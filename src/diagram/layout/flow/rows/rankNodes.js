@@ -5,24 +5,8 @@ function isJoin(node) {
   return node.entry.flowCount > 1;
 }
 
-/** Whether a path from `node` meets another. */
-export function reachesJoin(node) {
-  return isJoin(node) || node.isBeforeJoin;
-}
-
-/**
- * Weighs the edges to lower bands against those to higher bands, on the paths
- * from `node` until they join another or leave their band.
- */
-export function getBandBias(node) {
-  return isJoin(node) ? 0 : node.bandBias;
-}
-
 /** An edge into a join weighs less, since the other paths end there too. */
-function getExitBias({ tail, head }) {
-  if (head.bandIndex === tail.bandIndex) {
-    return getBandBias(head);
-  }
+function weighBandChange({ tail, head }) {
   return Math.sign(head.bandIndex - tail.bandIndex) / (isJoin(head) ? 2 : 1);
 }
 
@@ -35,8 +19,11 @@ function rankNode(node) {
       hasExit = true;
       node.endRank = Math.max(node.endRank, head.endRank);
       node.loopColumn = Math.min(node.loopColumn, head.loopColumn);
-      node.bandBias += getExitBias(edge);
-      node.isBeforeJoin ||= reachesJoin(head);
+      node.bandBias +=
+        head.bandIndex === node.bandIndex
+          ? head.bandBias
+          : weighBandChange(edge);
+      node.isBeforeJoin ||= head.isBeforeJoin;
     } else if (tail === node && edge.isOrdering) {
       hasExit = true;
       node.loopColumn = Math.min(node.loopColumn, head.column);
@@ -48,11 +35,16 @@ function rankNode(node) {
   if (!hasExit) {
     node.endRank = node.role === 'end' ? END_RANK.end : END_RANK.open;
   }
+  if (isJoin(node)) {
+    node.bandBias = 0;
+    node.isBeforeJoin = true;
+  }
 }
 
 /**
- * Summarizes the paths from each node in `endRank`, `bandBias`, `isBeforeJoin`
- * and `loopColumn`, the first column that they return to.
+ * Summarizes the paths from each node. `loopColumn` is the first column that they
+ * return to. `bandBias` weighs their edges to lower bands against those to higher
+ * bands, until they join another path or leave their band.
  */
 export function rankNodes(sortedNodes) {
   for (let position = sortedNodes.length - 1; position >= 0; position--) {
