@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { useOverlays } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
 import { ImportError } from '../../formats/ImportError';
-import { useBusyDialog } from '../library/useBusyDialog';
+import { useBusyDialog } from '../../hooks/useBusyDialog';
 import { useNewProjectLanguages } from '../library/useNewProjectLanguages';
 import { getFailureKey } from '../storage/getFailureKey';
 import { storeFile } from './importThunks';

@@ -10,10 +10,10 @@ import { getCopySuffix } from './itemNames';
 import { countContents, PARENT_REFERENCES } from './libraryItems';
 import { moveItem, renameItem } from './libraryThunks';
 import { sortEntities } from './sortEntities';
-import { useBusyDialog } from './useBusyDialog';
+import { useBusyDialog } from '../../hooks/useBusyDialog';
 import { useDeletionPrompt } from './useDeletionPrompt';
 import { useNamePrompt } from './useNamePrompt';
-import { useScreenActions } from './useScreenActions';
+import { useScreenActions } from '../../hooks/useScreenActions';
 
 /** Omitting a moved folder from the tree omits its descendants too. */
 function listMoveDestinations(t, library, { table, id }, locale) {

@@ -18,7 +18,7 @@ import { useLanguageOrder } from '../../features/languages/useLanguageOrder';
 import { suggestName } from '../../features/library/itemNames';
 import { selectProjectDiagrams } from '../../features/library/librarySelectors';
 import { addDiagram } from '../../features/library/libraryThunks';
-import { useScreenActions } from '../../features/library/useScreenActions';
+import { useScreenActions } from '../../hooks/useScreenActions';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useToastOffset } from '../../hooks/useToastOffset';

@@ -6,7 +6,7 @@ import { Screen } from '../../components/common/Screen';
 import { formatFolderPath } from '../../features/library/folderTree';
 import { groupByProject } from '../../features/library/librarySelectors';
 import { useFocusedLibrary } from '../../features/library/useFocusedLibrary';
-import { useScreenActions } from '../../features/library/useScreenActions';
+import { useScreenActions } from '../../hooks/useScreenActions';
 import { SummaryBanner } from './components/SummaryBanner';
 import { DiagramRow, ProjectRow, SkippedRow } from './components/SummaryRows';
 

@@ -11,10 +11,10 @@ import {
   addFolder,
   addProject,
 } from '../../features/library/libraryThunks';
-import { useBusyDialog } from '../../features/library/useBusyDialog';
+import { useBusyDialog } from '../../hooks/useBusyDialog';
 import { useNewProjectLanguages } from '../../features/library/useNewProjectLanguages';
 import { useNamePrompt } from '../../features/library/useNamePrompt';
-import { useScreenActions } from '../../features/library/useScreenActions';
+import { useScreenActions } from '../../hooks/useScreenActions';
 
 /** Returns the actions that add something to `folderId`. */
 export function useLibraryActions(folderId) {

@@ -10,7 +10,7 @@ import { useLanguageOrder } from '../../features/languages/useLanguageOrder';
 import { groupByProject } from '../../features/library/librarySelectors';
 import { useFocusedLibrary } from '../../features/library/useFocusedLibrary';
 import { useItemActions } from '../../features/library/useItemActions';
-import { useScreenActions } from '../../features/library/useScreenActions';
+import { useScreenActions } from '../../hooks/useScreenActions';
 import { UnsavedEditsBanner } from '../../features/storage/UnsavedEditsBanner';
 import { DiagramGrid } from './components/DiagramGrid';
 import { ProjectChips } from './components/ProjectChips';

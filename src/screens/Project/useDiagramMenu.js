@@ -13,10 +13,10 @@ import {
 import { getCopySuffix } from '../../features/library/itemNames';
 import { renameDiagram } from '../../features/library/libraryThunks';
 import { sortEntities } from '../../features/library/sortEntities';
-import { useBusyDialog } from '../../features/library/useBusyDialog';
+import { useBusyDialog } from '../../hooks/useBusyDialog';
 import { useDeletionPrompt } from '../../features/library/useDeletionPrompt';
 import { useNamePrompt } from '../../features/library/useNamePrompt';
-import { useScreenActions } from '../../features/library/useScreenActions';
+import { useScreenActions } from '../../hooks/useScreenActions';
 
 function listOtherProjects({ folders, projects }, projectId) {
   return sortEntities(listUndeleted(projects), 'modified')

@@ -9,7 +9,7 @@ import {
 } from '../../features/library/deletionThunks';
 import { formatCounts } from '../../features/library/formatCounts';
 import { countContents } from '../../features/library/libraryItems';
-import { useScreenActions } from '../../features/library/useScreenActions';
+import { useScreenActions } from '../../hooks/useScreenActions';
 
 export function useDeletedActions() {
   const { t } = useTranslation();

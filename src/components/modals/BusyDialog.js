@@ -1,9 +1,9 @@
 import { ActivityIndicator, View } from 'react-native';
-import { Text } from '../../../components/common/Text';
-import { ModalLayer } from '../../../components/modals/ModalLayer';
-import { RADII, SHADOWS } from '../../../constants/dimensions';
-import { createThemedStyles, useTheme } from '../../../context/ThemeContext';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { Text } from '../common/Text';
+import { ModalLayer } from './ModalLayer';
+import { RADII, SHADOWS } from '../../constants/dimensions';
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const ignoreDismissal = () => {};
 

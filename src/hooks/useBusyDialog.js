@@ -1,6 +1,6 @@
-import { useOverlays } from '../../context/OverlayContext';
-import { BusyDialog } from './components/BusyDialog';
-import { waitForTimeout } from '../../diagram/waitForTimeout';
+import { useOverlays } from '../context/OverlayContext';
+import { BusyDialog } from '../components/modals/BusyDialog';
+import { waitForTimeout } from '../diagram/waitForTimeout';
 
 // Lets the dialog appear before a task that blocks the JS thread.
 const PAINT_DELAY_MS = 30;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { mapValues } from '../../diagram/collections';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { mapValues } from '../diagram/collections';
+import { useAsyncAction } from './useAsyncAction';
 
 /**
  * Wraps each function of `actions` in one shared useAsyncAction. It also ignores calls once the
