@@ -75,7 +75,9 @@ export function followLiveEdit(previousView, view, camera, wasFitted) {
   const { scene, size, focusId } = view;
   const fitCamera = fitScene(view);
   const isRotated = size.width !== previousView.size.width;
-  const isEdited = scene !== previousView.scene;
+  // The label bar and the keyboard change the height.
+  const isEdited =
+    scene !== previousView.scene || size.height !== previousView.size.height;
   if (
     wasFitted &&
     (isRotated || (isEdited && fitCamera.scale >= MIN_READING_SCALE))

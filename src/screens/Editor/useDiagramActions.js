@@ -21,9 +21,9 @@ export function useDiagramActions(editor) {
     navigation.navigate('Wizard', { diagramId, afterId: anchor?.id });
   }
 
-  function openExport() {
+  function openScreen(name) {
     leaveMode();
-    navigation.navigate('Export', { projectId: diagram.projectId, diagramId });
+    navigation.navigate(name, { projectId: diagram.projectId, diagramId });
   }
 
   function setDirection(layoutDirection) {
@@ -93,7 +93,8 @@ export function useDiagramActions(editor) {
 
   return {
     captureAction: notation.wizard || notation.isTree ? captureAction : null,
-    openExport,
+    openExport: () => openScreen('Export'),
+    openSearch: () => openScreen('Search'),
     setDirection,
     renameDiagram,
     showPalette,

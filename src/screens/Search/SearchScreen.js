@@ -60,16 +60,27 @@ function SearchResults({ index, query, onOpen }) {
   );
 }
 
+/** `diagramId` names the editor that opened the search, to which a result in that diagram returns. */
 export function SearchScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { index, error, reloadIndex } = useSearchIndex(route.params.projectId);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
-  const openResult = ({ diagram, element }) =>
-    navigation.navigate('Editor', {
+
+  function openResult({ diagram, element }) {
+    // A new `relatedIds` array makes an open editor focus the same object again.
+    const params = {
       diagramId: diagram.id,
       focusObjectId: element.id,
-    });
+      relatedIds: [],
+    };
+    if (diagram.id === route.params.diagramId) {
+      navigation.popTo('Editor', params, { merge: true });
+    } else {
+      navigation.navigate('Editor', params);
+    }
+  }
+
   return (
     <Screen
       header={

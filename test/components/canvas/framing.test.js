@@ -223,3 +223,13 @@ test('keeps the zoom and the center when the canvas rotates', async () => {
     y: frame.y - 150,
   });
 });
+
+it('keeps a presented diagram whole while the label bar lowers the canvas', async () => {
+  const { updateProps } = await renderCanvas(createChainModel(3), {
+    isPresenting: true,
+  });
+  await resizeCanvas(CANVAS_SIZE);
+  await updateProps({ selectedId: 'Step 3' });
+  await resizeCanvas({ ...CANVAS_SIZE, height: 450 });
+  expect(listHiddenLabels()).toEqual([]);
+});

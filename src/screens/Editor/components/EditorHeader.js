@@ -54,6 +54,11 @@ export function EditorHeader({ editor, diagramActions, outline, onPresent }) {
   const menuItems = [
     ...viewActions,
     {
+      icon: 'search',
+      label: t('project.search'),
+      onPress: diagramActions.openSearch,
+    },
+    {
       icon: 'rule',
       label: t('editor.header.check'),
       onPress: diagramActions.showCheck,
