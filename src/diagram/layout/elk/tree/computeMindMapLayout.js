@@ -91,10 +91,11 @@ function positionTopics(slots) {
 
 /** Returns the slots of one side of `root`, mirrored when `isLeft`. */
 async function computeSide(root, isLeft, options) {
-  // Main topics alternate, so that neither a new last topic nor a subtopic moves one across.
-  const mainTopics = root.children.filter(
-    (_, index) => index % 2 === Number(isLeft),
-  );
+  // Main topics run clockwise, so adding or deleting one moves at most one other across.
+  const rightCount = Math.ceil(root.children.length / 2);
+  const mainTopics = isLeft
+    ? root.children.slice(rightCount).reverse()
+    : root.children.slice(0, rightCount);
   const slots = buildSlots(root, mainTopics);
   if (mainTopics.length > 0) {
     await assignCenters(slots, options);
