@@ -1,5 +1,5 @@
 import { createExampleBundle } from '../../src/diagram/examples/createExampleBundle';
-import { openApp, openScreen, tapControl } from '../helpers/app';
+import { getControl, openApp, openScreen, tapControl } from '../helpers/app';
 import { captureScreen } from '../helpers/captureScreen';
 import { expect, test } from '../helpers/fixtures';
 
@@ -34,6 +34,6 @@ test('model languages', async ({ page, t }) => {
   await tapControl(page, 'Français');
 
   await tapControl(page, t('languages.translateInto', { name: 'Deutsch' }));
-  await expect(page.getByText(t('languages.missing'))).toBeVisible();
+  await expect(getControl(page, t('languages.missing'))).toBeVisible();
   await captureScreen(page, 'translate');
 });
