@@ -94,3 +94,16 @@ test('keeps the labels of two branches apart', async () => {
   const upperBottom = result['split-c'].label.y + label.height;
   expect(result['split-a'].label.y - upperBottom).toBe(12);
 });
+
+it('puts a label after the bend when other edges flank the first segment', async () => {
+  const ids = ['b', 'c', 'd', 'e', 'f', 'g', 'h', 'i', 'j'];
+  const result = await layOutGraph({
+    nodes: { a: { width: 400, height: 400 } },
+    paths: ids.map(id => [`a ${id}`, { label: id === 'f' ? label : null }]),
+  });
+  const edge = result['a-f'];
+  expect(edge.label).toMatchObject({
+    x: edge.points[1].x + 5,
+    y: edge.points[1].y - 26,
+  });
+});

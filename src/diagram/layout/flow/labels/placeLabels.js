@@ -16,10 +16,13 @@ import {
   reserveLabel,
   slideLabel,
 } from './labelAnchors';
+import { createEndRay, findLabelRay, listLaterRays } from './labelRays';
 
 /** On screen, a node's label prefers below, above, right and left, in this order. */
 const LABEL_HEADINGS = [DOWN, UP, RIGHT, LEFT];
 const TRANSPOSED_LABEL_HEADINGS = [RIGHT, LEFT, DOWN, UP];
+/** Beyond this `shift`, a label seems to belong to a neighboring edge. */
+const MAX_EDGE_LABEL_SHIFT = 250;
 
 function selectNearest(candidates) {
   return candidates.reduce((best, label) =>
@@ -27,111 +30,38 @@ function selectNearest(candidates) {
   );
 }
 
-/** Reserves the better of the two flanks of `ray`; a tie goes to `flank`. */
-function placeBesideRay(grid, ray, size, flank) {
+/** Returns the position on the better of the two flanks of `ray`; a tie goes to `flank`. */
+function selectFlank(ray, size, flank) {
   const label = slideLabel(ray, size, flank);
-  return reserveLabel(
-    grid,
-    label.shift === 0
-      ? label
-      : selectNearest([label, slideLabel(ray, size, -flank)]),
-  );
+  return label.shift === 0
+    ? label
+    : selectNearest([label, slideLabel(ray, size, -flank)]);
 }
 
-function createRay(grid, span, crossLine, isHorizontal, sign, distance) {
-  const anchor = isHorizontal
-    ? getAnchor(grid, crossLine, span.line)
-    : getAnchor(grid, span.line, crossLine);
-  return { anchor, isHorizontal, sign, offset: span.offset, distance };
-}
-
-function createEndRay(grid, { spans }, terminal) {
-  const { isHorizontal, sign, position } = terminal;
-  const span = spans[terminal.isSource ? 0 : spans.length - 1];
-  const crossLine = (isHorizontal ? grid.xLines : grid.yLines)[position];
-  return createRay(
-    grid,
-    span,
-    crossLine,
-    isHorizontal,
-    sign,
-    getTerminalDistance(terminal),
-  );
-}
-
-/** Creates the ray along segment `index` of `route`, from the bend where it begins. */
-function createBendRay(grid, { source, spans, indices }, index) {
-  const isHorizontal = source.isHorizontal === (index % 2 === 0);
-  const sign = indices[index + 2] < indices[index] ? -1 : 1;
-  const { line, offset } = spans[index - 1];
-  return createRay(grid, spans[index], line, isHorizontal, sign, sign * offset);
-}
-
-/** Creates the ray on which a message leaves the pool of its source, if it does. */
-function createPoolExitRay(grid, { source, route }) {
-  const { pool } = source;
-  const { spans, indices } = route;
-  for (
-    let index = route.source.isHorizontal ? 1 : 0;
-    index < spans.length;
-    index += 2
-  ) {
-    const sign = Math.sign(indices[index + 2] - indices[index]);
-    const border = sign > 0 ? pool.bottom : pool.top;
-    if (
-      spans[index].edgeCount === 1 &&
-      (border - indices[index]) * sign >= 0 &&
-      (indices[index + 2] - border) * sign > 0
-    ) {
-      return createRay(
-        grid,
-        spans[index],
-        grid.yLines[border],
-        false,
-        sign,
-        SPACING.label,
-      );
-    }
-  }
-  return null;
-}
-
-function isPortShared({ port }) {
-  return port !== null && port.isShared;
-}
-
-/** Finds the first part of the route that belongs to `edge` alone. */
-function findLabelRay(grid, edge) {
-  const { route } = edge;
-  const { source, target, spans } = route;
-  const poolExitRay =
-    edge.source.pool &&
-    edge.source.pool !== edge.target.pool &&
-    createPoolExitRay(grid, edge);
-  if (poolExitRay) {
-    return poolExitRay;
-  }
-  if (!isPortShared(source)) {
-    return createEndRay(grid, route, source);
-  }
-  if (spans.length === 1) {
-    return createEndRay(grid, route, target);
-  }
-  const index = spans.findIndex(
-    (span, position) => position > 0 && span.edgeCount === 1,
-  );
-  return createBendRay(grid, route, index > 0 ? index : spans.length - 1);
-}
-
-function placeEdgeLabel(grid, edge, isTransposed) {
-  const ray = findLabelRay(grid, edge);
+function slideEdgeLabel(grid, ray, size, isTransposed) {
   // On screen, above a horizontal segment and right of a vertical one.
   const flank = ray.isHorizontal === isTransposed ? 1 : -1;
   const wouldWidenDiagram =
     !ray.isHorizontal &&
     ray.anchor.xLine.index ===
       grid.columnIndices[grid.columnIndices.length - 1];
-  return placeBesideRay(grid, ray, edge.label, wouldWidenDiagram ? -1 : flank);
+  return selectFlank(ray, size, wouldWidenDiagram ? -1 : flank);
+}
+
+function placeEdgeLabel(grid, edge, isTransposed) {
+  const label = slideEdgeLabel(
+    grid,
+    findLabelRay(grid, edge),
+    edge.label,
+    isTransposed,
+  );
+  if (label.shift <= MAX_EDGE_LABEL_SHIFT) {
+    return reserveLabel(grid, label);
+  }
+  const laterLabels = listLaterRays(grid, edge.route).map(ray =>
+    slideEdgeLabel(grid, ray, edge.label, isTransposed),
+  );
+  return reserveLabel(grid, selectNearest([label, ...laterLabels]));
 }
 
 /** assignPorts leaves room before the first slot of a side, and after the others. */
@@ -141,12 +71,8 @@ function getSlotFlank(side, offset) {
 
 function placeEndLabel(grid, route, terminal, size) {
   const ray = createEndRay(grid, route, terminal);
-  return placeBesideRay(
-    grid,
-    ray,
-    size,
-    getSlotFlank(terminal.side, ray.offset),
-  );
+  const flank = getSlotFlank(terminal.side, ray.offset);
+  return reserveLabel(grid, selectFlank(ray, size, flank));
 }
 
 function placeBoundaryLabel(grid, boundary) {
