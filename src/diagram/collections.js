@@ -26,3 +26,11 @@ export function mapValues(record, mapValue) {
     Object.entries(record).map(([key, value]) => [key, mapValue(value, key)]),
   );
 }
+
+export function splitIntoRows(items, columnCount) {
+  return Array.from(
+    { length: Math.ceil(items.length / columnCount) },
+    (_, rowIndex) =>
+      items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}

@@ -1,3 +1,4 @@
+import { splitIntoRows } from '../../diagram/collections';
 import { getIconPath, ICON_CATEGORIES } from '../../diagram/icons/iconLibrary';
 import { foldText } from '../../diagram/text/foldText';
 import { createQueryMatcher } from '../../diagram/text/filterByQuery';
@@ -69,15 +70,9 @@ export function listIconSections(
 export function listIconRows(sections, columnCount) {
   return sections.flatMap(({ id, title, iconIds }) => [
     { key: id, title },
-    ...Array.from(
-      { length: Math.ceil(iconIds.length / columnCount) },
-      (_, rowIndex) => ({
-        key: `${id}-${rowIndex}`,
-        iconIds: iconIds.slice(
-          rowIndex * columnCount,
-          (rowIndex + 1) * columnCount,
-        ),
-      }),
-    ),
+    ...splitIntoRows(iconIds, columnCount).map((row, rowIndex) => ({
+      key: `${id}-${rowIndex}`,
+      iconIds: row,
+    })),
   ]);
 }

@@ -4,6 +4,7 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   PAGE_MARGIN,
 } from '../../../constants/dimensions';
+import { splitIntoRows } from '../../../diagram/collections';
 import { useWindowClass } from '../../../hooks/useWindowClass';
 import { DiagramCard } from './DiagramCard';
 
@@ -18,16 +19,21 @@ export function DiagramGrid({ diagrams, header, ...cardProps }) {
   const columnCount = Math.max(1, Math.floor(width / minCellWidth));
   return (
     <FlashList
-      // FlashList keeps the row heights of a grid when its column count changes.
-      key={columnCount}
-      data={diagrams}
-      keyExtractor={diagram => diagram.id}
-      renderItem={({ item: diagram }) => (
-        <View style={styles.cell}>
-          <DiagramCard diagram={diagram} {...cardProps} />
+      // With numColumns, rows overlap once a card changes its height.
+      data={splitIntoRows(diagrams, columnCount)}
+      keyExtractor={([firstDiagram]) => firstDiagram.id}
+      renderItem={({ item: row }) => (
+        <View style={styles.row}>
+          {row.map((diagram, columnIndex) => (
+            <View
+              key={columnIndex}
+              style={[styles.cell, { width: `${100 / columnCount}%` }]}
+            >
+              <DiagramCard diagram={diagram} {...cardProps} />
+            </View>
+          ))}
         </View>
       )}
-      numColumns={columnCount}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.content}
@@ -42,5 +48,6 @@ const styles = StyleSheet.create({
     paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
   header: { marginHorizontal: CELL_PADDING - PAGE_MARGIN },
-  cell: { flexGrow: 1, padding: CELL_PADDING },
+  row: { flexDirection: 'row' },
+  cell: { padding: CELL_PADDING },
 });
