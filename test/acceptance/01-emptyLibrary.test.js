@@ -1,5 +1,4 @@
-import { findButton, findHeading } from '../helpers/libraryControls';
-import { renderApp } from '../helpers/renderApp';
+import { findButton, findHeading, renderApp } from '../helpers/renderApp';
 
 test('a fresh install shows the empty Library with New Project and Import', async () => {
   await renderApp();

@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { listObjects } from '../../src/diagram/model/queries';
 import { createStepChain, createTestBundle } from '../helpers/bundles';
-import { findHeading, listItemNames } from '../helpers/libraryControls';
-import { pressControl, renderApp, typeText } from '../helpers/renderApp';
+import { listItemNames } from '../helpers/libraryControls';
+import {
+  findHeading,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../helpers/renderApp';
 
 async function openProjectCopy() {
   const diagrams = [

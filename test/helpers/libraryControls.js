@@ -1,14 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushPromises, pressControl } from './renderApp';
+import { findButton, flushPromises, pressControl } from './renderApp';
 
 export const DISK_FULL_MESSAGE =
   'Your device is out of storage. Free some space and try again.';
-
-export const findButton = name => screen.findByRole('button', { name });
-
-export const queryButton = name => screen.queryByRole('button', { name });
-
-export const findHeading = name => screen.findByRole('heading', { name });
 
 /** Returns the names of the folders, projects or diagrams on the screen. */
 export function listItemNames() {
@@ -29,9 +23,4 @@ export async function doubleTapButton(name) {
   await flushPromises();
   fireEvent.press(button);
   await flushPromises();
-}
-
-/** The app logs each unexpected error that it reports. */
-export function silenceNextWarning() {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 }

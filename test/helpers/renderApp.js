@@ -49,3 +49,14 @@ export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushPromises();
 }
+
+export const findButton = name => screen.findByRole('button', { name });
+
+export const queryButton = name => screen.queryByRole('button', { name });
+
+export const findHeading = name => screen.findByRole('heading', { name });
+
+/** The app logs each unexpected error that it reports. */
+export function silenceNextWarning() {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+}

@@ -1,5 +1,5 @@
 import { updateObject } from '../../src/diagram/model/draft';
-import { addNext } from '../../src/diagram/operations/addNext';
+import { addNext } from '../../src/diagram/operations/adding/addNext';
 import { deleteElement } from '../../src/diagram/operations/deleteElement';
 import { retrySave } from '../../src/features/editor/editorThunks';
 import { storeFile } from '../../src/features/imports/importThunks';

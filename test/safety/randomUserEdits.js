@@ -7,7 +7,7 @@ import { getElementType } from '../../src/diagram/notations/registry';
 import {
   canCollapse,
   setCollapsed,
-} from '../../src/diagram/operations/collapse';
+} from '../../src/diagram/operations/hierarchy/collapse';
 import { setLabel } from '../../src/diagram/operations/setLabel';
 import {
   applyRandomEdit,

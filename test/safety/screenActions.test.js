@@ -2,15 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { getTimestamp } from '../../src/diagram/model/entities';
 import { createTestBundle } from '../helpers/bundles';
 import { failWrites } from '../helpers/failWrites';
-import {
-  DISK_FULL_MESSAGE,
-  doubleTapButton,
-  silenceNextWarning,
-} from '../helpers/libraryControls';
+import { DISK_FULL_MESSAGE, doubleTapButton } from '../helpers/libraryControls';
 import {
   openScreen,
   pressControl,
   renderApp,
+  silenceNextWarning,
   typeText,
 } from '../helpers/renderApp';
 import { createSeed } from './storeTestKit';

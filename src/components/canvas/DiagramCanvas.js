@@ -3,7 +3,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { getClearArea } from '../../diagram/scene/camera';
 import { fitScene, revealItem } from '../../diagram/scene/framing';
-import { spotlightItem, toggleZoom } from './presentationFraming';
+import {
+  spotlightItem,
+  toggleZoom,
+} from '../../diagram/scene/presentationFraming';
 import { centerWithRelated } from './readingFraming';
 import { SceneViewport } from './SceneViewport';
 import { ZOOM_PILL_INSET, ZoomPill } from './ZoomPill';

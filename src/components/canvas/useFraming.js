@@ -9,7 +9,7 @@ import {
   followView,
   isFocusVisible,
 } from '../../diagram/scene/framing';
-import { followLiveEdit } from './presentationFraming';
+import { followLiveEdit } from '../../diagram/scene/presentationFraming';
 import { getInitialCamera } from './readingFraming';
 
 /** The first object, or another layout direction, leaves no position worth keeping. */

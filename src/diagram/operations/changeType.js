@@ -1,15 +1,15 @@
 import { removeEdge, updateObject } from '../model/draft';
 import { listChildren } from '../model/queries';
 import { getObjectType } from '../notations/registry';
-import { linkIntoNetwork } from './linkIntoNetwork';
+import { linkIntoNetwork } from './edges/linkIntoNetwork';
 import {
   filterBuiltIn,
   findMatchingItem,
   listVariantKeys,
   STYLE_KEYS,
 } from './paletteItems';
-import { getAcceptingParentId, validateContainment } from './placement';
-import { keepEdgesValid } from './refitEdges';
+import { getAcceptingParentId, validateContainment } from './adding/placement';
+import { keepEdgesValid } from './edges/refitEdges';
 import { assertAllowed, findRefusal, RefusalError } from './refusal';
 import {
   canHost,

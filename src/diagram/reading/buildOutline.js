@@ -2,7 +2,7 @@
 // It has `tasks` for the object being written, and a stack of `objects` that follow it.
 import { groupItems } from '../collections';
 import { listEdges } from '../model/queries';
-import { isBranch } from '../operations/branches';
+import { isBranch } from '../operations/edges/branches';
 import { hasRole } from '../operations/roles';
 import { getReadingGraph, isExit } from './getReadingGraph';
 

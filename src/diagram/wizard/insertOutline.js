@@ -1,6 +1,9 @@
 import { setText } from '../model/localizedText';
-import { expandAncestors } from '../operations/collapse';
-import { getDefaultParentId, placeObject } from '../operations/placement';
+import { expandAncestors } from '../operations/hierarchy/collapse';
+import {
+  getDefaultParentId,
+  placeObject,
+} from '../operations/adding/placement';
 import { getModelNotation } from '../operations/roles';
 import { isSameText } from '../text/textPredicates';
 

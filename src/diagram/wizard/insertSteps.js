@@ -1,13 +1,13 @@
 import { createObject } from '../model/entities';
 import { getText } from '../model/localizedText';
-import { isBranch, suggestBranchLabel } from '../operations/branches';
+import { isBranch, suggestBranchLabel } from '../operations/edges/branches';
 import {
   getAcceptingParentId,
   getDefaultParentId,
   getInnermostLaneId,
-} from '../operations/placement';
+} from '../operations/adding/placement';
 import { getModelNotation, hasRole } from '../operations/roles';
-import { findOrCreateLane } from '../operations/swimlanes';
+import { findOrCreateLane } from '../operations/hierarchy/swimlanes';
 import { findInsertionPoint, getDefaultParticipants } from './insertionPoint';
 import { createStep, flattenSteps } from './steps';
 import { connectTail, mergeTails } from './tails';

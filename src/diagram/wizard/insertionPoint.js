@@ -1,7 +1,7 @@
 import { hasLabel } from '../model/localizedText';
 import { listObjects } from '../model/queries';
 import { isFlowNode } from '../notations/flowRules';
-import { listUpstreamObjects } from '../operations/linkIntoFlow';
+import { listUpstreamObjects } from '../operations/edges/linkIntoFlow';
 import {
   getModelNotation,
   hasRole,

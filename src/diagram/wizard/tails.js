@@ -4,8 +4,8 @@
 // `writer` is { draft, wizard, words, … }, as created by insertSteps.
 import { addEdge, addObject, updateEdge } from '../model/draft';
 import { setText } from '../model/localizedText';
-import { changeEdgeEnds } from '../operations/changeEdgeEnds';
-import { connectObjects } from '../operations/connect';
+import { changeEdgeEnds } from '../operations/edges/changeEdgeEnds';
+import { connectObjects } from '../operations/edges/connect';
 
 /** Edges among new objects are valid by construction, so only those to existing objects are judged. */
 export function connectTail(writer, tail, targetId) {

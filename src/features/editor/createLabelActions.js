@@ -1,13 +1,16 @@
-import { findQuestionFields } from '../../diagram/operations/branches';
+import { findQuestionFields } from '../../diagram/operations/edges/branches';
 import {
   changeNewObjectType,
   changeObjectType,
 } from '../../diagram/operations/changeType';
-import { addContinuation } from '../../diagram/operations/continuation';
-import { moveToParent } from '../../diagram/operations/moveToParent';
+import { addContinuation } from '../../diagram/operations/adding/continuation';
+import { moveToParent } from '../../diagram/operations/hierarchy/moveToParent';
 import { setLabel } from '../../diagram/operations/setLabel';
-import { findOrCreateLane } from '../../diagram/operations/swimlanes';
-import { indentNode, outdentNode } from '../../diagram/operations/treeLevels';
+import { findOrCreateLane } from '../../diagram/operations/hierarchy/swimlanes';
+import {
+  indentNode,
+  outdentNode,
+} from '../../diagram/operations/hierarchy/treeLevels';
 import { receiveInputText } from './labelInput';
 
 /** Returns the actions of the label bar's controls. `labeling` is the result of useLabelMode. */

@@ -1,7 +1,7 @@
 import { listEdges, listObjects } from '../../diagram/model/queries';
-import { canConnect } from '../../diagram/operations/connect';
-import { validateMoveAfter } from '../../diagram/operations/moveAfter';
-import { omitEdge } from '../../diagram/operations/refitEdges';
+import { canConnect } from '../../diagram/operations/edges/connect';
+import { validateMoveAfter } from '../../diagram/operations/hierarchy/moveAfter';
+import { omitEdge } from '../../diagram/operations/edges/refitEdges';
 import { hasLayoutKind } from '../../diagram/operations/roles';
 
 const getIds = elements => elements.map(({ id }) => id);

@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mapValues } from '../../diagram/collections';
 import { findElement } from '../../diagram/model/queries';
-import { addAfter, addNext } from '../../diagram/operations/addNext';
-import { getNextItem } from '../../diagram/operations/continuation';
+import { addAfter, addNext } from '../../diagram/operations/adding/addNext';
+import { getNextItem } from '../../diagram/operations/adding/continuation';
 import { findRefusal } from '../../diagram/operations/refusal';
 import { isDeepEqual } from '../../diagram/isDeepEqual';
 

@@ -8,7 +8,7 @@ import {
 import {
   addBypassEdge,
   findBypassEdge,
-} from '../../diagram/operations/reconnect';
+} from '../../diagram/operations/edges/reconnect';
 import { undoEdit } from './editorThunks';
 import { getElementName } from './getElementName';
 

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useOverlays } from '../../context/OverlayContext';
 import { findElement } from '../../diagram/model/queries';
-import { expandAncestors } from '../../diagram/operations/collapse';
+import { expandAncestors } from '../../diagram/operations/hierarchy/collapse';
 import { createLabelActions } from './createLabelActions';
 import { selectCanRedo, selectCanUndo } from './editorSelectors';
 import { redoEdit, undoEdit } from './editorThunks';

@@ -14,7 +14,7 @@ import { findElement } from '../../diagram/model/queries';
 import {
   isBranch,
   suggestBranchLabel,
-} from '../../diagram/operations/branches';
+} from '../../diagram/operations/edges/branches';
 import { listIncomingFlows } from '../../diagram/operations/roles';
 import { setLabel } from '../../diagram/operations/setLabel';
 import { discardEdit } from './editorThunks';

@@ -6,13 +6,13 @@ import { AccessibilityInfo } from 'react-native';
 import { useOverlays } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
 import { createId } from '../../diagram/model/entities';
-import { isBranch } from '../../diagram/operations/branches';
-import { changeEdgeEnds } from '../../diagram/operations/changeEdgeEnds';
+import { isBranch } from '../../diagram/operations/edges/branches';
+import { changeEdgeEnds } from '../../diagram/operations/edges/changeEdgeEnds';
 import {
   connectObjects,
   listFittingEdgeItems,
-} from '../../diagram/operations/connect';
-import { moveAfter } from '../../diagram/operations/moveAfter';
+} from '../../diagram/operations/edges/connect';
+import { moveAfter } from '../../diagram/operations/hierarchy/moveAfter';
 import { EdgeSymbol } from '../../components/canvas/EdgeSymbol';
 import { getElementName } from './getElementName';
 import {

@@ -1,8 +1,8 @@
 import { getText } from '../../diagram/model/localizedText';
 import { listObjects } from '../../diagram/model/queries';
-import { findCurrentSwimlane } from '../../diagram/operations/placement';
+import { findCurrentSwimlane } from '../../diagram/operations/adding/placement';
 import { getModelNotation } from '../../diagram/operations/roles';
-import { listLaneChoices } from '../../diagram/operations/swimlanes';
+import { listLaneChoices } from '../../diagram/operations/hierarchy/swimlanes';
 import { flattenSteps } from '../../diagram/wizard/steps';
 
 /** Returns the names of the lanes or participants that the diagram already has at an insertion point. */

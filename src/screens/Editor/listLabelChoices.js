@@ -1,11 +1,11 @@
 import { isSameFamily } from '../../diagram/operations/changeType';
 import { findMatchingItem } from '../../diagram/operations/paletteItems';
 import { hasRole, listIncomingFlows } from '../../diagram/operations/roles';
-import { listLaneChoices } from '../../diagram/operations/swimlanes';
+import { listLaneChoices } from '../../diagram/operations/hierarchy/swimlanes';
 import {
   canIndentNode,
   canOutdentNode,
-} from '../../diagram/operations/treeLevels';
+} from '../../diagram/operations/hierarchy/treeLevels';
 import { getElementName } from '../../features/editor/getElementName';
 
 /** A phone shows about three chips, so the main type, the decision and the end come first. */

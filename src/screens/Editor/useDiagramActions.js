@@ -4,7 +4,7 @@ import { PaletteSheet } from '../../components/modals/PaletteSheet';
 import { useOverlays } from '../../context/OverlayContext';
 import { updateDiagram } from '../../diagram/model/draft';
 import { setText } from '../../diagram/model/localizedText';
-import { resolveAnchor } from '../../diagram/operations/addNext';
+import { resolveAnchor } from '../../diagram/operations/adding/addNext';
 import { CheckSheet } from './components/CheckSheet';
 
 /** Returns the actions on the diagram as a whole. `captureAction` is { icon, label, onPress }, or null. */

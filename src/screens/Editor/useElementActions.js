@@ -1,9 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
-import { isOpenContainer } from '../../diagram/operations/addNext';
-import { canCollapse, setCollapsed } from '../../diagram/operations/collapse';
-import { canAddNext } from '../../diagram/operations/continuation';
+import { isOpenContainer } from '../../diagram/operations/adding/addNext';
+import {
+  canCollapse,
+  setCollapsed,
+} from '../../diagram/operations/hierarchy/collapse';
+import { canAddNext } from '../../diagram/operations/adding/continuation';
 import { validateDeletion } from '../../diagram/operations/deleteElement';
 import { hasRole, isStepLike } from '../../diagram/operations/roles';
 import { selectProjectDiagrams } from '../../features/library/librarySelectors';

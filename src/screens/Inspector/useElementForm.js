@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { updateElement } from '../../diagram/model/draft';
 import { findElement } from '../../diagram/model/queries';
-import { keepEdgesValid } from '../../diagram/operations/refitEdges';
+import { keepEdgesValid } from '../../diagram/operations/edges/refitEdges';
 import { listIncidentEdges } from '../../diagram/operations/roles';
 import { isDeepEqual } from '../../diagram/isDeepEqual';
 import { useEdit } from '../../features/editor/useEdit';

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { SymbolTile } from '../../components/canvas/ObjectSymbol';
 import { IconTile } from '../../components/common/IconTile';
 import { useOptionPicker } from '../../components/fields/useOptionPicker';
-import { duplicateObject } from '../../diagram/operations/duplicate';
-import { reverseEdge } from '../../diagram/operations/changeEdgeEnds';
-import { canMoveAfter } from '../../diagram/operations/moveAfter';
-import { moveToParent } from '../../diagram/operations/moveToParent';
+import { duplicateObject } from '../../diagram/operations/adding/duplicate';
+import { reverseEdge } from '../../diagram/operations/edges/changeEdgeEnds';
+import { canMoveAfter } from '../../diagram/operations/hierarchy/moveAfter';
+import { moveToParent } from '../../diagram/operations/hierarchy/moveToParent';
 import { findRefusal } from '../../diagram/operations/refusal';
-import { removeLane } from '../../diagram/operations/removeLane';
+import { removeLane } from '../../diagram/operations/hierarchy/removeLane';
 import { hasRole } from '../../diagram/operations/roles';
 import { getElementName } from '../../features/editor/getElementName';
 import { useEdit } from '../../features/editor/useEdit';
 import { useLanguageOrder } from '../../features/languages/useLanguageOrder';
-import { listParentIds } from '../../diagram/operations/listParentIds';
+import { listParentIds } from '../../diagram/operations/hierarchy/listParentIds';
 
 /**
  * Returns the ListRow props of each structure action for `element`. An action that continues on the

@@ -20,7 +20,7 @@ import {
   changeEdgeType,
   findEdgeItem,
   listEdgeReplacements,
-} from '../../diagram/operations/changeEdgeType';
+} from '../../diagram/operations/edges/changeEdgeType';
 
 /** Cheaper than listReplacementItems, which tries every item on a copy of the model. */
 function hasOtherType(model, element) {

@@ -3,7 +3,7 @@ import {
   changeObjectType,
   listReplacementItems,
 } from '../../../src/diagram/operations/changeType';
-import { connectObjects } from '../../../src/diagram/operations/connect';
+import { connectObjects } from '../../../src/diagram/operations/edges/connect';
 import { findMatchingItem } from '../../../src/diagram/operations/paletteItems';
 import {
   applyOperation,

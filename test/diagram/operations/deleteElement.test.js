@@ -2,7 +2,7 @@ import { deleteElement } from '../../../src/diagram/operations/deleteElement';
 import {
   addBypassEdge,
   findBypassEdge,
-} from '../../../src/diagram/operations/reconnect';
+} from '../../../src/diagram/operations/edges/reconnect';
 import {
   applyOperation,
   BRANCHED_FLOW,

@@ -1,11 +1,11 @@
 import {
   changeEdgeEnds,
   reverseEdge,
-} from '../../../src/diagram/operations/changeEdgeEnds';
+} from '../../../src/diagram/operations/edges/changeEdgeEnds';
 import {
   connectObjects,
   listFittingEdgeItems,
-} from '../../../src/diagram/operations/connect';
+} from '../../../src/diagram/operations/edges/connect';
 import {
   applyOperation,
   BRANCHED_FLOW,

@@ -1,10 +1,10 @@
-import { addNext } from '../../../src/diagram/operations/addNext';
-import { moveAfter } from '../../../src/diagram/operations/moveAfter';
+import { addNext } from '../../../src/diagram/operations/adding/addNext';
+import { moveAfter } from '../../../src/diagram/operations/hierarchy/moveAfter';
 import {
   listParentCandidates,
   moveToParent,
-} from '../../../src/diagram/operations/moveToParent';
-import { moveAmongSiblings } from '../../../src/diagram/operations/reorder';
+} from '../../../src/diagram/operations/hierarchy/moveToParent';
+import { moveAmongSiblings } from '../../../src/diagram/operations/hierarchy/reorder';
 import {
   applyOperation,
   BRANCHED_FLOW,

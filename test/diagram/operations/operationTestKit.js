@@ -1,7 +1,7 @@
 import { editModel } from '../../../src/diagram/model/patches';
 import { listChildren, listEdges } from '../../../src/diagram/model/queries';
 import { getNotation } from '../../../src/diagram/notations/registry';
-import { addNext } from '../../../src/diagram/operations/addNext';
+import { addNext } from '../../../src/diagram/operations/adding/addNext';
 import { createFlowTestKit } from '../notations/flow/flowTestKit';
 
 /**

@@ -1,19 +1,19 @@
 import fc from 'fast-check';
 import { listEdges, listObjects } from '../../../src/diagram/model/queries';
-import { addNext } from '../../../src/diagram/operations/addNext';
+import { addNext } from '../../../src/diagram/operations/adding/addNext';
 import {
   changeEdgeEnds,
   reverseEdge,
-} from '../../../src/diagram/operations/changeEdgeEnds';
+} from '../../../src/diagram/operations/edges/changeEdgeEnds';
 import { changeObjectType } from '../../../src/diagram/operations/changeType';
-import { connectObjects } from '../../../src/diagram/operations/connect';
-import { addContinuation } from '../../../src/diagram/operations/continuation';
+import { connectObjects } from '../../../src/diagram/operations/edges/connect';
+import { addContinuation } from '../../../src/diagram/operations/adding/continuation';
 import { deleteElement } from '../../../src/diagram/operations/deleteElement';
-import { duplicateObject } from '../../../src/diagram/operations/duplicate';
-import { moveAfter } from '../../../src/diagram/operations/moveAfter';
-import { moveToParent } from '../../../src/diagram/operations/moveToParent';
-import { removeLane } from '../../../src/diagram/operations/removeLane';
-import { moveAmongSiblings } from '../../../src/diagram/operations/reorder';
+import { duplicateObject } from '../../../src/diagram/operations/adding/duplicate';
+import { moveAfter } from '../../../src/diagram/operations/hierarchy/moveAfter';
+import { moveToParent } from '../../../src/diagram/operations/hierarchy/moveToParent';
+import { removeLane } from '../../../src/diagram/operations/hierarchy/removeLane';
+import { moveAmongSiblings } from '../../../src/diagram/operations/hierarchy/reorder';
 import {
   getModelNotation,
   hasRole,

@@ -3,12 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createAttributeBundle } from '../../helpers/attributeBundle';
 import { createStepChain, createTestBundle } from '../../helpers/bundles';
 import { failWrites } from '../../helpers/failWrites';
-import { silenceNextWarning } from '../../helpers/libraryControls';
 import {
   flushPromises,
   openScreen,
   pressControl,
   renderApp,
+  silenceNextWarning,
   typeText,
 } from '../../helpers/renderApp';
 

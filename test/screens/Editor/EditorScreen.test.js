@@ -17,13 +17,13 @@ import {
   flushPromises,
   openScreen,
   pressControl,
+  queryButton,
   renderApp,
   typeText,
 } from '../../helpers/renderApp';
 import {
   enterText,
   openEditor,
-  queryButton,
   queryInput,
   THREE_STEPS,
 } from './editorTestKit';

@@ -5,13 +5,8 @@ import {
   tapEdge,
   tapElement,
 } from '../../helpers/canvas';
-import { pressControl, typeText } from '../../helpers/renderApp';
-import {
-  enterText,
-  openEditor,
-  queryButton,
-  THREE_STEPS,
-} from './editorTestKit';
+import { pressControl, queryButton, typeText } from '../../helpers/renderApp';
+import { enterText, openEditor, THREE_STEPS } from './editorTestKit';
 
 const INSERTED_CONNECTIONS = [
   ['Receive', 'Weigh'],

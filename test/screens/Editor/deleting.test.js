@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { listCanvasLabels, listConnections } from '../../helpers/canvas';
-import { flushPromises, pressControl } from '../../helpers/renderApp';
-import { openEditor, queryButton, THREE_STEPS } from './editorTestKit';
+import {
+  flushPromises,
+  pressControl,
+  queryButton,
+} from '../../helpers/renderApp';
+import { openEditor, THREE_STEPS } from './editorTestKit';
 
 async function deleteObject(diagram, objectId) {
   await openEditor(diagram, { focusObjectId: objectId });

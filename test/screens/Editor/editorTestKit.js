@@ -27,10 +27,6 @@ export function queryInput() {
   return screen.queryByLabelText(/^(Label|Branch label|New lane)$/);
 }
 
-export function queryButton(name) {
-  return screen.queryByRole('button', { name });
-}
-
 export async function enterText(text) {
   fireEvent.changeText(queryInput(), text);
   await flushPromises();

@@ -10,6 +10,7 @@ import {
 import {
   flushPromises,
   pressControl,
+  queryButton,
   resizeWindow,
 } from '../../helpers/renderApp';
 import {
@@ -17,7 +18,6 @@ import {
   enterText,
   openEditor,
   pressReturn,
-  queryButton,
   queryInput,
   THREE_STEPS,
 } from './editorTestKit';

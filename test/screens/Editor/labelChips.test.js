@@ -1,12 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { areConnected } from '../../helpers/canvas';
-import { pressControl } from '../../helpers/renderApp';
-import {
-  enterLines,
-  enterText,
-  openEditor,
-  queryButton,
-} from './editorTestKit';
+import { pressControl, queryButton } from '../../helpers/renderApp';
+import { enterLines, enterText, openEditor } from './editorTestKit';
 
 describe('the Who chip', () => {
   const diagram = {

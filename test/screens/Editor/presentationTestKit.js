@@ -1,6 +1,6 @@
 import { createEdgeChain } from '../../../src/diagram/examples/createEdgeChain';
-import { pressControl } from '../../helpers/renderApp';
-import { openEditor, queryButton } from './editorTestKit';
+import { pressControl, queryButton } from '../../helpers/renderApp';
+import { openEditor } from './editorTestKit';
 
 export const TABLET_SIZE = { width: 1194, height: 834 };
 

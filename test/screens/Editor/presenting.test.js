@@ -15,12 +15,12 @@ import {
   flushPromises,
   openScreen,
   pressControl,
+  queryButton,
 } from '../../helpers/renderApp';
 import {
   enterLines,
   enterText,
   openEditor,
-  queryButton,
   THREE_STEPS,
 } from './editorTestKit';
 import {

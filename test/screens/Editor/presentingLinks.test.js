@@ -1,6 +1,5 @@
 import { tapElement } from '../../helpers/canvas';
-import { pressControl } from '../../helpers/renderApp';
-import { queryButton } from './editorTestKit';
+import { pressControl, queryButton } from '../../helpers/renderApp';
 import { openPresentation } from './presentationTestKit';
 
 test('a presentation returns from a linked diagram with nothing selected', async () => {

@@ -5,8 +5,7 @@ import {
   openExport,
   startExport,
 } from '../../helpers/exportScreen';
-import { silenceNextWarning } from '../../helpers/libraryControls';
-import { pressControl } from '../../helpers/renderApp';
+import { pressControl, silenceNextWarning } from '../../helpers/renderApp';
 
 const OFFLINE_TITLE = 'No connection—saved to shared files instead?';
 

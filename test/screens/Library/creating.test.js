@@ -5,12 +5,16 @@ import { failWrites } from '../../helpers/failWrites';
 import {
   DISK_FULL_MESSAGE,
   doubleTapButton,
+  listItemNames,
+} from '../../helpers/libraryControls';
+import {
   findButton,
   findHeading,
-  listItemNames,
+  pressControl,
+  renderApp,
   silenceNextWarning,
-} from '../../helpers/libraryControls';
-import { pressControl, renderApp, typeText } from '../../helpers/renderApp';
+  typeText,
+} from '../../helpers/renderApp';
 
 test('a new project leads to the Type Picker, and closing that to the project', async () => {
   await renderApp();

@@ -8,11 +8,15 @@ import { failWrites } from '../../helpers/failWrites';
 import {
   DISK_FULL_MESSAGE,
   doubleTapButton,
-  findHeading,
   listItemNames,
-  silenceNextWarning,
 } from '../../helpers/libraryControls';
-import { pressControl, renderApp, startApp } from '../../helpers/renderApp';
+import {
+  findHeading,
+  pressControl,
+  renderApp,
+  silenceNextWarning,
+  startApp,
+} from '../../helpers/renderApp';
 import { SAMPLE_IMPORT_FILE } from '../../helpers/sampleImportFile';
 
 function pickFile({ documentPicker }, file, buttonName = 'Import') {

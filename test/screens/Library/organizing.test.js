@@ -5,15 +5,15 @@ import { failWrites } from '../../helpers/failWrites';
 import {
   chooseItemAction,
   DISK_FULL_MESSAGE,
-  findButton,
-  findHeading,
   listItemNames,
-  queryButton,
-  silenceNextWarning,
 } from '../../helpers/libraryControls';
 import {
+  findButton,
+  findHeading,
   pressControl,
+  queryButton,
   renderApp,
+  silenceNextWarning,
   startApp,
   typeText,
 } from '../../helpers/renderApp';

@@ -3,8 +3,9 @@ import * as libraryRows from '../../../src/screens/Library/useLibraryRows';
 import * as diagramMenu from '../../../src/screens/Project/useDiagramMenu';
 import { createTestBundle } from '../../helpers/bundles';
 import { createTestServices } from '../../helpers/createTestServices';
-import { findButton, listItemNames } from '../../helpers/libraryControls';
+import { listItemNames } from '../../helpers/libraryControls';
 import {
+  findButton,
   pressControl,
   renderApp,
   startApp,

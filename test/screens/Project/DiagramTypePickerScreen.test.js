@@ -5,11 +5,15 @@ import { failWrites } from '../../helpers/failWrites';
 import {
   DISK_FULL_MESSAGE,
   doubleTapButton,
-  findHeading,
   listItemNames,
-  silenceNextWarning,
 } from '../../helpers/libraryControls';
-import { pressControl, renderApp, typeText } from '../../helpers/renderApp';
+import {
+  findHeading,
+  pressControl,
+  renderApp,
+  silenceNextWarning,
+  typeText,
+} from '../../helpers/renderApp';
 
 const getNameField = () => screen.getByLabelText('Diagram name');
 

@@ -4,11 +4,15 @@ import { createStepChain, createTestBundle } from '../../helpers/bundles';
 import {
   chooseItemAction,
   doubleTapButton,
-  findButton,
-  findHeading,
   listItemNames,
 } from '../../helpers/libraryControls';
-import { pressControl, renderApp, typeText } from '../../helpers/renderApp';
+import {
+  findButton,
+  findHeading,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../../helpers/renderApp';
 
 async function renderProject() {
   const diagrams = [

@@ -1,11 +1,12 @@
 import { createTestBundle } from '../../helpers/bundles';
+import { listItemNames } from '../../helpers/libraryControls';
+import { getPastTimestamp } from '../../helpers/getPastTimestamp';
 import {
   findButton,
   findHeading,
-  listItemNames,
-} from '../../helpers/libraryControls';
-import { getPastTimestamp } from '../../helpers/getPastTimestamp';
-import { pressControl, renderApp } from '../../helpers/renderApp';
+  pressControl,
+  renderApp,
+} from '../../helpers/renderApp';
 
 async function renderDeletedProject(ageInDays = 3) {
   const deletedAt = getPastTimestamp(ageInDays);

@@ -2,12 +2,14 @@ import { screen } from '@testing-library/react-native';
 import manifest from '../../../package.json';
 import licenses from '../../../src/assets/licenses/licenses.generated.json';
 import { failWrites } from '../../helpers/failWrites';
+import { DISK_FULL_MESSAGE } from '../../helpers/libraryControls';
 import {
-  DISK_FULL_MESSAGE,
   findButton,
+  pressControl,
+  renderApp,
   silenceNextWarning,
-} from '../../helpers/libraryControls';
-import { pressControl, renderApp, startApp } from '../../helpers/renderApp';
+  startApp,
+} from '../../helpers/renderApp';
 
 async function renderSettings(seed) {
   const context = await renderApp(seed);

@@ -1,6 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { flushPromises, pressControl, typeText } from '../../helpers/renderApp';
-import { queryButton } from '../Editor/editorTestKit';
+import {
+  flushPromises,
+  pressControl,
+  queryButton,
+  typeText,
+} from '../../helpers/renderApp';
 import { enterSteps, getInput, openWizard } from './wizardScreenKit';
 
 jest.useFakeTimers();

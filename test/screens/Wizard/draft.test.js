@@ -5,10 +5,11 @@ import {
   flushPromises,
   openScreen,
   pressControl,
+  queryButton,
   startApp,
   typeText,
 } from '../../helpers/renderApp';
-import { queryButton, THREE_STEPS } from '../Editor/editorTestKit';
+import { THREE_STEPS } from '../Editor/editorTestKit';
 import {
   enterSteps,
   getInput,

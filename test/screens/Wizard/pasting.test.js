@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { listConnections } from '../../helpers/canvas';
-import { pressControl, typeText } from '../../helpers/renderApp';
-import { queryButton } from '../Editor/editorTestKit';
+import { pressControl, queryButton, typeText } from '../../helpers/renderApp';
 import { enterSteps, getInput, openWizard } from './wizardScreenKit';
 
 jest.useFakeTimers();

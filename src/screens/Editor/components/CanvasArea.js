@@ -7,7 +7,7 @@ import { ZOOM_PILL_INSET } from '../../../components/canvas/ZoomPill';
 import { ErrorState } from '../../../components/common/ErrorState';
 import { Pill } from '../../../components/common/Pill';
 import { listObjects } from '../../../diagram/model/queries';
-import { canAddNext } from '../../../diagram/operations/continuation';
+import { canAddNext } from '../../../diagram/operations/adding/continuation';
 import { PresentationControls } from '../../../features/presentation/PresentationControls';
 import { useWindowClass } from '../../../hooks/useWindowClass';
 import { EmptyDiagram } from './EmptyDiagram';

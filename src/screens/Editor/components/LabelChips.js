@@ -6,7 +6,7 @@ import { Text } from '../../../components/common/Text';
 import { MAX_FONT_SCALE } from '../../../constants/fonts';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { findEnclosing } from '../../../diagram/operations/roles';
-import { canChooseLane } from '../../../diagram/operations/swimlanes';
+import { canChooseLane } from '../../../diagram/operations/hierarchy/swimlanes';
 import { getElementName } from '../../../features/editor/getElementName';
 import { listLabelChoices } from '../listLabelChoices';
 

@@ -7,7 +7,7 @@ import { ActionCard } from '../../../components/fields/ActionCard';
 import {
   listSiblings,
   moveAmongSiblings,
-} from '../../../diagram/operations/reorder';
+} from '../../../diagram/operations/hierarchy/reorder';
 import { useStructureActions } from '../useStructureActions';
 import { PositionRow } from './PositionRow';
 
