@@ -39,7 +39,7 @@
     tools:replace="android:supportsRtl">
     <activity
       android:name=".MainActivity"
-      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
+      android:configChanges="fontScale|keyboard|keyboardHidden|navigation|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
       android:exported="true"
       android:launchMode="singleTask"
       android:resizeableActivity="true"
