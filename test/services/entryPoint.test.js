@@ -27,7 +27,7 @@ describe.each(PLATFORMS)('index.js on %s', platform => {
     // Required after the registry's reset, so that it shares React with the app.
     testingLibrary = require('@testing-library/react-native/pure');
   });
-  afterEach(() => testingLibrary.cleanup());
+  afterEach(() => testingLibrary.cleanupAsync());
 
   test('lets uuid create ids', () => {
     require('../../index');

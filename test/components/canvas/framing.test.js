@@ -224,7 +224,7 @@ test('keeps the zoom and the center when the canvas rotates', async () => {
   });
 });
 
-it('keeps a presented diagram whole while the label bar lowers the canvas', async () => {
+test('keeps a presented diagram whole while the label bar lowers the canvas', async () => {
   const { updateProps } = await renderCanvas(createChainModel(3), {
     isPresenting: true,
   });

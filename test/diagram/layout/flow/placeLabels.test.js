@@ -95,7 +95,7 @@ test('keeps the labels of two branches apart', async () => {
   expect(result['split-a'].label.y - upperBottom).toBe(12);
 });
 
-it('puts a label after the bend when other edges flank the first segment', async () => {
+test('puts a label after the bend when other edges flank the first segment', async () => {
   const ids = ['b', 'c', 'd', 'e', 'f', 'g', 'h', 'i', 'j'];
   const result = await layOutGraph({
     nodes: { a: { width: 400, height: 400 } },
