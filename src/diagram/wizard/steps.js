@@ -9,7 +9,7 @@ export const MAX_STEP_COUNT = 500;
 export const MAX_LABEL_LENGTH = 500;
 export const MIN_BRANCH_COUNT = 2;
 
-export const isSplit = ({ kind }) => kind === 'decision' || kind === 'parallel';
+const isSplit = ({ kind }) => kind === 'decision' || kind === 'parallel';
 export const isTerminal = ({ kind }) => kind === 'end' || kind === 'jump';
 export const needsLabel = kind => ['task', 'event', 'decision'].includes(kind);
 
