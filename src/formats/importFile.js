@@ -1,7 +1,12 @@
 import { OBJECT_ELEMENT_NAMES } from './bpmn/elementTypes';
 import { importBpmn, isBpmnRoot } from './bpmn/importBpmn';
 import { ImportError } from './ImportError';
-import { importLaneway, isLanewayRoot } from './laneway/importLaneway';
+import { importArchive, isArchive } from './laneway/importArchive';
+import {
+  importLaneway,
+  isLanewayRoot,
+  LANEWAY_OBJECT_NAMES,
+} from './laneway/importLaneway';
 import { parseXml } from './xml/parseXml';
 
 const READERS = [
@@ -12,18 +17,21 @@ const READERS = [
   },
   {
     isRoot: isLanewayRoot,
-    objectTagNames: ['object'],
+    objectTagNames: LANEWAY_OBJECT_NAMES,
     readRoot: importLaneway,
   },
 ];
 
 /**
- * Reads a file of any supported format, recognized by its root element, or throws ImportError.
+ * Reads a file of any supported format, recognized by its content, or throws ImportError.
  * Returns { folders, bundles, skipped } with new ids; `skipped` is [{ name, elementType, reasonKey }].
  * The result of a Laneway file also has `format: 'laneway'`.
  * `fileName` names a project, and `language` applies to text, where the file does not say.
  */
 export function importFile(bytes, { fileName, language }) {
+  if (isArchive(bytes)) {
+    return importArchive(bytes);
+  }
   const root = parseXml(bytes, {
     objectTagNames: READERS.flatMap(reader => reader.objectTagNames),
   });

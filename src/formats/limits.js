@@ -1,16 +1,18 @@
 import { ImportError } from './ImportError';
 
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_FILE_MEGABYTES = 25;
-export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_UNZIPPED_MEGABYTES = 100;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE;
 export const MAX_OBJECT_COUNT = 20000;
 export const MAX_NESTING_DEPTH = 100;
 
-export function assertFileSize(byteCount) {
-  if (byteCount > MAX_FILE_BYTES) {
+export function assertFileSize(byteCount, maxMegabytes = MAX_FILE_MEGABYTES) {
+  if (byteCount > maxMegabytes * BYTES_PER_MEGABYTE) {
     throw new ImportError(
       'exchange.errors.tooLarge',
-      `byteCount ${byteCount} exceeds ${MAX_FILE_BYTES}`,
-      { limit: MAX_FILE_MEGABYTES },
+      `byteCount ${byteCount} exceeds ${maxMegabytes} MB`,
+      { limit: maxMegabytes },
     );
   }
 }

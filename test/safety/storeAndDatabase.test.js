@@ -38,8 +38,8 @@ function runStep({ dispatch }, { action, mergeKey }) {
   } else if (action === 'redo') {
     dispatch(redoEdit('diagram'));
   } else {
-    const operation = draft => applyUserEdit(draft, action);
-    catchRefusal(() => dispatch(applyEdit('diagram', operation, { mergeKey })));
+    const editDraft = draft => applyUserEdit(draft, action);
+    catchRefusal(() => dispatch(applyEdit('diagram', editDraft, { mergeKey })));
   }
 }
 

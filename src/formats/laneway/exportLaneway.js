@@ -119,11 +119,13 @@ function buildDefinition(definition, ids) {
   );
 }
 
-function buildProject({ project, attributeDefinitions, models }, folderIds) {
+/** `bundle.allModels` is set when `bundle.models` is only this file's share of the project. */
+function buildProject(bundle, folderIds) {
+  const { project, attributeDefinitions, models, allModels = models } = bundle;
   const ids = {
     definitions: assignFileIds(attributeDefinitions, 'a'),
     diagrams: assignFileIds(
-      models.map(({ diagram }) => diagram),
+      allModels.map(({ diagram }) => diagram),
       'd',
     ),
   };
@@ -132,6 +134,7 @@ function buildProject({ project, attributeDefinitions, models }, folderIds) {
     folderId: folderIds.get(project.folderId),
     languages: project.languages.join(' '),
     defaultLanguage: project.defaultLanguage,
+    isContinuation: models[0] === allModels[0] ? null : true,
     createdAt: project.createdAt,
     updatedAt: project.updatedAt,
   };

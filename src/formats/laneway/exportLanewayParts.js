@@ -15,9 +15,14 @@ function splitInHalf(items) {
 }
 
 function splitBundles(bundles) {
-  return bundles.length > 1
-    ? splitInHalf(bundles)
-    : splitInHalf(bundles[0].models).map(models => [{ ...bundles[0], models }]);
+  if (bundles.length > 1) {
+    return splitInHalf(bundles);
+  }
+  const [bundle] = bundles;
+  const allModels = bundle.allModels ?? bundle.models;
+  return splitInHalf(bundle.models).map(models => [
+    { ...bundle, allModels, models },
+  ]);
 }
 
 /**

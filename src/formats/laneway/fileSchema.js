@@ -145,6 +145,7 @@ const projectSchema = z
       .transform(text => text.trim().split(/\s+/))
       .pipe(z.array(languageSchema).refine(areUnique)),
     defaultLanguage: languageSchema,
+    isContinuation: z.stringbool().optional(),
     ...timestampFields,
     sourceData: sourceDataSchema,
     attributeDefinition: createListSchema(definitionSchema),

@@ -26,6 +26,8 @@ import {
   ROOT_NAME,
 } from './fileSchema';
 
+export const LANEWAY_OBJECT_NAMES = ['object'];
+
 export function isLanewayRoot(root) {
   return root.localName === ROOT_NAME;
 }
@@ -75,7 +77,8 @@ function formatLocation({ path, keys = [] }) {
   );
 }
 
-function parseRoot(root) {
+/** Converts the root element of parseXml to validated { folder, project } records. */
+export function parseRecords(root) {
   const { version } = root.attributes;
   if (Number(version) > FORMAT_VERSION) {
     throw new ImportError(
@@ -130,7 +133,12 @@ function readModel({ object: objects, edge: edges, ...fields }, context) {
 }
 
 function readBundle(record, skipped) {
-  const { attributeDefinition, diagram: diagrams, ...fields } = record;
+  const {
+    attributeDefinition,
+    diagram: diagrams,
+    isContinuation,
+    ...fields
+  } = record;
   const project = createProject(fields);
   const attributeDefinitions = attributeDefinition.map(
     ({ option, ...definition }) =>
@@ -147,9 +155,11 @@ function readBundle(record, skipped) {
   return { project, attributeDefinitions, models };
 }
 
-/** Converts the root element of parseXml to the result of importFile. */
-export function importLaneway(root) {
-  const { folder: folderRecords, project: projectRecords } = parseRoot(root);
+/** Converts the result of parseRecords to the result of importFile. */
+export function importRecords({
+  folder: folderRecords,
+  project: projectRecords,
+}) {
   assertForest(indexUniqueIds(folderRecords, 'folder'), 'folder');
   const folderIds = new Map(folderRecords.map(({ id }) => [id, createId()]));
   const getFolderId = fileId => folderIds.get(fileId) ?? null;
@@ -168,4 +178,8 @@ export function importLaneway(root) {
     return copyBundle(bundle, { folderId: getFolderId(record.folderId) });
   });
   return { format: 'laneway', folders, bundles, skipped };
+}
+
+export function importLaneway(root) {
+  return importRecords(parseRecords(root));
 }
