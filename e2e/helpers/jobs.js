@@ -49,6 +49,14 @@ export async function createProject(page, name) {
   await expectTitle(page, 'New diagram');
 }
 
+/** Types over the type picker's suggested name, once the tap has selected it. */
+export async function nameDiagram(page, name) {
+  const input = getControl(page, 'Diagram name', 'textbox');
+  await input.tap();
+  await expect(input).toHaveJSProperty('selectionStart', 0);
+  await typeInto(page, 'Diagram name', `${name}\n`);
+}
+
 /** Scrolls the outline by `scrollOffset` at a time until it has a row named `title`, and taps that. */
 export async function tapOutlineRow(page, title, scrollOffset = 300) {
   const row = getOutlineRow(page, title);

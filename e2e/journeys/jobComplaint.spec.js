@@ -6,6 +6,7 @@ import { downloadExport, printLastJob } from '../helpers/exportFiles';
 import { expect, test } from '../helpers/fixtures';
 import {
   createProject,
+  nameDiagram,
   reportTapCount,
   expectTitle,
   returnTo,
@@ -153,8 +154,7 @@ test('on a phone, a complaint procedure is captured, corrected, translated and m
 }) => {
   await startJob(page);
   await createProject(page, 'Complaints');
-  await tapControl(page, 'Diagram name', 'textbox');
-  await typeInto(page, 'Diagram name', `${DIAGRAM_NAME}\n`);
+  await nameDiagram(page, DIAGRAM_NAME);
   await expectTitle(page, DIAGRAM_NAME);
   await captureProcedure(page);
   await chooseFromMenu(page, t, 'outline.title');
