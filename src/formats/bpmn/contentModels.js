@@ -190,6 +190,10 @@ const CONTENT_MODELS = new Map(
   }),
 );
 
+export function isAllowedChild(parentName, childName) {
+  return CONTENT_MODELS.get(parentName)?.childRanks.has(childName) ?? false;
+}
+
 /**
  * Sorts the children of `element` into schema order and removes what its name does not allow.
  * Returns what it removed: { children, attributeNames }. Other elements are left as they are.

@@ -51,6 +51,8 @@ export const EDGE_TYPES_BY_NAME = new Map([
   ['dataOutputAssociation', 'dataAssociation'],
 ]);
 
+export const END_ATTRIBUTES = ['sourceRef', 'targetRef'];
+
 export const ASSOCIATION_DIRECTIONS = {
   none: 'None',
   one: 'One',

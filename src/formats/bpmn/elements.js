@@ -35,6 +35,15 @@ export function indexElements(roots) {
   );
 }
 
+/** Returns a Map from each id under `roots` to the root that contains it. */
+export function indexRoots(roots) {
+  return new Map(
+    roots.flatMap(root =>
+      [...indexElements([root]).keys()].map(id => [id, root]),
+    ),
+  );
+}
+
 /** Reads an xsd:boolean attribute. `element` may be undefined. */
 export function readBoolean(element, attributeName, defaultValue = false) {
   const value = element?.attributes[attributeName]?.trim().toLowerCase();

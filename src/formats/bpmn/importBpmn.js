@@ -9,9 +9,10 @@ import { ImportError } from '../ImportError';
 import { assertObjectCount } from '../limits';
 import { findChild, findChildren } from '../xml/xmlTree';
 import { createIdAllocator } from './createIdAllocator';
-import { indexElements, removeChildren } from './elements';
+import { indexElements, indexRoots, removeChildren } from './elements';
 import { EXPORTER_NAME, MODEL_NAMESPACE } from './namespaces';
 import { assignSourceData } from './read/assignSourceData';
+import { findDirectData } from './read/findDirectData';
 import { normalizeNamespaces } from './read/normalizeNamespaces';
 import { hasObjects, planDiagrams } from './read/planDiagrams';
 import { readDiagram } from './read/readDiagram';
@@ -22,7 +23,7 @@ import {
   readLanguages,
 } from './read/readExtensions';
 import { describeSkipped, repairDocument } from './read/repairDocument';
-import { removeDanglingReferences } from './references';
+import { indexEdgesByEnd, removeDanglingReferences } from './references';
 
 const CONVERSATION_NAMES = [
   'conversation',
@@ -85,12 +86,8 @@ function createSource(root, fallbackLanguage) {
     drawing,
     elementsById,
     allocateId: createIdAllocator(elementsById.keys()),
-    // Maps each id to the child of <definitions> that contains it.
-    rootsById: new Map(
-      roots.flatMap(element =>
-        [...indexElements([element]).keys()].map(id => [id, element]),
-      ),
-    ),
+    rootsById: indexRoots(roots),
+    edgesByEndId: indexEdgesByEnd([...elementsById.values()]),
     callersByProcessId: groupItems(
       elementsById.values(),
       ({ attributes }) => attributes.calledElement,
@@ -99,7 +96,11 @@ function createSource(root, fallbackLanguage) {
     consumedElements: new Set(),
     skipped,
   };
-  return { ...source, definitionsByKey: readAttributeDefinitions(source) };
+  return {
+    ...source,
+    definitionsByKey: readAttributeDefinitions(source),
+    directData: findDirectData(source),
+  };
 }
 
 function linkDiagrams(contents) {

@@ -8,6 +8,7 @@ import {
   readText,
   removeChildren,
 } from './elements';
+import { EDGE_TYPES_BY_NAME, END_ATTRIBUTES } from './elementTypes';
 
 const SCHEMA_NAMESPACE = 'http://www.w3.org/2001/XMLSchema';
 const REFERENCE_ELEMENT_PATTERN =
@@ -21,6 +22,9 @@ const MAX_PASS_COUNT = 4;
 /** An element is meaningless, or invalid, once it has lost the last of one of these parts. */
 const REQUIRED_PARTS = new Map(
   Object.entries({
+    sequenceFlow: END_ATTRIBUTES,
+    messageFlow: END_ATTRIBUTES,
+    association: END_ATTRIBUTES,
     dataInputAssociation: ['sourceRef', 'targetRef'],
     dataOutputAssociation: ['targetRef'],
     relationship: ['source', 'target'],
@@ -52,6 +56,20 @@ function listReferenceAttributes(element) {
   );
 }
 
+/** Returns a Map from the id of each connected element to one of its edges among `elements`. */
+export function indexEdgesByEnd(elements) {
+  return new Map(
+    elements
+      .filter(({ name }) => EDGE_TYPES_BY_NAME.has(name))
+      .flatMap(edge =>
+        END_ATTRIBUTES.flatMap(
+          name =>
+            edge.attributes[name] ?? findChildren(edge, name).map(readText),
+        ).map(id => [id, edge]),
+      ),
+  );
+}
+
 /** Replaces each reference under `roots` by `mapReference(reference)`. */
 export function mapReferences(roots, mapReference) {
   for (const element of listBpmnElements(roots)) {
@@ -64,12 +82,22 @@ export function mapReferences(roots, mapReference) {
   }
 }
 
+/** An engine resolves calledElement among all deployed processes, and a type such as java:java.lang.Boolean in its own language. */
+function isResolvedByEngine(attributeName, reference) {
+  return (
+    attributeName === 'calledElement' ||
+    (attributeName === 'evaluatesToTypeRef' && reference.includes(':'))
+  );
+}
+
 /** Removes the dangling references of `element` and its removed children. Returns [{ name, reference }]. */
 function removeDanglingParts(element, isDangling, removedElements) {
   const parts = [];
   for (const name of listReferenceAttributes(element)) {
-    // An engine resolves calledElement among all deployed processes, not only in this file.
-    if (name !== 'calledElement' && isDangling(element.attributes[name])) {
+    if (
+      !isResolvedByEngine(name, element.attributes[name]) &&
+      isDangling(element.attributes[name])
+    ) {
       parts.push({ name, reference: element.attributes[name] });
       delete element.attributes[name];
     }

@@ -26,6 +26,20 @@ export function wrapProcess(content, attributes) {
   );
 }
 
+/** Returns a <BPMNDiagram> with `edgeIds` and `boundsById`, a record of [x, y, width, height]. The size is optional. */
+export function buildDrawing(rootId, boundsById, edgeIds = []) {
+  const figures = [
+    ...Object.entries(boundsById).map(
+      ([id, [x, y, width = 50, height = 50]]) =>
+        `<d:BPMNShape bpmnElement="${id}"><c:Bounds x="${x}" y="${y}" width="${width}" height="${height}"/></d:BPMNShape>`,
+    ),
+    ...edgeIds.map(id => `<d:BPMNEdge bpmnElement="${id}"/>`),
+  ];
+  return `<d:BPMNDiagram xmlns:d="http://www.omg.org/spec/BPMN/20100524/DI" xmlns:c="http://www.omg.org/spec/DD/20100524/DC">
+    <d:BPMNPlane bpmnElement="${rootId}">${figures.join('')}</d:BPMNPlane>
+  </d:BPMNDiagram>`;
+}
+
 /** Imports `xml`. `findEntity(id)` gives the object or edge that had this id in the file. */
 export function importXml(xml, options) {
   const { bundles, skipped } = importFile(encodeText(xml), {

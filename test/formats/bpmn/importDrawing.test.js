@@ -4,25 +4,17 @@ import { editModel } from '../../../src/diagram/model/patches';
 import { buildLayoutGraph } from '../../../src/diagram/scene/buildLayoutGraph';
 import { measureModel } from '../../../src/diagram/scene/measureModel';
 import { findChild, getTextContent } from '../../../src/formats/xml/xmlTree';
-import { exportXml, importXml, wrapDefinitions } from './bpmnFiles';
+import {
+  buildDrawing,
+  exportXml,
+  importXml,
+  wrapDefinitions,
+} from './bpmnFiles';
 
-const NAMESPACES =
-  'xmlns:d="http://www.omg.org/spec/BPMN/20100524/DI" xmlns:c="http://www.omg.org/spec/DD/20100524/DC"';
-
-/** Imports a process of which the file draws `positions`, a record of [x, y] by id, and `edgeIds`. */
-function importDrawnProcess(content, positions, edgeIds = []) {
-  const figures = [
-    ...Object.entries(positions).map(
-      ([id, [x, y]]) =>
-        `<d:BPMNShape bpmnElement="${id}"><c:Bounds x="${x}" y="${y}" width="50" height="50"/></d:BPMNShape>`,
-    ),
-    ...edgeIds.map(id => `<d:BPMNEdge bpmnElement="${id}"/>`),
-  ];
+function importDrawnProcess(content, positions, edgeIds) {
   return importXml(
     wrapDefinitions(
-      `<process id="process">${content}</process>
-      <d:BPMNDiagram><d:BPMNPlane bpmnElement="process">${figures.join('')}</d:BPMNPlane></d:BPMNDiagram>`,
-      NAMESPACES,
+      `<process id="process">${content}</process>${buildDrawing('process', positions, edgeIds)}`,
     ),
   );
 }

@@ -113,10 +113,13 @@ export function assignSourceData(source, contents) {
     for (const node of nodes) {
       node.object.sourceData = buildObjectSourceData(source, node, plan);
     }
-    for (const { edge, element } of connections) {
+    for (const { edge, element, sourceNode, targetNode } of connections) {
+      const isAcrossScopes =
+        edge.edgeType === 'sequence' && sourceNode.scope !== targetNode.scope;
       edge.sourceData = {
         element: extractRemainder(source, element, DERIVED_ATTRIBUTES),
         ...(edge.builtIn.flowType === 'default' && { isDefault: true }),
+        ...(isAcrossScopes && { isAcrossScopes }),
       };
     }
   });

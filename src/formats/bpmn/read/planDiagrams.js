@@ -21,6 +21,25 @@ function findContentPlane(element, { figuresById }) {
   return figuresById.get(drawn?.attributes.id)?.plane;
 }
 
+/**
+ * Omits each participant that has no content, no edge and no visible shape beside drawn pools,
+ * such as Bizagi's "Main Process" and Bonita's actors. It stays in the collaboration's source.
+ */
+function listVisibleParticipants(source, collaboration) {
+  const { drawing, elementsById, edgesByEndId } = source;
+  const participants = findChildren(collaboration, 'participant');
+  const isDrawn = ({ attributes }) =>
+    drawing.figuresById.get(attributes.id)?.bounds;
+  const isUsed = ({ attributes: { id, processRef } }) =>
+    edgesByEndId.has(id) ||
+    (elementsById.has(processRef) && hasObjects(elementsById.get(processRef)));
+  return participants.some(isDrawn)
+    ? participants.filter(
+        participant => isDrawn(participant) || isUsed(participant),
+      )
+    : participants;
+}
+
 /** A process that several pools refer to goes to the pool that is drawn around it. */
 function assignPoolProcesses(plans, unassignedProcesses, getPlane) {
   const candidates = groupItems(
@@ -88,10 +107,12 @@ export function planDiagrams(source) {
     )
     .map(collaboration => ({
       collaboration,
-      pools: findChildren(collaboration, 'participant').map(participant => ({
-        participant,
-        process: null,
-      })),
+      pools: listVisibleParticipants(source, collaboration).map(
+        participant => ({
+          participant,
+          process: null,
+        }),
+      ),
       process: null,
       plane: getPlane(collaboration),
     }));

@@ -3,11 +3,13 @@ import { createEdge } from '../../../diagram/model/entities';
 import { isData, isFlowNode } from '../../../diagram/notations/bpmn/predicates';
 import { findChild, findChildren } from '../../xml/xmlTree';
 import { listBpmnElements, readText } from '../elements';
-import { ASSOCIATION_DIRECTIONS, EDGE_TYPES_BY_NAME } from '../elementTypes';
+import {
+  ASSOCIATION_DIRECTIONS,
+  EDGE_TYPES_BY_NAME,
+  END_ATTRIBUTES,
+} from '../elementTypes';
 import { readCommonFields } from './readFields';
 import { describeSkipped } from './repairDocument';
-
-const END_ATTRIBUTES = ['sourceRef', 'targetRef'];
 
 function readSequenceFields(element, sourceNode) {
   const expression = findChild(element, 'conditionExpression');
@@ -40,22 +42,11 @@ function findEndNode({ elementsById }, nodes, element, id) {
   return nodes.get(isFlowEnd ? endElement.attributes.sourceRef : id);
 }
 
-function validateEnds(source, element, [sourceNode, targetNode]) {
-  if (!sourceNode || !targetNode) {
-    const hasBothEnds = END_ATTRIBUTES.every(name =>
-      source.elementsById.has(element.attributes[name]),
-    );
-    return hasBothEnds
-      ? 'exchange.skipped.invalidEnd'
-      : 'exchange.skipped.missingEnd';
-  }
-  const isValidSequence =
-    sourceNode.scope === targetNode.scope &&
-    isFlowNode(sourceNode.object) &&
-    isFlowNode(targetNode.object);
-  return element.name === 'sequenceFlow' && !isValidSequence
-    ? 'exchange.skipped.invalidEnd'
-    : null;
+function canConnect(element, endNodes) {
+  return endNodes.every(
+    node =>
+      node && (element.name !== 'sequenceFlow' || isFlowNode(node.object)),
+  );
 }
 
 /** Whether the file draws edges and both `endNodes`, but not `element`. */
@@ -86,17 +77,26 @@ export function readConnections(source, roots, nodes) {
     source.consumedElements.add(element);
   }
 
+  /** A flow whose ends exist but cannot be joined in this diagram stays in its container's source. */
   function readFlow(element) {
     const ends = END_ATTRIBUTES.map(name =>
       findEndNode(source, nodes, element, element.attributes[name]),
     );
-    const reasonKey = validateEnds(source, element, ends);
-    if (reasonKey) {
-      source.skipped.push(describeSkipped(element, reasonKey));
+    const hasBothEnds = END_ATTRIBUTES.every(name =>
+      source.elementsById.has(element.attributes[name]),
+    );
+    if (canConnect(element, ends)) {
+      addConnection(element, ...ends);
+    } else if (hasBothEnds) {
+      source.skipped.push(
+        describeSkipped(element, 'exchange.skipped.invalidEnd'),
+      );
+    } else {
+      source.skipped.push(
+        describeSkipped(element, 'exchange.skipped.missingEnd'),
+      );
       source.consumedElements.add(element);
       END_ATTRIBUTES.forEach(name => delete element.attributes[name]);
-    } else {
-      addConnection(element, ...ends);
     }
   }
 

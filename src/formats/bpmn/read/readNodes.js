@@ -17,6 +17,7 @@ function listLanes(element) {
 /** Returns a Map from element id to node, for everything that `plan` puts in one diagram. */
 export function readNodes(source, plan, diagramId) {
   const { figuresById } = source.drawing;
+  const { dataObjects, dataStoresByProcess } = source.directData;
   const nodes = new Map();
 
   function addNode(element, scope, parentId, figureId = element.attributes.id) {
@@ -38,22 +39,18 @@ export function readNodes(source, plan, diagramId) {
     }
   }
 
-  /** Some tools draw a <dataObject> itself, where BPMN draws a reference to it. */
-  function addDataObject({ attributes: { id } }, scope, parentId) {
-    const reference = createXmlElement('dataObjectReference', {
+  function addDataReference({ name, attributes: { id } }, scope, parentId) {
+    const reference = createXmlElement(`${name}Reference`, {
       id: source.allocateId(`${id}_reference`),
-      dataObjectRef: id,
+      [`${name}Ref`]: id,
     });
     addNode(reference, scope, parentId, id);
   }
 
   function addContent(scope, parentId) {
     for (const element of scope.children) {
-      if (
-        element.name === 'dataObject' &&
-        figuresById.has(element.attributes.id)
-      ) {
-        addDataObject(element, scope, parentId);
+      if (dataObjects.has(element)) {
+        addDataReference(element, scope, parentId);
       } else if (
         OBJECT_FIELDS_BY_NAME.has(element.name) &&
         element.name !== 'participant'
@@ -75,6 +72,9 @@ export function readNodes(source, plan, diagramId) {
     source.consumedElements.add(process);
     addLanes(process, process, parentId);
     addContent(process, parentId);
+    dataStoresByProcess
+      .get(process)
+      ?.forEach(dataStore => addDataReference(dataStore, process, parentId));
     findChildren(process, 'ioSpecification')
       .flatMap(specification => specification.children)
       .filter(

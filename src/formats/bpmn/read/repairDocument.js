@@ -11,6 +11,9 @@ import {
   OBJECT_FIELDS_BY_NAME,
 } from '../elementTypes';
 import { mapReferences } from '../references';
+import { relocateElements } from './relocateElements';
+import { repairAttributes } from './repairAttributes';
+import { repairFlows } from './repairFlows';
 
 const DERIVED_NAMES = ['incoming', 'outgoing'];
 const CONTAINER_NAMES = ['process', 'collaboration'];
@@ -25,17 +28,25 @@ export function describeSkipped(element, reasonKey) {
   };
 }
 
+function isModelElement({ name }) {
+  return !name.includes(':');
+}
+
 function removeUnsupportedContent(element, skipped) {
   const removed = conformElement(element);
   for (const child of removed.children) {
     skipped.push(describeSkipped(child, 'exchange.skipped.unsupported'));
   }
-  for (const name of removed.attributeNames) {
-    skipped.push({
-      name,
-      elementType: element.name,
-      reasonKey: 'exchange.skipped.invalidAttribute',
-    });
+  const reportAttributes = (names, reasonKey) =>
+    names.forEach(name =>
+      skipped.push({ name, elementType: element.name, reasonKey }),
+    );
+  reportAttributes(removed.attributeNames, 'exchange.skipped.invalidAttribute');
+  if (isModelElement(element)) {
+    reportAttributes(
+      repairAttributes(element),
+      'exchange.skipped.invalidAttributeValue',
+    );
   }
   removeChildren(element, child => DERIVED_NAMES.includes(child.name));
   return removed.children;
@@ -57,9 +68,7 @@ function isDrawable({ name }) {
 }
 
 function listModelElements(definitions) {
-  return listBpmnElements([definitions]).filter(
-    ({ name }) => !name.includes(':'),
-  );
+  return listBpmnElements([definitions]).filter(isModelElement);
 }
 
 /** Of the objects and edges that share an id, the first stays. */
@@ -134,8 +143,10 @@ function mergeExtensions(element) {
 
 /** Changes `definitions` in place, and appends a row to `skipped` for all that it removes. */
 export function repairDocument(definitions, skipped) {
+  relocateElements(definitions);
   removeUnsupportedElements(definitions, skipped);
   removeDuplicates(definitions, skipped);
   repairIds(definitions);
+  repairFlows(definitions);
   listModelElements(definitions).forEach(mergeExtensions);
 }

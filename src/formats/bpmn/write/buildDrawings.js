@@ -8,6 +8,7 @@ import {
 import { computeScene } from '../../../diagram/scene/computeScene';
 import { getSwatchName, PAINTS } from '../../../diagram/shapes/paints';
 import { createXmlElement } from '../../xml/serializeXml';
+import { findChildren } from '../../xml/xmlTree';
 import { splitIntoPlanes } from './splitIntoPlanes';
 
 // Keeps the diagram clear of the palette that desktop modelers lay over the top left corner.
@@ -58,6 +59,24 @@ function buildShape(target, item, allocateId) {
     buildBounds(item.frame),
     ...buildLabels(item),
   ]);
+}
+
+/** An imported pool that has a process but is not shown gets a shape without size, as Bizagi writes it. */
+function buildHiddenPoolShapes(planeRoot, figures, allocateId) {
+  const drawnIds = new Set(
+    figures.map(({ attributes }) => attributes.bpmnElement),
+  );
+  return findChildren(planeRoot, 'participant')
+    .filter(
+      ({ attributes }) => attributes.processRef && !drawnIds.has(attributes.id),
+    )
+    .map(participant =>
+      createXmlElement(
+        'bpmndi:BPMNShape',
+        getFigureAttributes({}, participant, allocateId),
+        [buildBounds({ x: 0, y: 0, width: 0, height: 0 })],
+      ),
+    );
 }
 
 /** An association with a flow runs straight to the middle of that flow's first segment. */
@@ -114,7 +133,12 @@ export async function buildDrawings(target, planeRoot, allocateId) {
     const plane = createXmlElement(
       'bpmndi:BPMNPlane',
       { id: allocateId(`${rootId}_plane`), bpmnElement: rootId },
-      figures,
+      subprocessId
+        ? figures
+        : [
+            ...figures,
+            ...buildHiddenPoolShapes(planeRoot, figures, allocateId),
+          ],
     );
     drawings.push(
       createXmlElement(

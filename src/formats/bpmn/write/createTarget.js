@@ -51,7 +51,11 @@ export function getContainerId(model, object) {
   );
 }
 
-function getObjectElementName({ model, elementsById }, object, sourceElement) {
+function getObjectElementName(
+  { model, elementsById },
+  object,
+  { element: sourceElement },
+) {
   if (isBoundaryEvent(object) && !findHost(model, object)) {
     return 'intermediateCatchEvent';
   }
@@ -72,8 +76,8 @@ function getObjectElementName({ model, elementsById }, object, sourceElement) {
       });
 }
 
-/** An edge that its ends no longer allow becomes the nearest kind that BPMN can express. */
-function getEdgeElementName({ model }, edge) {
+/** An edge that its ends no longer allow becomes the nearest kind that BPMN can express, unless it was imported so. */
+function getEdgeElementName({ model }, edge, { isAcrossScopes }) {
   const source = model.objects[edge.sourceId];
   const target = model.objects[edge.targetId];
   if (
@@ -81,7 +85,10 @@ function getEdgeElementName({ model }, edge) {
     isFlowNode(source) &&
     isFlowNode(target)
   ) {
-    if (getContainerId(model, source) === getContainerId(model, target)) {
+    if (
+      isAcrossScopes ||
+      getContainerId(model, source) === getContainerId(model, target)
+    ) {
       return 'sequenceFlow';
     }
     return validateMessageEnds(model, source, target)
@@ -99,7 +106,7 @@ function getEdgeElementName({ model }, edge) {
 
 function addPart(target, entity, getName) {
   const sourceData = parseSourceData(entity);
-  const name = getName(target, entity, sourceData.element);
+  const name = getName(target, entity, sourceData);
   const element = createXmlElement(
     name,
     { id: deriveId(name, entity.id), ...sourceData.element?.attributes },

@@ -22,6 +22,7 @@ const sourceDataSchema = z
     isPoolless: z.boolean(),
     isListedInLane: z.boolean(),
     isDefault: z.boolean(),
+    isAcrossScopes: z.boolean(),
   })
   .partial();
 
