@@ -57,18 +57,18 @@ function scheduleVertices(vertices) {
 
 /** Moves each unbranched path from a source up to the node that it leads to. */
 function tightenLeadingPaths(order) {
-  order.forEach(vertex => {
+  for (const vertex of order) {
     if (vertex.flowCount > 1 || vertex.group) {
       vertex.isLeading = false;
     }
     const continuesPath =
       vertex.isLeading && vertex.outgoing.filter(isForwardEdge).length === 1;
-    for (let index = 0; index < vertex.outgoing.length; index++) {
-      if (!continuesPath && isForwardEdge(vertex.outgoing[index])) {
-        vertex.outgoing[index].to.isLeading = false;
+    for (const constraint of vertex.outgoing) {
+      if (!continuesPath && isForwardEdge(constraint)) {
+        constraint.to.isLeading = false;
       }
     }
-  });
+  }
   order
     .filter(vertex => vertex.isLeading && !vertex.node.isFrame)
     .reverse()
@@ -110,14 +110,16 @@ export function* assignColumns(flowGraph) {
   const attachments = listOwnedAttachments(flowGraph);
   const vertices = yield* buildConstraints(flowGraph);
   markBackEdges(vertices);
-  vertices.forEach(adjustBranches);
+  for (const vertex of vertices) {
+    adjustBranches(vertex);
+  }
   overlays.forEach(overlay => separateOverlay(overlay, vertices));
   yield;
   const order = scheduleVertices(vertices);
   tightenLeadingPaths(order);
 
   flowGraph.sortedNodes = [];
-  order.forEach(vertex => {
+  for (const vertex of order) {
     const { node, column, outgoing } = vertex;
     if (vertex === node.entry) {
       node.column = column;
@@ -128,13 +130,14 @@ export function* assignColumns(flowGraph) {
       );
       flowGraph.sortedNodes.push(node);
     }
-    for (let index = 0; index < outgoing.length; index++) {
-      const { edge, isBack } = outgoing[index];
-      if (edge) {
-        edge.isForward = !isBack;
+    for (const { edge, isBack } of outgoing) {
+      if (edge && !isBack) {
+        edge.isForward = true;
+        edge.tail.forwardExitCount++;
+        edge.head.forwardEntryCount++;
       }
     }
-  });
+  }
   [...containers].reverse().forEach(fitContainerColumns);
   assignOwners(attachments);
 }

@@ -36,18 +36,24 @@ function joinsTwoPools({ role, source, target, tail, head }) {
   );
 }
 
+function markConnectedEnd(end) {
+  for (
+    let node = end;
+    node && !node.isConnected;
+    node = node.host ?? node.scope
+  ) {
+    node.isConnected = true;
+  }
+}
+
 /** Marks the nodes whose column depends on another node. */
 export function markConnectedNodes({ edges }) {
-  edges.forEach(edge => {
+  for (const edge of edges) {
     if (edge.isOrdering || joinsTwoPools(edge)) {
-      for (let node = edge.source; node; node = node.host ?? node.scope) {
-        node.isConnected = true;
-      }
-      for (let node = edge.target; node; node = node.host ?? node.scope) {
-        node.isConnected = true;
-      }
+      markConnectedEnd(edge.source);
+      markConnectedEnd(edge.target);
     }
-  });
+  }
 }
 
 /** Arranges the unconnected children of `parent` in rows instead of one column. */

@@ -47,5 +47,7 @@ export function markBackEdges(vertices) {
     .filter(({ node }) => node.role === 'start' && !node.scope.entry)
     .forEach(visitVertex);
   sources.forEach(visitVertex);
-  vertices.forEach(visitVertex);
+  for (const vertex of vertices) {
+    visitVertex(vertex);
+  }
 }

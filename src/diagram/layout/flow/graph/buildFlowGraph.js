@@ -15,8 +15,8 @@ function canHostBoundary(node) {
 
 /** Resolves `hostId`, `overlayId` and `parentId` to nodes. */
 function linkNodes(inputs, nodes, nodesById, root) {
-  nodes.forEach((node, index) => {
-    const { hostId, overlayId } = inputs[index];
+  for (const node of nodes) {
+    const { hostId, overlayId } = inputs[node.index];
     const host = node.role === 'boundary' && nodesById.get(hostId);
     if (host && canHostBoundary(host)) {
       node.host = host;
@@ -29,16 +29,16 @@ function linkNodes(inputs, nodes, nodesById, root) {
       overlay.members ??= [];
       overlay.members.push(node.host ?? node);
     }
-  });
-  nodes.forEach((node, index) => {
+  }
+  for (const node of nodes) {
     if (!node.host && !node.isFrame) {
-      const parent = nodesById.get(inputs[index].parentId) ?? root;
+      const parent = nodesById.get(inputs[node.index].parentId) ?? root;
       if (parent.children.length === 0) {
         parent.children = [];
       }
       parent.children.push(node);
     }
-  });
+  }
 }
 
 /** Makes `node` a member of the band or container `parent`. */
@@ -60,7 +60,7 @@ export function isAncestor(ancestor, node) {
 
 /** Classifies the descendants of `parent`, and lists frames outermost first. */
 function classifyChildren(parent, flowGraph) {
-  parent.children.forEach(node => {
+  for (const node of parent.children) {
     setParent(node, parent);
     node.isBand = hasBandRole(node) && node.scope === flowGraph.root;
     node.isFrame = node.isBand || node.children.length > 0;
@@ -79,7 +79,7 @@ function classifyChildren(parent, flowGraph) {
     if (node.isFrame) {
       classifyChildren(node, flowGraph);
     }
-  });
+  }
 }
 
 /** Whether `node` takes cells of the grid; other nodes follow those that do. */
@@ -110,6 +110,13 @@ function createEdge(input, index, nodesById, isTransposed) {
     source.host !== null &&
     (target.role === 'step' || target.role === 'container');
   return {
+    isForward: false,
+    isInsideRun: false,
+    isDuplicate: false,
+    route: null,
+    placedLabel: null,
+    placedSourceLabel: null,
+    placedTargetLabel: null,
     index,
     id: input.id,
     role: input.role,
@@ -127,19 +134,12 @@ function createEdge(input, index, nodesById, isTransposed) {
       tail !== head &&
       occupiesCells(tail) &&
       occupiesCells(head),
-    isForward: false,
-    isInsideRun: false,
-    isDuplicate: false,
-    route: null,
-    placedLabel: null,
-    placedSourceLabel: null,
-    placedTargetLabel: null,
   };
 }
 
 function linkEdges(edges, nodeCount) {
   const pairKeys = new Set();
-  edges.forEach(edge => {
+  for (const edge of edges) {
     const { source, target, tail, head } = edge;
     const pairKey = source.index * nodeCount + target.index;
     edge.isDuplicate = pairKeys.has(pairKey);
@@ -148,7 +148,7 @@ function linkEdges(edges, nodeCount) {
       tail.edges.push(edge);
       head.edges.push(edge);
     }
-  });
+  }
 }
 
 /**

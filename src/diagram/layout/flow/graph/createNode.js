@@ -12,21 +12,11 @@ function transposePadding({ top, right, bottom, left }) {
 /**
  * Creates the working copy of an input node, with sizes for direction `right`.
  * Every field is declared here, so that all nodes share one hidden class.
+ * Literal values come first, because Hermes copies them in one step.
  */
 export function createNode(input, index, isTransposed) {
   const padding = input.padding ?? NO_PADDING;
   return {
-    index,
-    id: input.id,
-    role: input.role,
-    width: isTransposed ? input.height : input.width,
-    height: isTransposed ? input.width : input.height,
-    label: isTransposed ? transposeSize(input.label) : input.label,
-    padding:
-      isTransposed && input.padding ? transposePadding(padding) : padding,
-    hasOutline: Boolean(input.outline),
-    isGateway: input.role === 'decision' || input.role === 'parallel',
-
     // Set by buildFlowGraph. A frame is drawn around other nodes; a band is a
     // pool or lane; `scope` is the nearest enclosing container, or the root.
     isFrame: false,
@@ -41,25 +31,22 @@ export function createNode(input, index, isTransposed) {
     host: null,
     overlay: null,
     members: null,
-    children: NO_NODES,
-    boundaries: NO_NODES,
-    edges: [],
 
     // Set by assignOwners.
     owner: null,
-    attachments: NO_NODES,
     marginColumnCount: 0,
 
     // Set by assignColumns.
     entry: null,
     exit: null,
     nextIsolated: null,
+    forwardEntryCount: 0,
+    forwardExitCount: 0,
     column: 0,
     lastColumn: 0,
 
     // Set by assignRows. `row` is relative to `parent` until buildGrid.
     endRank: 0,
-    loopColumn: Infinity,
     bandBias: 0,
     isBeforeJoin: false,
     isClaimed: false,
@@ -83,5 +70,24 @@ export function createNode(input, index, isTransposed) {
     offset: 0,
     portSpread: 0,
     placedLabel: null,
+
+    // Set by buildFlowGraph, assignOwners and assignRows.
+    children: NO_NODES,
+    boundaries: NO_NODES,
+    edges: [],
+    attachments: NO_NODES,
+    loopColumn: Infinity,
+
+    // Read from the input.
+    index,
+    id: input.id,
+    role: input.role,
+    width: isTransposed ? input.height : input.width,
+    height: isTransposed ? input.width : input.height,
+    label: isTransposed ? transposeSize(input.label) : input.label,
+    padding:
+      isTransposed && input.padding ? transposePadding(padding) : padding,
+    hasOutline: Boolean(input.outline),
+    isGateway: input.role === 'decision' || input.role === 'parallel',
   };
 }

@@ -51,7 +51,11 @@ function offsetRows({ containers, cellNodes }) {
     node.row += node.parent.row;
   };
   containers.forEach(offsetRow);
-  cellNodes.filter(node => !node.isFrame).forEach(offsetRow);
+  for (const node of cellNodes) {
+    if (!node.isFrame) {
+      offsetRow(node);
+    }
+  }
 }
 
 function listFrameBorders(node, startProperty, endProperty, first, last) {
@@ -184,13 +188,13 @@ export function buildGrid(flowGraph) {
     pinCount: 0,
   };
   [...bands, ...containers, ...overlays].forEach(node => addFrame(grid, node));
-  cellNodes.forEach(node => {
+  for (const node of cellNodes) {
     if (!node.isFrame) {
       addShape(grid, node);
     }
     if (node.boundaries.length > 0) {
       addBoundaries(grid, node);
     }
-  });
+  }
   return grid;
 }

@@ -4,7 +4,7 @@
  * a stretch of one line, from index `start` to `end` of the other axis.
  */
 
-/** Spans are indexed in blocks of this many grid indices. */
+/** Spans are indexed in blocks of this many grid indices. A block is a linked list of { span, next }. */
 export const BLOCK_SIZE = 8;
 
 export function isChannel(index) {
@@ -55,6 +55,17 @@ export function createSpan(line, start, end) {
   };
 }
 
+/** Appends `span` to `block`, unless it is there already. */
+function appendSpan(block, span) {
+  let entry = block;
+  while (entry.span !== span && entry.next) {
+    entry = entry.next;
+  }
+  if (entry.span !== span) {
+    entry.next = { span, next: null };
+  }
+}
+
 /** Registers the part of `span` from `start` to `end` in the blocks of its line. */
 export function indexSpan(span, start, end, crossLineCount) {
   span.line.blocks ??= new Array(Math.ceil(crossLineCount / BLOCK_SIZE)).fill(
@@ -67,16 +78,28 @@ export function indexSpan(span, start, end, crossLineCount) {
     index++
   ) {
     if (blocks[index] === null) {
-      blocks[index] = [span];
-    } else if (!blocks[index].includes(span)) {
-      blocks[index].push(span);
+      blocks[index] = { span, next: null };
+    } else {
+      appendSpan(blocks[index], span);
     }
   }
 }
 
-export function listSpansAt(line, index) {
-  const spans = line.blocks?.[Math.floor(index / BLOCK_SIZE)] ?? [];
-  return spans.filter(span => span.start <= index && index <= span.end);
+/** Lists the spans of `line` that touch the range from `min` to `max`, once for each block that holds them. */
+export function listSpansInRange({ blocks }, min, max) {
+  const spans = [];
+  for (
+    let block = Math.floor(min / BLOCK_SIZE);
+    blocks !== null && block * BLOCK_SIZE <= max;
+    block++
+  ) {
+    for (let entry = blocks[block]; entry; entry = entry.next) {
+      if (entry.span.start <= max && entry.span.end >= min) {
+        spans.push(entry.span);
+      }
+    }
+  }
+  return spans;
 }
 
 export function getPointKey(grid, x, y) {

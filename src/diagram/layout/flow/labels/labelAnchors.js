@@ -1,5 +1,5 @@
 import { SPACING } from '../../spacing';
-import { getPointKey, listSpansAt } from '../grid/gridLines';
+import { getPointKey, listSpansInRange } from '../grid/gridLines';
 import { getHostOffset } from '../grid/nodeExtents';
 import { HEADINGS, getSideKey } from '../routes/terminals';
 
@@ -67,7 +67,7 @@ function listCellBoxes(grid, node, x, y) {
 function listLineBoxes(line, crossLine, isHorizontal) {
   return line.isTrack
     ? [createSegmentBox(isHorizontal, 0, 0)]
-    : listSpansAt(line, crossLine.index).map(span =>
+    : listSpansInRange(line, crossLine.index, crossLine.index).map(span =>
         createSegmentBox(isHorizontal, span.offset, 0),
       );
 }
@@ -101,15 +101,13 @@ export function createLabelBox(anchor, left, top, size, shift) {
   };
 }
 
-export function findCollision(label) {
-  const { boxes } = label.anchor;
-  for (let index = 0; index < boxes.length; index++) {
-    const box = boxes[index];
+export function findCollision({ left, top, right, bottom, anchor }) {
+  for (const box of anchor.boxes) {
     if (
-      box.left < label.right + MIN_CLEARANCE &&
-      box.right > label.left - MIN_CLEARANCE &&
-      box.top < label.bottom + MIN_CLEARANCE &&
-      box.bottom > label.top - MIN_CLEARANCE
+      box.left < right + MIN_CLEARANCE &&
+      box.right > left - MIN_CLEARANCE &&
+      box.top < bottom + MIN_CLEARANCE &&
+      box.bottom > top - MIN_CLEARANCE
     ) {
       return box;
     }

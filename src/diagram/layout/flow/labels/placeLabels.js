@@ -145,7 +145,7 @@ export function* placeLabels({ nodes, edges, isTransposed }, grid) {
       node.placedLabel = placeBoundaryLabel(grid, node);
     }
   });
-  edges.forEach(edge => {
+  for (const edge of edges) {
     const { route, sourceLabel, targetLabel } = edge;
     if (sourceLabel) {
       edge.placedSourceLabel = placeEndLabel(
@@ -163,7 +163,7 @@ export function* placeLabels({ nodes, edges, isTransposed }, grid) {
         targetLabel,
       );
     }
-  });
+  }
   yield* visitInBatches(labeledNodes, node => {
     node.placedLabel ??= placeNodeLabel(grid, node, isTransposed);
   });

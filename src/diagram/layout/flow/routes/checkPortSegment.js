@@ -41,9 +41,8 @@ export function checkPortSegment(grid, terminal, end, farTerminal) {
     blocks !== null && block * BLOCK_SIZE <= max;
     block++
   ) {
-    const spans = blocks[block];
-    for (let index = 0; spans !== null && index < spans.length; index++) {
-      const span = spans[index];
+    for (let entry = blocks[block]; entry; entry = entry.next) {
+      const { span } = entry;
       if (
         span.start <= max &&
         span.end >= min &&

@@ -1,8 +1,8 @@
 import {
-  BLOCK_SIZE,
   createSpan,
   indexSpan,
   isChannel,
+  listSpansInRange,
 } from '../grid/gridLines';
 import { FACING, checkPortSegment } from './checkPortSegment';
 import { getTurn, sharesPort } from './crossingCost';
@@ -21,14 +21,14 @@ export function getSide(grid, node, x, y, heading) {
       node,
       isHorizontal,
       sign,
+      hasBoundaries: false,
+      portPitch: 0,
+      firstOffset: null,
       line: isHorizontal ? grid.yLines[y] : grid.xLines[x],
       crossLine: isHorizontal ? grid.xLines[x] : grid.yLines[y],
-      hasBoundaries: false,
       // The farthest grid index that a segment from this side reaches.
       reach: (isHorizontal ? x : y) + sign,
       ports: NO_PORTS,
-      portPitch: 0,
-      firstOffset: null,
     };
     grid.sides.set(key, side);
   }
@@ -95,26 +95,10 @@ function getPortSpan({ port, side }, line, min, max) {
   return port.span;
 }
 
-function findSharedSpan(
-  { source, target, spans: ownSpans },
-  { blocks },
-  min,
-  max,
-) {
-  const isShared = span =>
-    span.start <= max &&
-    span.end >= min &&
-    sharesPort(span, source, target) &&
-    !ownSpans.includes(span);
-  let span;
-  for (
-    let block = Math.floor(min / BLOCK_SIZE);
-    blocks && !span && block * BLOCK_SIZE <= max;
-    block++
-  ) {
-    span = blocks[block]?.find(isShared);
-  }
-  return span;
+function findSharedSpan({ source, target, spans: ownSpans }, line, min, max) {
+  return listSpansInRange(line, min, max).find(
+    span => sharesPort(span, source, target) && !ownSpans.includes(span),
+  );
 }
 
 /** Returns the span of a channel segment. Edges with a common port merge into one span. */
@@ -167,8 +151,10 @@ export function commitRoute(grid, edge, route) {
   let { isHorizontal } = source;
   for (let index = 0; index <= lastIndex; index++) {
     const line = (isHorizontal ? grid.yLines : grid.xLines)[indices[index + 1]];
-    const min = Math.min(indices[index], indices[index + 2]);
-    const max = Math.max(indices[index], indices[index + 2]);
+    const from = indices[index];
+    const to = indices[index + 2];
+    const min = from < to ? from : to;
+    const max = from < to ? to : from;
     let span;
     if (isChannel(line.index)) {
       const pin =

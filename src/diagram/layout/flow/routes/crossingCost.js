@@ -52,9 +52,8 @@ export function sumCrossingCosts(
   let position = min + 1;
   for (; position < max && cost < maxCost; position++) {
     const { blocks } = crossLines[position];
-    const spans = blocks === null ? null : blocks[block];
-    for (let index = 0; spans !== null && index < spans.length; index++) {
-      const span = spans[index];
+    for (let entry = blocks && blocks[block]; entry; entry = entry.next) {
+      const { span } = entry;
       if (span.start < lineIndex && span.end > lineIndex) {
         if (span.frame === null) {
           cost += getCrossingCost(search.edge, span);
@@ -117,10 +116,9 @@ export function sumTrackCosts(
     block * BLOCK_SIZE <= max;
     block++
   ) {
-    const spans = blocks[block];
     const blockStart = block * BLOCK_SIZE;
-    for (let index = 0; spans !== null && index < spans.length; index++) {
-      const span = spans[index];
+    for (let entry = blocks[block]; entry; entry = entry.next) {
+      const { span } = entry;
       const isFirstVisit = span.start >= blockStart || min >= blockStart;
       search.remainingWorkCount--;
       if (

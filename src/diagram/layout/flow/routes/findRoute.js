@@ -1,5 +1,6 @@
 import { COST } from './routeCost';
 import {
+  allowsTwoBends,
   tryFourBends,
   tryOneBend,
   tryStraightRoute,
@@ -27,21 +28,23 @@ const MAX_SMALL_GRAPH_EDGE_COUNT = 100;
 /** Creates the state of the search for one edge; `route` is the cheapest so far. */
 export function createSearch({ edges, isProcess }, grid, edge) {
   return {
-    grid,
-    edge,
-    isProcess,
     source: null,
     target: null,
     route: null,
-    cost: Infinity,
-    remainingWorkCount:
-      edges.length > MAX_SMALL_GRAPH_EDGE_COUNT
-        ? MAX_WORK_COUNT.largeGraph
-        : MAX_WORK_COUNT.smallGraph,
     xChannels: null,
     yChannels: null,
     // The first container or bar that blocked a route.
     obstacle: null,
+    cost: Infinity,
+    // Only a route that can cost less is tried. It is 0 once the search must stop.
+    costLimit: Infinity,
+    remainingWorkCount:
+      edges.length > MAX_SMALL_GRAPH_EDGE_COUNT
+        ? MAX_WORK_COUNT.largeGraph
+        : MAX_WORK_COUNT.smallGraph,
+    grid,
+    edge,
+    isProcess,
   };
 }
 
@@ -84,26 +87,18 @@ function measureGap({ source, target }) {
   );
 }
 
-function canImprove(search, minCost) {
-  return (
-    minCost < search.cost &&
-    (search.route === null || search.remainingWorkCount > 0)
-  );
-}
-
 function tryChannels(search, tryTemplate, isVertical, minCost) {
   const channels = isVertical
     ? (search.xChannels ??= listXChannels(search.edge))
     : (search.yChannels ??= listYChannels(search.edge, search.grid));
-  for (
-    let index = 0;
-    index < channels.length && canImprove(search, minCost);
-    index++
-  ) {
-    tryTemplate(search, channels[index]);
+  for (const channel of channels) {
+    if (minCost >= search.costLimit) {
+      return;
+    }
+    tryTemplate(search, channel);
   }
   const { obstacle } = search;
-  if (obstacle && canImprove(search, minCost)) {
+  if (obstacle && minCost < search.costLimit) {
     tryTemplate(search, isVertical ? obstacle.right + 1 : obstacle.bottom + 1);
     tryTemplate(search, isVertical ? obstacle.left - 1 : obstacle.top - 1);
   }
@@ -117,7 +112,9 @@ function tryTemplates(search, bendCount, minCost) {
   } else if (bendCount === 1) {
     tryOneBend(search);
   } else if (bendCount === 2) {
-    tryChannels(search, tryTwoBends, isHorizontal, minCost);
+    if (allowsTwoBends(search)) {
+      tryChannels(search, tryTwoBends, isHorizontal, minCost);
+    }
   } else if (bendCount === 3) {
     tryChannels(search, tryThreeBendsNearSource, !isHorizontal, minCost);
     tryChannels(search, tryThreeBendsNearTarget, isHorizontal, minCost);
@@ -129,17 +126,13 @@ function tryTemplates(search, bendCount, minCost) {
 function tryTargets(search, source, targets, bendCount) {
   // Terminals on one axis need an even number of bends, and others an odd one.
   const isTargetHorizontal = source.isHorizontal === (bendCount % 2 === 0);
-  for (let index = 0; index < targets.length; index++) {
-    const target = targets[index];
+  const baseCost = source.cost + bendCount * COST.bend;
+  for (const target of targets) {
     if (target.isHorizontal === isTargetHorizontal) {
       const distance =
         Math.abs(source.x - target.x) + Math.abs(source.y - target.y);
-      const minCost =
-        source.cost +
-        target.cost +
-        bendCount * COST.bend +
-        distance * COST.step;
-      if (canImprove(search, minCost)) {
+      const minCost = baseCost + target.cost + distance * COST.step;
+      if (minCost < search.costLimit) {
         search.source = source;
         search.target = target;
         tryTemplates(search, bendCount, minCost);
@@ -190,11 +183,11 @@ export function findRoute(search) {
   for (
     let bendCount = 0;
     bendCount <= MAX_BEND_COUNT &&
-    canImprove(search, lengthCost + bendCount * COST.bend);
+    lengthCost + bendCount * COST.bend < search.costLimit;
     bendCount++
   ) {
-    for (let index = 0; index < sources.length; index++) {
-      tryTargets(search, sources[index], targets, bendCount);
+    for (const source of sources) {
+      tryTargets(search, source, targets, bendCount);
     }
   }
   return search.route;

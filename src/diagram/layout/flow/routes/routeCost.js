@@ -94,15 +94,15 @@ function skipSharedPart(grid, { port, sign, position }, end) {
  * `search.target`. A result of `search.cost` or more may be incomplete.
  */
 export function computeRouteCost(search, indices) {
-  const { grid, source, target } = search;
+  const { grid, source, target, cost: maxCost } = search;
   const segmentCount = indices.length - 2;
   let cost = source.cost + target.cost + (segmentCount - 1) * COST.bend;
   cost += getLengthCost(search, indices);
-  if (cost < search.cost) {
+  if (cost < maxCost) {
     cost += getPortCost(search, indices);
   }
   let { isHorizontal } = source;
-  for (let index = 0; index < segmentCount && cost < search.cost; index++) {
+  for (let index = 0; index < segmentCount && cost < maxCost; index++) {
     const from =
       index === 0 ? skipSharedPart(grid, source, indices[2]) : indices[index];
     const to =
@@ -111,17 +111,18 @@ export function computeRouteCost(search, indices) {
         : indices[index + 2];
     const min = from < to ? from : to;
     const max = from < to ? to : from;
-    const line = (isHorizontal ? grid.yLines : grid.xLines)[indices[index + 1]];
+    const lineIndex = indices[index + 1];
     const crossLines = isHorizontal ? grid.xLines : grid.yLines;
     cost += sumCrossingCosts(
       search,
       crossLines,
-      line.index,
+      lineIndex,
       min,
       max,
-      search.cost - cost,
+      maxCost - cost,
     );
-    if (isChannel(line.index) && cost < search.cost) {
+    if (cost < maxCost && isChannel(lineIndex)) {
+      const line = (isHorizontal ? grid.yLines : grid.xLines)[lineIndex];
       cost += isHorizontal ? getPoolCost(search.edge, line) : 0;
       cost += line.blocks
         ? sumTrackCosts(search, line, indices, index, min, max)

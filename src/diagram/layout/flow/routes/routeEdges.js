@@ -62,20 +62,22 @@ function getPriority({ role, isForward, source, target }) {
 
 /** Sets the `route` of every edge. Yields after each search. */
 export function* routeEdges(flowGraph, grid) {
-  flowGraph.nodes.forEach(node => {
+  for (const node of flowGraph.nodes) {
     if (node.host) {
       const { host, x, y } = node;
       getSide(grid, host, x, y, getBoundaryHeading(node)).hasBoundaries = true;
     }
-  });
+  }
 
-  const { edges } = flowGraph;
-  yield* visitInBatches(
-    edges.filter(edge => edge.isInsideRun),
-    edge => routeStraight(flowGraph, grid, edge, RIGHT, LEFT),
-  );
+  const otherEdges = [];
+  yield* visitInBatches(flowGraph.edges, edge => {
+    if (edge.isInsideRun) {
+      routeStraight(flowGraph, grid, edge, RIGHT, LEFT);
+    } else {
+      otherEdges.push(edge);
+    }
+  });
   const pending = [];
-  const otherEdges = edges.filter(edge => !edge.isInsideRun);
   yield* visitInBatches(otherEdges, edge => {
     routeAlignedEdge(flowGraph, grid, edge);
     if (!edge.route) {

@@ -25,6 +25,9 @@ function tryRoute(search, indices) {
     search.cost = cost;
     search.route = createRoute(search, indices);
   }
+  if (search.route) {
+    search.costLimit = search.remainingWorkCount > 0 ? search.cost : 0;
+  }
 }
 
 /** Whether a segment from `terminal` may end at the grid index `end`, as far as is known. */
@@ -84,17 +87,19 @@ export function tryOneBend(search) {
   }
 }
 
-export function tryTwoBends(search, channel) {
-  const { source, target } = search;
+/** Whether any channel can join `search.source` and `search.target` with two bends. */
+export function allowsTwoBends({ source, target }) {
   // Two ports of one side lie on the same line, yet apart.
   const hasMiddleSegment =
     source.lineIndex !== target.lineIndex ||
     (source.position === target.position && !isChannel(source.lineIndex));
-  if (
-    hasMiddleSegment &&
-    canReach(source, channel) &&
-    canReach(target, channel)
-  ) {
+  const isTargetAhead = (target.position - source.position) * source.sign > 0;
+  return hasMiddleSegment && (source.sign === target.sign || isTargetAhead);
+}
+
+export function tryTwoBends(search, channel) {
+  const { source, target } = search;
+  if (canReach(source, channel) && canReach(target, channel)) {
     tryRoute(search, [
       source.position,
       source.lineIndex,

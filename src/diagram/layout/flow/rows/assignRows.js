@@ -20,13 +20,12 @@ function* placePath(first, branch) {
   const isInSideBranch = entryEdge !== null;
   const path = [];
   const splits = [];
-  let run = [];
+  let runStartIndex = 0;
   let runEntryEdge = entryEdge;
   let node = first;
   while (node) {
     node.isClaimed = true;
     path.push(node);
-    run.push(node);
     const exits = listOpenExits(node);
     const mainExit = selectMainExit(node, exits, isInSideBranch);
     if (exits.length > (mainExit ? 1 : 0)) {
@@ -34,8 +33,8 @@ function* placePath(first, branch) {
     }
     const next = mainExit ? mainExit.head : node.nextIsolated;
     if (!next || next.isClaimed || next.parent !== node.parent) {
-      placeRun(run, runEntryEdge, branch);
-      run = [];
+      placeRun(path.slice(runStartIndex), runEntryEdge, branch);
+      runStartIndex = path.length;
       runEntryEdge = mainExit;
       yield;
     } else if (mainExit) {
@@ -107,7 +106,7 @@ function getRootPriority(node) {
 }
 
 function isSource(node) {
-  return !node.edges.some(edge => edge.head === node && edge.isForward);
+  return node.forwardEntryCount === 0;
 }
 
 /**
@@ -118,7 +117,9 @@ export function* assignRows({ root, containers, sortedNodes }) {
   rankNodes(sortedNodes);
   const scopes = [root, ...containers].reverse();
   const membersByScope = new Map(scopes.map(scope => [scope, []]));
-  sortedNodes.forEach(node => membersByScope.get(node.scope).push(node));
+  for (const node of sortedNodes) {
+    membersByScope.get(node.scope).push(node);
+  }
 
   for (const scope of scopes) {
     const members = membersByScope.get(scope);

@@ -5,14 +5,6 @@ const MAX_RESERVED_SLOT_COUNT = 60;
 /** The edges into a node with more edges than this merge in a channel, not in a row each. */
 const MAX_RESERVING_EDGE_COUNT = 6;
 
-function hasOtherForwardEdge(node, edge) {
-  const isOutgoing = edge.tail === node;
-  return node.edges.some(
-    other =>
-      other !== edge && other.isForward && (other.tail === node) === isOutgoing,
-  );
-}
-
 /** Predicts the slot in which the forward edge `edge` changes rows. */
 function predictBendSlot(edge) {
   const { tail, head } = edge;
@@ -22,11 +14,11 @@ function predictBendSlot(edge) {
   if (edge.source.scope !== tail.scope) {
     return getSlot(tail.lastColumn) + 1;
   }
-  const isSplit = hasOtherForwardEdge(tail, edge);
+  const isSplit = tail.forwardExitCount > 1;
   if (edge.source.host || (tail.isGateway && isSplit)) {
     return getSlot(tail.lastColumn);
   }
-  if (head.isGateway || hasOtherForwardEdge(head, edge)) {
+  if (head.isGateway || head.forwardEntryCount > 1) {
     return getSlot(head.column);
   }
   return tail.isGateway || isSplit

@@ -12,8 +12,8 @@ export function getSlot(column) {
 export function getOccupancy(region) {
   region.occupancy ??= {
     // Per slot, a linked list of ranges, newest first.
-    ranges: new Map(),
-    connectors: new Map(),
+    ranges: [],
+    connectors: [],
     minRow: Infinity,
     maxRow: -Infinity,
   };
@@ -22,14 +22,14 @@ export function getOccupancy(region) {
 
 /** Each range also holds the extent of the list from there on, so that a search can stop early. */
 function prependRange(rangesBySlot, slot, minRow, maxRow) {
-  const next = rangesBySlot.get(slot);
-  rangesBySlot.set(slot, {
+  const next = rangesBySlot[slot];
+  rangesBySlot[slot] = {
     minRow,
     maxRow,
     listMinRow: next && next.listMinRow < minRow ? next.listMinRow : minRow,
     listMaxRow: next && next.listMaxRow > maxRow ? next.listMaxRow : maxRow,
     next,
-  });
+  };
 }
 
 export function occupyRows(occupancy, firstSlot, lastSlot, minRow, maxRow) {
@@ -65,7 +65,7 @@ function countOverlaps(firstRange, minRow, maxRow) {
 }
 
 export function isCellFree({ ranges }, slot, row) {
-  return countOverlaps(ranges.get(slot), row, row) === 0;
+  return countOverlaps(ranges[slot], row, row) === 0;
 }
 
 /**
@@ -77,10 +77,14 @@ export function countBlockCrossings({ ranges, connectors }, block, row) {
   const maxRow = row + block.rowsBelow;
   let count = 0;
   for (let slot = block.firstSlot; slot <= block.lastSlot; slot++) {
-    if (countOverlaps(ranges.get(slot), minRow, maxRow) > 0) {
+    const range = ranges[slot];
+    if (range && countOverlaps(range, minRow, maxRow) > 0) {
       return Infinity;
     }
-    count += countOverlaps(connectors.get(slot), minRow, maxRow);
+    const connector = connectors[slot];
+    if (connector) {
+      count += countOverlaps(connector, minRow, maxRow);
+    }
   }
   return count;
 }
@@ -88,8 +92,8 @@ export function countBlockCrossings({ ranges, connectors }, block, row) {
 /** Counts the blocks in `slot` from `row` up to, but excluding, `otherRow`. */
 export function countConnectorCrossings({ ranges }, slot, row, otherRow) {
   return row < otherRow
-    ? countOverlaps(ranges.get(slot), row, otherRow - 1)
-    : countOverlaps(ranges.get(slot), otherRow + 1, row);
+    ? countOverlaps(ranges[slot], row, otherRow - 1)
+    : countOverlaps(ranges[slot], otherRow + 1, row);
 }
 
 /** Returns the first row from `row` toward `side` (1 or -1) where `blocks` clear all content. */
@@ -97,7 +101,7 @@ export function findOuterRow({ ranges }, blocks, row, side) {
   let outerRow = row;
   blocks.forEach(({ firstSlot, lastSlot, rowsAbove, rowsBelow }) => {
     for (let slot = firstSlot; slot <= lastSlot; slot++) {
-      const range = ranges.get(slot);
+      const range = ranges[slot];
       if (range) {
         outerRow =
           side > 0

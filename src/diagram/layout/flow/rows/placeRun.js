@@ -11,12 +11,13 @@ import {
 /** How many rows on each side are tried before the row outside all content. */
 const NEAR_ROW_COUNT = 3;
 
-function countCrossings(occupancy, { freeBlocks, connectors }, row) {
+/** Counts the crossings of a run in `row`. A result of `maxCount` or more may be incomplete. */
+function countCrossings(occupancy, { freeBlocks, connectors }, row, maxCount) {
   let count = 0;
-  for (let index = 0; index < freeBlocks.length; index++) {
+  for (let index = 0; index < freeBlocks.length && count < maxCount; index++) {
     count += countBlockCrossings(occupancy, freeBlocks[index], row);
   }
-  for (let index = 0; index < connectors.length && count < Infinity; index++) {
+  for (let index = 0; index < connectors.length && count < maxCount; index++) {
     const { slot, otherRow } = connectors[index];
     count += countConnectorCrossings(occupancy, slot, row, otherRow);
   }
@@ -27,7 +28,7 @@ function countCrossings(occupancy, { freeBlocks, connectors }, row) {
 function selectRow(occupancy, shape, anchorRow, sides, allowsAnchorRow) {
   let bestRow = anchorRow;
   let minCount = allowsAnchorRow
-    ? countCrossings(occupancy, shape, anchorRow)
+    ? countCrossings(occupancy, shape, anchorRow, Infinity)
     : Infinity;
   for (let index = 0; index < sides.length; index++) {
     const side = sides[index];
@@ -41,7 +42,7 @@ function selectRow(occupancy, shape, anchorRow, sides, allowsAnchorRow) {
         distance > NEAR_ROW_COUNT
           ? findOuterRow(occupancy, shape.freeBlocks, nearRow, side)
           : nearRow;
-      const count = countCrossings(occupancy, shape, row);
+      const count = countCrossings(occupancy, shape, row, minCount);
       if (count < minCount) {
         minCount = count;
         bestRow = row;
@@ -119,11 +120,11 @@ export function placeRun(run, entryEdge, branch) {
       row + rowsBelow,
     ),
   );
-  shape.connectors.forEach(({ slot, otherRow }) =>
-    addConnector(occupancy, slot, row, otherRow),
-  );
-  run.forEach(node => {
+  for (const { slot, otherRow } of shape.connectors) {
+    addConnector(occupancy, slot, row, otherRow);
+  }
+  for (const node of run) {
     node.row = row;
     node.isPlaced = true;
-  });
+  }
 }
