@@ -21,10 +21,12 @@ export function getBoundingBox(parts) {
   let bottom = -Infinity;
   for (const part of parts) {
     if (part) {
-      left = Math.min(left, part.x);
-      top = Math.min(top, part.y);
-      right = Math.max(right, part.x + (part.width ?? 0));
-      bottom = Math.max(bottom, part.y + (part.height ?? 0));
+      // On Hermes, a comparison is several times as fast as Math.min or Math.max.
+      const { x, y, width = 0, height = 0 } = part;
+      left = x < left ? x : left;
+      top = y < top ? y : top;
+      right = x + width > right ? x + width : right;
+      bottom = y + height > bottom ? y + height : bottom;
     }
   }
   return { x: left, y: top, width: right - left, height: bottom - top };

@@ -19,6 +19,10 @@ export function listDiagramWarnings(
     attributeDefinitions.filter(({ required }) => required),
     ({ objectType }) => objectType,
   );
+  const notationWarnings = getModelNotation(model).listWarnings(model);
+  if (requiredDefinitionsByType.size === 0) {
+    return notationWarnings;
+  }
   const attributeWarnings = listObjects(model).flatMap(object =>
     (requiredDefinitionsByType.get(object.objectType) ?? [])
       .filter(({ id }) => !isAttributeFilled(object.attributes[id]))
@@ -28,5 +32,5 @@ export function listDiagramWarnings(
         }),
       ),
   );
-  return [...getModelNotation(model).listWarnings(model), ...attributeWarnings];
+  return notationWarnings.concat(attributeWarnings);
 }

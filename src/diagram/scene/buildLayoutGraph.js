@@ -1,3 +1,6 @@
+// An edit keeps most measurements, and isDeepEqual does not traverse the elements that two graphs share.
+const elementCache = new WeakMap();
+
 function getBlockSize(block) {
   return block && block.lines.length > 0
     ? { width: block.width, height: block.height }
@@ -37,13 +40,26 @@ function buildEdge(edge) {
   };
 }
 
+function listElements(measurements, buildElement) {
+  return measurements.map(measurement => {
+    let element = elementCache.get(measurement);
+    if (!element) {
+      element = buildElement(measurement);
+      elementCache.set(measurement, element);
+    }
+    return element;
+  });
+}
+
 /** Reduces the result of measureModel to the input of computeLayout. See docs/layout-contract.md. */
 export function buildLayoutGraph({ notation, direction, objects, edges }) {
   return {
     kind: notation.layoutKind,
     direction,
     options: notation.layoutOptions ?? null,
-    nodes: objects.map(measurement => buildNode(measurement, notation.isTree)),
-    edges: edges.map(buildEdge),
+    nodes: listElements(objects, measurement =>
+      buildNode(measurement, notation.isTree),
+    ),
+    edges: listElements(edges, buildEdge),
   };
 }

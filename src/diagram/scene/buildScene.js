@@ -57,9 +57,11 @@ function buildEdgeItem(
 }
 
 /** There are few layers, so grouping is much faster than sorting the items. */
-function sortByLayer(items) {
-  const groups = [...groupItems(items, ({ layer }) => layer).values()];
-  return [].concat(...groups.sort(([a], [b]) => a.layer - b.layer));
+function sortByLayer(objectItems, edgeItems) {
+  const itemsByLayer = groupItems(objectItems, ({ layer }) => layer);
+  itemsByLayer.set(EDGE_LAYER, edgeItems);
+  const layers = [...itemsByLayer.keys()].sort((a, b) => a - b);
+  return [].concat(...layers.map(layer => itemsByLayer.get(layer)));
 }
 
 /**
@@ -82,7 +84,7 @@ export function buildScene({ objects, edges }, layout) {
   const edgeItems = edges.map(measurement =>
     buildEdgeItem(measurement, layout.edges.get(measurement.id)),
   );
-  const items = sortByLayer(objectItems.concat(edgeItems));
+  const items = sortByLayer(objectItems, edgeItems);
   const itemsById = new Map();
   for (const item of items) {
     itemsById.set(item.id, item);
