@@ -11,6 +11,9 @@ import {
   wrapDefinitions,
 } from './bpmnFiles';
 
+const CONNECTED_TASKS =
+  '<task id="a"/><task id="b"/><sequenceFlow id="flow" sourceRef="a" targetRef="b"/>';
+
 function importDrawnProcess(content, positions, edgeIds) {
   return importXml(
     wrapDefinitions(
@@ -89,4 +92,31 @@ describe('a data association without coordinates', () => {
     const imported = importDrawnProcess(content, drawnPositions, edgeIds);
     expect(imported.findEntity('write').edgeType).toBe('dataAssociation');
   });
+});
+
+test('exports vendor data on the plane, a shape and an edge again', async () => {
+  const drawing = buildDrawing('process', { a: [0, 0], b: [100, 0] }, [
+    'flow',
+  ]).replace(/bpmnElement="(process|a|flow)"/g, '$& v:alias="$1"');
+  const { bundle } = importXml(
+    wrapDefinitions(
+      `<process id="process">${CONNECTED_TASKS}</process>${drawing}`,
+      'xmlns:v="urn:vendor"',
+    ),
+  );
+  const { findElement } = await exportXml(bundle);
+  expect(
+    ['process_plane', 'a_di', 'flow_di'].map(
+      id => findElement(id).attributes['v:alias'],
+    ),
+  ).toEqual(['process', 'a', 'flow']);
+});
+
+test('reads a tall pool without isHorizontal as vertical', () => {
+  const { model } = importXml(
+    wrapDefinitions(`<collaboration id="c"><participant id="pool" processRef="process"/></collaboration>
+      <process id="process">${CONNECTED_TASKS}</process>
+      ${buildDrawing('c', { pool: [0, 0, 150, 400], a: [50, 50], b: [50, 200] })}`),
+  );
+  expect(model.diagram.layoutDirection).toBe('down');
 });

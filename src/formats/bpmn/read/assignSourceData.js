@@ -1,10 +1,12 @@
 // `sourceData` holds what is left of an element once the model has taken its share.
 import { createXmlElement } from '../../xml/serializeXml';
-import { isElement } from '../../xml/xmlTree';
+import { findChildren, isElement } from '../../xml/xmlTree';
 
 // The exporter derives these from the model.
 const DERIVED_ATTRIBUTES = ['name', 'default'];
 const SHARED_ROOT_NAMES = ['import', 'extension'];
+// Colors are excluded because the exporter writes the model's.
+const VENDOR_ATTRIBUTE_PATTERN = /^(?!(?:color|bioc|xsi):)[^:]+:/;
 
 const isOwnExtension = name => name.startsWith('laneway:');
 
@@ -29,10 +31,33 @@ function extractRemainder(source, element, omittedAttributes = []) {
   );
 }
 
+/** Returns { figure } with the vendor attributes and extension of a shape, edge or plane, or null if it has none. */
+function extractFigure({ element } = {}) {
+  if (!element) {
+    return null;
+  }
+  const attributes = Object.entries(element.attributes).filter(([name]) =>
+    VENDOR_ATTRIBUTE_PATTERN.test(name),
+  );
+  const extensions = findChildren(element, 'di:extension').filter(
+    ({ children }) => children.some(isElement),
+  );
+  return attributes.length > 0 || extensions.length > 0
+    ? {
+        figure: createXmlElement(
+          element.name,
+          Object.fromEntries(attributes),
+          extensions,
+        ),
+      }
+    : null;
+}
+
 function buildObjectSourceData(source, node, plan) {
   const { element, process, scope, isListedInLane, calledProcessId } = node;
   return {
     element: extractRemainder(source, element, DERIVED_ATTRIBUTES),
+    ...extractFigure(source.drawing.figuresById.get(node.figureId)),
     ...(process && { process: extractRemainder(source, process) }),
     ...(scope === plan.process && { isPoolless: true }),
     ...(isListedInLane && { isListedInLane }),
@@ -105,6 +130,7 @@ export function assignSourceData(source, contents) {
     diagram.sourceData = {
       namespaces: source.namespaces,
       definitions: { ...definitions, children: rootLists[index] },
+      ...extractFigure(plan.plane),
       ...(plan.collaboration && {
         collaboration: extractRemainder(source, plan.collaboration),
       }),
@@ -118,6 +144,7 @@ export function assignSourceData(source, contents) {
         edge.edgeType === 'sequence' && sourceNode.scope !== targetNode.scope;
       edge.sourceData = {
         element: extractRemainder(source, element, DERIVED_ATTRIBUTES),
+        ...extractFigure(source.drawing.figuresById.get(element.attributes.id)),
         ...(edge.builtIn.flowType === 'default' && { isDefault: true }),
         ...(isAcrossScopes && { isAcrossScopes }),
       };

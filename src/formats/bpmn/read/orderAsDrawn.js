@@ -15,17 +15,7 @@ function getDrawnCenter({ figuresById }, { figureId }) {
   return bounds ? getCenter(bounds) : UNDRAWN_CENTER;
 }
 
-/** Returns 'down' for vertical pools, or for a flow without pools that mostly runs downward. */
-export function readDirection(drawing, nodes, connections) {
-  const swimlaneFigure = nodes
-    .filter(({ object }) => isSwimlane(object))
-    .map(({ figureId }) => drawing.figuresById.get(figureId))
-    .find(Boolean);
-  if (swimlaneFigure) {
-    return readBoolean(swimlaneFigure.element, 'isHorizontal', true)
-      ? 'right'
-      : 'down';
-  }
+function readFlowDirection(drawing, connections) {
   let downwardBalance = 0;
   for (const { edge, sourceNode, targetNode } of connections) {
     if (edge.edgeType === 'sequence') {
@@ -35,6 +25,24 @@ export function readDirection(drawing, nodes, connections) {
     }
   }
   return downwardBalance > 0 ? 'down' : 'right';
+}
+
+/** Returns 'down' for vertical pools, or for a flow without pools that mostly runs downward. */
+export function readDirection(drawing, nodes, connections) {
+  const swimlaneFigure = nodes
+    .filter(({ object }) => isSwimlane(object))
+    .map(({ figureId }) => drawing.figuresById.get(figureId))
+    .find(Boolean);
+  const flowDirection = readFlowDirection(drawing, connections);
+  if (!swimlaneFigure) {
+    return flowDirection;
+  }
+  const { element, bounds } = swimlaneFigure;
+  const looksVertical =
+    flowDirection === 'down' && bounds && bounds.height > bounds.width;
+  return readBoolean(element, 'isHorizontal', !looksVertical)
+    ? 'right'
+    : 'down';
 }
 
 function assignOrder(rows) {

@@ -32,7 +32,7 @@ function indexFrames(frames) {
 const getArea = ({ bounds }) => bounds.width * bounds.height;
 
 /**
- * Returns { planes, figuresById, hasEdges, listFrameIds }. A plane is { name, rootId }. A figure is the first
+ * Returns { planes, figuresById, hasEdges, listFrameIds }. A plane is { name, rootId, element }. A figure is the first
  * shape or edge drawn for an element: { id, plane, element, bounds }.
  * `listFrameIds(id)` gives the pools, lanes and groups drawn around an element, smallest first.
  */
@@ -46,6 +46,7 @@ export function readDrawing(definitions, elementsById) {
       const plane = {
         name: name === diagramId ? '' : name,
         rootId: planeElement.attributes.bpmnElement,
+        element: planeElement,
       };
       planes.push(plane);
       for (const element of listChildElements(planeElement)) {

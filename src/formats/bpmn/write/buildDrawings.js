@@ -41,6 +41,14 @@ function getFigureAttributes({ color }, { attributes: { id } }, allocateId) {
   };
 }
 
+function addVendorData({ name, attributes, children }, importedFigure) {
+  return createXmlElement(
+    name,
+    { ...importedFigure?.attributes, ...attributes },
+    [...(importedFigure?.children ?? []), ...children],
+  );
+}
+
 function buildShape(target, item, allocateId) {
   const { object } = item.measurement;
   const element = target.getElement(item.id);
@@ -125,10 +133,20 @@ export async function buildDrawings(target, planeRoot, allocateId) {
     const figures = [
       ...scene.items
         .filter(({ kind }) => kind === 'object')
-        .map(item => buildShape(target, item, allocateId)),
+        .map(item =>
+          addVendorData(
+            buildShape(target, item, allocateId),
+            target.parts.get(item.id).figure,
+          ),
+        ),
       ...scene.items
         .filter(({ kind }) => kind === 'edge')
-        .map(item => buildEdge(target, scene, item, allocateId)),
+        .map(item =>
+          addVendorData(
+            buildEdge(target, scene, item, allocateId),
+            target.parts.get(item.id).figure,
+          ),
+        ),
     ];
     const plane = createXmlElement(
       'bpmndi:BPMNPlane',
@@ -143,8 +161,12 @@ export async function buildDrawings(target, planeRoot, allocateId) {
     drawings.push(
       createXmlElement(
         'bpmndi:BPMNDiagram',
-        { id: allocateId(`${rootId}_diagram`), name: name || null },
-        [plane],
+        {
+          ...target.namespaceDeclarations,
+          id: allocateId(`${rootId}_diagram`),
+          name: name || null,
+        },
+        [addVendorData(plane, target.planeFigure)],
       ),
     );
   }

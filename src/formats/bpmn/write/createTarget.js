@@ -127,6 +127,7 @@ export function createTarget(model, { languageOrder, attributeKeys }) {
     namespaces = {},
     collaboration,
     process,
+    figure,
   } = parseSourceData(model.diagram);
   const sharedRoots = definitions?.children.filter(isBpmnElement) ?? [];
   const roots = [...sharedRoots, collaboration, process].filter(Boolean);
@@ -138,10 +139,12 @@ export function createTarget(model, { languageOrder, attributeKeys }) {
     attributeKeys,
     allocateId,
     namespaces,
+    namespaceDeclarations: {},
     definitionAttributes: definitions?.attributes,
     sharedRoots,
     collaboration,
     poollessProcess: process,
+    planeFigure: figure,
     elementsById: indexElements(roots),
     parts: new Map(),
     getElement: entityId => target.parts.get(entityId).element,

@@ -21,10 +21,11 @@ function mergeNamespaces(namespaces, target, roots) {
     if (!namespaces.has(prefix)) {
       namespaces.set(prefix, uri);
     } else if (namespaces.get(prefix) !== uri) {
-      for (const { attributes } of roots) {
-        attributes[`xmlns:${prefix}`] = uri;
-      }
+      target.namespaceDeclarations[`xmlns:${prefix}`] = uri;
     }
+  }
+  for (const { attributes } of roots) {
+    Object.assign(attributes, target.namespaceDeclarations);
   }
 }
 

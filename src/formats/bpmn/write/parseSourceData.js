@@ -18,6 +18,7 @@ const sourceDataSchema = z
     collaboration: elementSchema,
     process: elementSchema,
     element: elementSchema,
+    figure: elementSchema,
     calledProcessId: z.string(),
     isPoolless: z.boolean(),
     isListedInLane: z.boolean(),
