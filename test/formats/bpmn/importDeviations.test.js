@@ -85,6 +85,14 @@ describe('attribute values', () => {
   });
 });
 
+test('exports a valid file for an empty data association', async () => {
+  const { bundle } = importXml(
+    wrapProcess('<callActivity><dataInputAssociation/></callActivity>'),
+  );
+  const { xml } = await exportXml(bundle);
+  expect(await listDocumentDefects(xml)).toEqual([]);
+});
+
 describe('data without a reference', () => {
   const WRITER =
     '<task id="a"><dataOutputAssociation id="write"><targetRef>data</targetRef></dataOutputAssociation></task>';
@@ -131,6 +139,11 @@ describe('invisible pools', () => {
 
   test('shows only the pools that are drawn or connected', () => {
     expect(listPoolNames(importXml(XML))).toEqual(['Sales', 'Bank']);
+  });
+
+  test('takes the shape of a process for that of its pool', () => {
+    const xml = XML.replace('bpmnElement="sales"', 'bpmnElement="p"');
+    expect(listPoolNames(importXml(xml))).toEqual(['Sales', 'Bank']);
   });
 
   test('exports the others, still invisible', async () => {

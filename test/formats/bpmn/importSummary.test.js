@@ -1,4 +1,9 @@
-import { importXml, wrapDefinitions, wrapProcess } from './bpmnFiles';
+import {
+  buildDrawing,
+  importXml,
+  wrapDefinitions,
+  wrapProcess,
+} from './bpmnFiles';
 
 describe('summary', () => {
   test.each([
@@ -38,6 +43,28 @@ describe('summary', () => {
   ])('reports %s', (reason, elementType, content) => {
     expect(importXml(wrapProcess(`<task id="a"/>${content}`)).skipped).toEqual([
       { name: 'X', elementType, reasonKey: `exchange.skipped.${reason}` },
+    ]);
+  });
+
+  test('reports each kind of extension element in the drawing once', () => {
+    const drawing = buildDrawing('process', {
+      a: [0, 0],
+      b: [100, 0],
+    }).replaceAll(
+      '<c:Bounds',
+      '<extension xmlns="http://www.omg.org/spec/DD/20100524/DI"><style xmlns="urn:vendor"/></extension><c:Bounds',
+    );
+    const { skipped } = importXml(
+      wrapDefinitions(
+        `<process id="process"><task id="a"/><task id="b"/></process>${drawing}`,
+      ),
+    );
+    expect(skipped).toEqual([
+      {
+        name: '',
+        elementType: 'style',
+        reasonKey: 'exchange.skipped.unsupported',
+      },
     ]);
   });
 

@@ -1,6 +1,6 @@
 // `sourceData` holds what is left of an element once the model has taken its share.
 import { createXmlElement } from '../../xml/serializeXml';
-import { findChildren, isElement } from '../../xml/xmlTree';
+import { isElement } from '../../xml/xmlTree';
 
 // The exporter derives these from the model.
 const DERIVED_ATTRIBUTES = ['name', 'default'];
@@ -31,25 +31,13 @@ function extractRemainder(source, element, omittedAttributes = []) {
   );
 }
 
-/** Returns { figure } with the vendor attributes and extension of a shape, edge or plane, or null if it has none. */
-function extractFigure({ element } = {}) {
-  if (!element) {
-    return null;
-  }
-  const attributes = Object.entries(element.attributes).filter(([name]) =>
-    VENDOR_ATTRIBUTE_PATTERN.test(name),
+/** Returns { figureAttributes } with the vendor attributes of a shape, edge or plane, or null if it has none. */
+function extractFigureAttributes(figure) {
+  const attributes = Object.entries(figure?.element.attributes ?? {}).filter(
+    ([name]) => VENDOR_ATTRIBUTE_PATTERN.test(name),
   );
-  const extensions = findChildren(element, 'di:extension').filter(
-    ({ children }) => children.some(isElement),
-  );
-  return attributes.length > 0 || extensions.length > 0
-    ? {
-        figure: createXmlElement(
-          element.name,
-          Object.fromEntries(attributes),
-          extensions,
-        ),
-      }
+  return attributes.length > 0
+    ? { figureAttributes: Object.fromEntries(attributes) }
     : null;
 }
 
@@ -57,7 +45,7 @@ function buildObjectSourceData(source, node, plan) {
   const { element, process, scope, isListedInLane, calledProcessId } = node;
   return {
     element: extractRemainder(source, element, DERIVED_ATTRIBUTES),
-    ...extractFigure(source.drawing.figuresById.get(node.figureId)),
+    ...extractFigureAttributes(source.drawing.figuresById.get(node.figureId)),
     ...(process && { process: extractRemainder(source, process) }),
     ...(scope === plan.process && { isPoolless: true }),
     ...(isListedInLane && { isListedInLane }),
@@ -130,7 +118,7 @@ export function assignSourceData(source, contents) {
     diagram.sourceData = {
       namespaces: source.namespaces,
       definitions: { ...definitions, children: rootLists[index] },
-      ...extractFigure(plan.plane),
+      ...extractFigureAttributes(plan.plane),
       ...(plan.collaboration && {
         collaboration: extractRemainder(source, plan.collaboration),
       }),
@@ -144,7 +132,9 @@ export function assignSourceData(source, contents) {
         edge.edgeType === 'sequence' && sourceNode.scope !== targetNode.scope;
       edge.sourceData = {
         element: extractRemainder(source, element, DERIVED_ATTRIBUTES),
-        ...extractFigure(source.drawing.figuresById.get(element.attributes.id)),
+        ...extractFigureAttributes(
+          source.drawing.figuresById.get(element.attributes.id),
+        ),
         ...(edge.builtIn.flowType === 'default' && { isDefault: true }),
         ...(isAcrossScopes && { isAcrossScopes }),
       };

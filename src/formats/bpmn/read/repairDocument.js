@@ -1,7 +1,8 @@
 // Brings a normalized document to the state that the readers assume: supported content only,
 // ids that are valid and unique, and references that are bare ids of existing elements.
+import { groupItems } from '../../../diagram/collections';
 import { splitName } from '../../xml/xmlNames';
-import { findChild, findChildren } from '../../xml/xmlTree';
+import { findChild, findChildren, listChildElements } from '../../xml/xmlTree';
 import { conformElement } from '../contentModels';
 import { createIdAllocator, isValidId } from '../createIdAllocator';
 import { listBpmnElements, readText, removeChildren } from '../elements';
@@ -13,7 +14,7 @@ import {
 import { mapReferences } from '../references';
 import { relocateElements } from './relocateElements';
 import { repairAttributes } from './repairAttributes';
-import { repairFlows } from './repairFlows';
+import { repairReferences } from './repairReferences';
 
 const DERIVED_NAMES = ['incoming', 'outgoing'];
 const CONTAINER_NAMES = ['process', 'collaboration'];
@@ -32,6 +33,13 @@ function isModelElement({ name }) {
   return !name.includes(':');
 }
 
+/** The schema requires a target, and an association without children says nothing. */
+function isEmptyDataAssociation({ name, children }) {
+  return (
+    EDGE_TYPES_BY_NAME.get(name) === 'dataAssociation' && children.length === 0
+  );
+}
+
 function removeUnsupportedContent(element, skipped) {
   const removed = conformElement(element);
   for (const child of removed.children) {
@@ -48,7 +56,11 @@ function removeUnsupportedContent(element, skipped) {
       'exchange.skipped.invalidAttributeValue',
     );
   }
-  removeChildren(element, child => DERIVED_NAMES.includes(child.name));
+  removeChildren(
+    element,
+    child =>
+      DERIVED_NAMES.includes(child.name) || isEmptyDataAssociation(child),
+  );
   return removed.children;
 }
 
@@ -141,12 +153,25 @@ function mergeExtensions(element) {
   }
 }
 
+/** The OMG schema rejects undeclared elements in <di:extension>, so none is exported. Each kind gets one row. */
+function reportDrawingExtensions(definitions, skipped) {
+  const extensions = listBpmnElements(
+    findChildren(definitions, 'bpmndi:BPMNDiagram'),
+  )
+    .flatMap(figure => findChildren(figure, 'di:extension'))
+    .flatMap(listChildElements);
+  for (const [first] of groupItems(extensions, ({ name }) => name).values()) {
+    skipped.push(describeSkipped(first, 'exchange.skipped.unsupported'));
+  }
+}
+
 /** Changes `definitions` in place, and appends a row to `skipped` for all that it removes. */
 export function repairDocument(definitions, skipped) {
   relocateElements(definitions);
   removeUnsupportedElements(definitions, skipped);
+  reportDrawingExtensions(definitions, skipped);
   removeDuplicates(definitions, skipped);
   repairIds(definitions);
-  repairFlows(definitions);
+  repairReferences(definitions);
   listModelElements(definitions).forEach(mergeExtensions);
 }

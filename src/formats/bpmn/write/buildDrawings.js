@@ -41,12 +41,11 @@ function getFigureAttributes({ color }, { attributes: { id } }, allocateId) {
   };
 }
 
-function addVendorData({ name, attributes, children }, importedFigure) {
-  return createXmlElement(
-    name,
-    { ...importedFigure?.attributes, ...attributes },
-    [...(importedFigure?.children ?? []), ...children],
-  );
+function addVendorAttributes(figure, vendorAttributes) {
+  return {
+    ...figure,
+    attributes: { ...vendorAttributes, ...figure.attributes },
+  };
 }
 
 function buildShape(target, item, allocateId) {
@@ -134,17 +133,17 @@ export async function buildDrawings(target, planeRoot, allocateId) {
       ...scene.items
         .filter(({ kind }) => kind === 'object')
         .map(item =>
-          addVendorData(
+          addVendorAttributes(
             buildShape(target, item, allocateId),
-            target.parts.get(item.id).figure,
+            target.parts.get(item.id).figureAttributes,
           ),
         ),
       ...scene.items
         .filter(({ kind }) => kind === 'edge')
         .map(item =>
-          addVendorData(
+          addVendorAttributes(
             buildEdge(target, scene, item, allocateId),
-            target.parts.get(item.id).figure,
+            target.parts.get(item.id).figureAttributes,
           ),
         ),
     ];
@@ -166,7 +165,7 @@ export async function buildDrawings(target, planeRoot, allocateId) {
           id: allocateId(`${rootId}_diagram`),
           name: name || null,
         },
-        [addVendorData(plane, target.planeFigure)],
+        [addVendorAttributes(plane, target.planeAttributes)],
       ),
     );
   }

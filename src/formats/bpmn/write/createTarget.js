@@ -127,7 +127,7 @@ export function createTarget(model, { languageOrder, attributeKeys }) {
     namespaces = {},
     collaboration,
     process,
-    figure,
+    figureAttributes,
   } = parseSourceData(model.diagram);
   const sharedRoots = definitions?.children.filter(isBpmnElement) ?? [];
   const roots = [...sharedRoots, collaboration, process].filter(Boolean);
@@ -144,7 +144,7 @@ export function createTarget(model, { languageOrder, attributeKeys }) {
     sharedRoots,
     collaboration,
     poollessProcess: process,
-    planeFigure: figure,
+    planeAttributes: figureAttributes,
     elementsById: indexElements(roots),
     parts: new Map(),
     getElement: entityId => target.parts.get(entityId).element,

@@ -18,7 +18,7 @@ const sourceDataSchema = z
     collaboration: elementSchema,
     process: elementSchema,
     element: elementSchema,
-    figure: elementSchema,
+    figureAttributes: elementSchema.shape.attributes,
     calledProcessId: z.string(),
     isPoolless: z.boolean(),
     isListedInLane: z.boolean(),

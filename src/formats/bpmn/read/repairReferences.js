@@ -1,5 +1,6 @@
-import { findChildren } from '../../xml/xmlTree';
-import { indexRoots, listBpmnElements, removeChildren } from '../elements';
+import { groupItems } from '../../../diagram/collections';
+import { findChildren, listChildElements } from '../../xml/xmlTree';
+import { indexRoots, removeChildren } from '../elements';
 import { END_ATTRIBUTES } from '../elementTypes';
 
 const PROCESS_FLOW_NAMES = ['sequenceFlow', 'association'];
@@ -25,15 +26,17 @@ function moveFlowsToEnds(processes) {
   }
 }
 
-/** A message flow or association that ends at a process means the pool of that process. */
-function redirectProcessEnds(collaboration) {
+/** An edge that ends at a process, or a shape that draws one, means the pool of that process. */
+function redirectToPools(collaboration, planes) {
   const poolIdsByProcessId = new Map(
     findChildren(collaboration, 'participant')
       .filter(({ attributes }) => attributes.processRef)
       .map(({ attributes }) => [attributes.processRef, attributes.id]),
   );
-  for (const { attributes } of listBpmnElements([collaboration])) {
-    for (const name of END_ATTRIBUTES) {
+  for (const { attributes } of [collaboration, ...planes].flatMap(
+    listChildElements,
+  )) {
+    for (const name of [...END_ATTRIBUTES, 'bpmnElement']) {
       if (poolIdsByProcessId.has(attributes[name])) {
         attributes[name] = poolIdsByProcessId.get(attributes[name]);
       }
@@ -42,7 +45,18 @@ function redirectProcessEnds(collaboration) {
 }
 
 /** Requires that the references under `definitions` are bare ids. */
-export function repairFlows(definitions) {
+export function repairReferences(definitions) {
   moveFlowsToEnds(findChildren(definitions, 'process'));
-  findChildren(definitions, 'collaboration').forEach(redirectProcessEnds);
+  const planesByRootId = groupItems(
+    findChildren(definitions, 'bpmndi:BPMNDiagram').flatMap(diagram =>
+      findChildren(diagram, 'bpmndi:BPMNPlane'),
+    ),
+    ({ attributes }) => attributes.bpmnElement,
+  );
+  for (const collaboration of findChildren(definitions, 'collaboration')) {
+    redirectToPools(
+      collaboration,
+      planesByRootId.get(collaboration.attributes.id) ?? [],
+    );
+  }
 }
