@@ -57,6 +57,10 @@ export function listEdges(model) {
   return getIndex(model.edges).list;
 }
 
+export function listObjectsOfType(model, objectType) {
+  return listMatches(model.objects, 'objectType', objectType);
+}
+
 /** A `parentId` of null lists the top level. */
 export function listChildren(model, parentId) {
   return listMatches(model.objects, 'parentId', parentId);

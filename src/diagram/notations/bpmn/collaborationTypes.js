@@ -1,4 +1,4 @@
-import { listChildren, listObjects } from '../../model/queries';
+import { listChildren, listObjectsOfType } from '../../model/queries';
 import { getLaneShape } from '../../shapes/laneShape';
 import { listSelfAndAncestors } from './collaborationRules';
 import {
@@ -91,7 +91,8 @@ const groupField = {
       listChildren(model, parentId).filter(isGroup),
     );
   },
-  isVisible: (object, model) => listObjects(model).some(isGroup),
+  isVisible: (object, model) =>
+    listObjectsOfType(model, 'bpmnGroup').length > 0,
 };
 
 const dataKindField = {
