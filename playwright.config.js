@@ -7,6 +7,8 @@ module.exports = defineConfig({
   timeout: 180000,
   expect: { timeout: 15000 },
   fullyParallel: true,
+  // Touches are timed, so a stalled machine can miss one. A pass on retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     actionTimeout: 15000,
