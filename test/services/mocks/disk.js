@@ -62,11 +62,11 @@ export function createDisk(platform) {
     }
   }
 
-  const exists = async target =>
+  const hasPath = async target =>
     files.has(target) || directoryTimes.has(target);
 
   disk.nativeModule = {
-    exists,
+    exists: hasPath,
     getConstants: () => DIRECTORIES[platform],
     getFSInfo: async () => ({ freeSpace: disk.isFull ? 4096 : 2 ** 33 }),
     scanFile: jest.fn(async () => 'content://media/1'),
@@ -93,7 +93,7 @@ export function createDisk(platform) {
         .filter(([directory]) => path.dirname(directory) === parent)
         .map(([directory, mtime]) => ({ path: directory, mtime })),
     async unlink(target) {
-      if (!(await exists(target))) {
+      if (!(await hasPath(target))) {
         throw createNativeError('ENOENT', 'File does not exist');
       }
       for (const entryPath of [...files.keys(), ...directoryTimes.keys()]) {
