@@ -5,6 +5,7 @@ const MAX_FILE_MEGABYTES = 25;
 export const MAX_UNZIPPED_MEGABYTES = 100;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE;
 export const MAX_OBJECT_COUNT = 20000;
+export const MAX_ELEMENT_COUNT = 1000000;
 export const MAX_NESTING_DEPTH = 100;
 
 export function assertFileSize(byteCount, maxMegabytes = MAX_FILE_MEGABYTES) {
@@ -23,6 +24,16 @@ export function assertObjectCount(objectCount) {
       'exchange.errors.tooManyObjects',
       `objectCount exceeds ${MAX_OBJECT_COUNT}`,
       { limit: MAX_OBJECT_COUNT },
+    );
+  }
+}
+
+export function assertElementCount(elementCount) {
+  if (elementCount > MAX_ELEMENT_COUNT) {
+    throw new ImportError(
+      'exchange.errors.tooManyElements',
+      `elementCount exceeds ${MAX_ELEMENT_COUNT}`,
+      { limit: MAX_ELEMENT_COUNT },
     );
   }
 }

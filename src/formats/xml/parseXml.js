@@ -38,6 +38,14 @@ function decodeBytes(bytes) {
   }
 }
 
+function decodeXmlText(bytes) {
+  const text = decodeBytes(bytes).trim();
+  if ((text && !text.startsWith('<')) || text.includes('\0')) {
+    throw new ImportError('exchange.errors.notXml', 'content is not XML text');
+  }
+  return text;
+}
+
 function isTruncated(text) {
   const rootName = text.match(/<([^\s<>/!?]+)/)?.[1];
   return !rootName || !text.includes(`</${rootName}>`);
@@ -132,14 +140,13 @@ function buildNode(node, namespaces) {
  */
 export function parseXml(bytes, { objectTagNames = [] } = {}) {
   assertFileSize(bytes.length);
-  const text = decodeBytes(bytes).trim();
+  // A binary file is refused by its header, before the scan takes its bytes for tags.
+  decodeXmlText(bytes.subarray(0, DECLARATION_BYTE_COUNT));
+  assertXmlLimits(bytes, objectTagNames);
+  const text = decodeXmlText(bytes);
   if (!text) {
     throw new ImportError('exchange.errors.empty', 'document is empty');
   }
-  if (!text.startsWith('<') || text.includes('\0')) {
-    throw new ImportError('exchange.errors.notXml', 'content is not XML text');
-  }
-  assertXmlLimits(text, new Set(objectTagNames));
   assertWellFormed(text);
   const namespaces = Object.assign(Object.create(null), { xml: XML_NAMESPACE });
   return buildElement(parseRootNode(text), namespaces);

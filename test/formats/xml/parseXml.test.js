@@ -124,6 +124,9 @@ describe('refusals', () => {
   test.each([
     ['empty elements', '<b/>'],
     ['empty elements with ">" in an attribute', '<b c="1 > 0" />'],
+    ['empty elements before ">" in text', '<b/>1 > 0'],
+    ['empty elements with ">" in an attribute and in text', '<b c=">"/>>'],
+    ['elements with non-ASCII names', '<ü></ü>'],
     ['tags in comments', '<!-- <b> -->'],
     ['tags in CDATA sections', '<![CDATA[<b>]]>'],
     ['processing instructions', '<?b c?>'],
@@ -137,10 +140,49 @@ describe('refusals', () => {
     );
   });
 
+  test('refuses a binary file as not XML, although its bytes resemble nested tags', () => {
+    expect(() => parseText(`\x89PNG\0${'<a>'.repeat(200)}`)).toThrow(
+      matchImportError('notXml'),
+    );
+  });
+
+  test('refuses 1,000,001 elements', () => {
+    expect(() => parseText(`<a>${'<b/>'.repeat(1000000)}</a>`)).toThrow(
+      matchImportError('tooManyElements', { limit: 1000000 }),
+    );
+  });
+
+  test('does not count a longer name or a prefix as an object', () => {
+    const text = `<a xmlns:b="urn:b">${'<bc/><b:c/>'.repeat(20001)}</a>`;
+    expect(parseText(text, { objectTagNames: ['b'] }).name).toBe('a');
+  });
+});
+
+describe.each([
+  ['UTF-8', text => encodeText(text)],
+  ['UTF-16LE', text => Buffer.from(`\ufeff${text}`, 'utf16le')],
+  ['UTF-16BE', text => Buffer.from(`\ufeff${text}`, 'utf16le').swap16()],
+])('limits in %s', (encoding, encodeDocument) => {
+  const parseObjects = objectCount =>
+    parseXml(
+      encodeDocument(`<a xmlns:p="urn:p">${'<p:b/>'.repeat(objectCount)}</a>`),
+      { objectTagNames: ['b'] },
+    );
+
+  test('accepts 20,000 objects', () => {
+    expect(parseObjects(20000).children).toHaveLength(20000);
+  });
+
   test('refuses 20,001 objects', () => {
-    const text = `<a xmlns:p="urn:p">${'<p:b/>'.repeat(20001)}</a>`;
-    expect(() => parseText(text, { objectTagNames: ['b'] })).toThrow(
+    expect(() => parseObjects(20001)).toThrow(
       matchImportError('tooManyObjects'),
+    );
+  });
+
+  test('does not take characters that contain the bytes of "<t>" for tags', () => {
+    const text = '\u743c\u3e3e\u3c74\u3e3e'.repeat(200);
+    expect(getTextContent(parseXml(encodeDocument(`<a>${text}</a>`)))).toBe(
+      text,
     );
   });
 });
