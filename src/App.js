@@ -9,6 +9,7 @@ import { OverlayProvider } from './components/modals/OverlayProvider';
 import { KeyboardProvider } from './context/KeyboardContext';
 import { ServicesContext, useServices } from './context/ServicesContext';
 import { ThemeProvider } from './context/ThemeContext';
+import { useAppStateChange } from './hooks/useAppStateChange';
 import { useAsyncValue } from './hooks/useAsyncValue';
 import { i18n, resolveInterfaceLanguage } from './i18n';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -18,11 +19,14 @@ import { createStore } from './store/createStore';
 /** Applies the language and appearance, then lets the launch screen go. */
 function Preferences({ uiLanguage, appearance, children }) {
   const { display, locale, splashScreen } = useServices();
-  useLayoutEffect(() => {
+  const applyLanguage = useCallback(() => {
     i18n.changeLanguage(
       resolveInterfaceLanguage(uiLanguage, locale.getLanguageTags()),
     );
   }, [uiLanguage, locale]);
+  useLayoutEffect(applyLanguage, [applyLanguage]);
+  // On Android the app keeps running while the user changes the system's language.
+  useAppStateChange(appState => appState === 'active' && applyLanguage());
   useLayoutEffect(() => {
     display.setAppearance(appearance);
   }, [appearance, display]);

@@ -28,3 +28,25 @@ test.each([
 ])('%s has the version of package.json', (relativePath, expectedLine) => {
   expect(readProjectFile(relativePath)).toContain(expectedLine);
 });
+
+test.each([
+  'colorMode',
+  'density',
+  'fontScale',
+  'fontWeightAdjustment',
+  'grammaticalGender',
+  'keyboard',
+  'layoutDirection',
+  'locale',
+  'mcc',
+  'mnc',
+  'orientation',
+  'screenSize',
+  'touchscreen',
+  'uiMode',
+])('keeps the Android activity when %s changes', change => {
+  const [, changes] = readProjectFile(
+    'android/app/src/main/AndroidManifest.xml',
+  ).match(/android:configChanges="(.*)"/);
+  expect(changes.split('|')).toContain(change);
+});

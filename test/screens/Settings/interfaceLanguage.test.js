@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { i18n } from '../../../src/i18n';
+import { setAppState } from '../../helpers/appState';
 import { createTestBundle } from '../../helpers/bundles';
 import { createTestServices } from '../../helpers/createTestServices';
-import { pressControl, renderApp, startApp } from '../../helpers/renderApp';
+import {
+  pressControl,
+  renderApp,
+  startApp,
+  typeText,
+} from '../../helpers/renderApp';
 
 async function switchToGerman() {
   await pressControl('Settings');
@@ -17,6 +23,18 @@ test('starts in the device language', async () => {
   await startApp(services);
 
   expect(await screen.findByText('Aucun projet')).toBeOnTheScreen();
+});
+
+test('follows a change of the device language, and keeps an open form', async () => {
+  const { services } = await renderApp();
+  await pressControl('New Project');
+  await typeText('Name', 'Returns');
+
+  await setAppState('background');
+  services.locale.setLanguageTags(['fr-FR']);
+  await setAppState('active');
+
+  expect(screen.getByLabelText('Nom')).toHaveDisplayValue('Returns');
 });
 
 test('applies the language chosen in Settings immediately', async () => {

@@ -37,9 +37,10 @@
     android:supportsRtl="false"
     android:theme="@style/AppTheme"
     tools:replace="android:supportsRtl">
+    <!-- A configuration change that is not listed recreates the activity, which closes an open form. -->
     <activity
       android:name=".MainActivity"
-      android:configChanges="fontScale|keyboard|keyboardHidden|navigation|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
+      android:configChanges="assetsPaths|colorMode|density|fontScale|fontWeightAdjustment|grammaticalGender|keyboard|keyboardHidden|layoutDirection|locale|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|touchscreen|uiMode"
       android:exported="true"
       android:launchMode="singleTask"
       android:resizeableActivity="true"
