@@ -1,5 +1,5 @@
 /** On a device, pressing a control leaves the focus in a text input; a browser would move it. */
-export function keepInputFocus() {
+function keepFocusOnPress() {
   document.addEventListener(
     'mousedown',
     event => {
@@ -10,4 +10,35 @@ export function keepInputFocus() {
     },
     { capture: true },
   );
+}
+
+/**
+ * react-native-web ignores `submitBehavior` and calls `blur` after each Return. That call is
+ * skipped for inputs whose key reads Next, all of which have `submitBehavior="submit"`.
+ */
+function keepFocusOnReturn() {
+  let pendingBlurCount = 0;
+  document.addEventListener(
+    'keydown',
+    ({ key, shiftKey, isComposing, target }) => {
+      const isSubmit = key === 'Enter' && !shiftKey && !isComposing;
+      if (isSubmit && target.matches('input[enterkeyhint="next"]')) {
+        pendingBlurCount++;
+      }
+    },
+    { capture: true },
+  );
+  HTMLInputElement.prototype.blur = function blur() {
+    if (pendingBlurCount > 0) {
+      pendingBlurCount--;
+    } else {
+      HTMLElement.prototype.blur.call(this);
+    }
+  };
+}
+
+/** Makes text inputs keep the focus where they do on a device. */
+export function keepInputFocus() {
+  keepFocusOnPress();
+  keepFocusOnReturn();
 }

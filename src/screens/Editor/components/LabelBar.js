@@ -67,7 +67,6 @@ export function LabelBar({ editor, isCompact }) {
           onChangeText={labelActions.changeText}
           onSubmitEditing={labelActions.submitText}
           submitBehavior="submit"
-          blurOnSubmit={false}
           enterKeyHint={hasNext ? 'next' : 'done'}
           autoComplete="off"
           maxFontSizeMultiplier={MAX_FONT_SCALE.bar}

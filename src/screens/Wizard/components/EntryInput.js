@@ -66,7 +66,6 @@ export function EntryInput({ wizard, values, style }) {
         onChangeText={actions.changeText}
         onSubmitEditing={actions.submitText}
         submitBehavior="submit"
-        blurOnSubmit={false}
         enterKeyHint="next"
         autoComplete="off"
         maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
