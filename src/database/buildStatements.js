@@ -1,3 +1,4 @@
+import { mapValues } from '../diagram/collections';
 import { formatColumnList, TABLES } from './tables';
 
 // Android cannot read a row over 2 MB. Five JSON columns of this length, at 3 bytes a character, stay below that.
@@ -28,6 +29,16 @@ function buildChunkStatements(ownerId, columnName, text) {
   ];
 }
 
+function formatInsertion(command, table, columns) {
+  const placeholders = columns.map(() => '?').join(', ');
+  return `${command} INTO ${table} (${formatColumnList(columns)}) VALUES (${placeholders})`;
+}
+
+// An import or a copy inserts thousands of whole rows, which share one SQL text.
+const WHOLE_ROW_INSERTIONS = mapValues(TABLES, ({ columns }, table) =>
+  formatInsertion('INSERT', table, columns),
+);
+
 function buildRowStatement({ type, table, id }, columns, parameters) {
   if (type === 'update') {
     const assignments = columns.map(column => `"${column}" = ?`).join(', ');
@@ -36,12 +47,11 @@ function buildRowStatement({ type, table, id }, columns, parameters) {
       [...parameters, id],
     ];
   }
+  if (type === 'insert' && columns.length === TABLES[table].columns.length) {
+    return [WHOLE_ROW_INSERTIONS[table], parameters];
+  }
   const command = type === 'replace' ? 'INSERT OR REPLACE' : 'INSERT';
-  const placeholders = columns.map(() => '?').join(', ');
-  return [
-    `${command} INTO ${table} (${formatColumnList(columns)}) VALUES (${placeholders})`,
-    parameters,
-  ];
+  return [formatInsertion(command, table, columns), parameters];
 }
 
 /** Returns the [sql, parameters] pairs of one change. Values are always bound, never part of the SQL. */
@@ -50,12 +60,11 @@ export function buildStatements(change) {
   if (type === 'delete') {
     return [[`DELETE FROM ${table} WHERE id = ?`, [id]]];
   }
-  const columns = TABLES[table].columns.filter(
-    column => values[column] !== undefined,
-  );
+  const { columns: allColumns, jsonColumns } = TABLES[table];
+  const columns = allColumns.filter(column => values[column] !== undefined);
   const chunkStatements = [];
   const parameters = columns.map(column => {
-    if (!TABLES[table].jsonColumns.includes(column)) {
+    if (!jsonColumns.includes(column)) {
       return values[column];
     }
     const json = JSON.stringify(values[column]);
