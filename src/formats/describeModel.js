@@ -11,8 +11,9 @@ import {
   getTypeNameKey,
   listVisibleFields,
 } from '../diagram/notations/registry';
-import { formatAttributeValue } from './formatValues';
 import { listAllInReadingOrder } from '../diagram/reading/listAllInReadingOrder';
+import { formatAttributeValue } from './formatValues';
+import { mapInBatches } from './steps';
 
 function getTypeName(object, { model, t }) {
   return t(getTypeNameKey(model, object));
@@ -128,7 +129,7 @@ function cacheTranslations(t) {
  * `fields`, `attributes` and `successors` are [{ name, value }]; a field at its default value is left out.
  * `options` is { languageOrder, locale, t }.
  */
-export function describeModel(model, bundle, options) {
+export function* describeModel(model, bundle, options) {
   const context = {
     ...options,
     t: cacheTranslations(options.t),
@@ -142,9 +143,11 @@ export function describeModel(model, bundle, options) {
   return {
     name: getText(model.diagram.name, options.languageOrder),
     notationName: options.t(getNotation(model.diagram.type).nameKey),
-    objects: listAllInReadingOrder(model).map(object =>
+    objects: yield* mapInBatches(listAllInReadingOrder(model), object =>
       describeObject(object, context),
     ),
-    edges: listEdges(model).map(edge => describeEdge(edge, context)),
+    edges: yield* mapInBatches(listEdges(model), edge =>
+      describeEdge(edge, context),
+    ),
   };
 }

@@ -16,15 +16,21 @@ export const FONT_FACES = {
   title: { family: TITLE_FAMILY, weight: 600 },
 };
 
-function collectCharacters(node, font, charactersByFont) {
+// The subsets hold no character outside the Basic Multilingual Plane.
+const CODE_UNIT_COUNT = 0x10000;
+
+/** Sets `usageByFont[font][codeUnit]` to 1 for each code unit of the text below `node`. */
+function markUsedCodeUnits(node, font, usageByFont) {
   if (typeof node === 'string') {
-    charactersByFont[font] ??= new Set();
-    for (const character of node) {
-      charactersByFont[font].add(character);
+    usageByFont[font] ??= new Uint8Array(CODE_UNIT_COUNT);
+    const usage = usageByFont[font];
+    for (let index = 0; index < node.length; index++) {
+      usage[node.charCodeAt(index)] = 1;
     }
   } else if (node) {
-    for (const child of node.children) {
-      collectCharacters(child, node.font ?? font, charactersByFont);
+    const { children } = node;
+    for (let index = 0; index < children.length; index++) {
+      markUsedCodeUnits(children[index], node.font ?? font, usageByFont);
     }
   }
 }
@@ -45,18 +51,17 @@ function buildFontFaceRule(font, base64, characters) {
 export function buildFontStyle(root) {
   // Required here, so that the app does not load the font data at startup.
   const subsetsByFile = require('./fontSubsets.generated.json');
-  const charactersByFont = {};
-  collectCharacters(root, 'regular', charactersByFont);
-  const rules = Object.entries(charactersByFont).flatMap(
-    ([font, usedCharacters]) =>
-      subsetsByFile[FONT_FILES[font]].flatMap(subset => {
-        const characters = [...subset.characters].filter(character =>
-          usedCharacters.has(character),
-        );
-        return characters.length > 0
-          ? buildFontFaceRule(font, subset.base64, characters)
-          : [];
-      }),
+  const usageByFont = {};
+  markUsedCodeUnits(root, 'regular', usageByFont);
+  const rules = Object.entries(usageByFont).flatMap(([font, usage]) =>
+    subsetsByFile[FONT_FILES[font]].flatMap(subset => {
+      const characters = [...subset.characters].filter(
+        character => usage[character.charCodeAt(0)],
+      );
+      return characters.length > 0
+        ? buildFontFaceRule(font, subset.base64, characters)
+        : [];
+    }),
   );
   return rules.join('');
 }

@@ -1,5 +1,7 @@
+import { runStepsAtOnce } from '../diagram/runSteps';
 import { OBJECT_ELEMENT_NAMES } from './bpmn/elementTypes';
 import { importBpmn, isBpmnRoot } from './bpmn/importBpmn';
+import { omitUnreadGeometry } from './bpmn/read/omitUnreadGeometry';
 import { ImportError } from './ImportError';
 import { importArchive, isArchive } from './laneway/importArchive';
 import {
@@ -7,7 +9,7 @@ import {
   isLanewayRoot,
   LANEWAY_OBJECT_NAMES,
 } from './laneway/importLaneway';
-import { parseXml } from './xml/parseXml';
+import { parseXmlInSteps } from './xml/parseXml';
 
 const READERS = [
   {
@@ -28,12 +30,13 @@ const READERS = [
  * The result of a Laneway file also has `format: 'laneway'`.
  * `fileName` names a project, and `language` applies to text, where the file does not say.
  */
-export function importFile(bytes, { fileName, language }) {
+export function* importFileInSteps(bytes, { fileName, language }) {
   if (isArchive(bytes)) {
-    return importArchive(bytes);
+    return yield* importArchive(bytes);
   }
-  const root = parseXml(bytes, {
+  const root = yield* parseXmlInSteps(bytes, {
     objectTagNames: READERS.flatMap(reader => reader.objectTagNames),
+    shortenText: omitUnreadGeometry,
   });
   const reader = READERS.find(({ isRoot }) => isRoot(root));
   if (!reader) {
@@ -42,5 +45,9 @@ export function importFile(bytes, { fileName, language }) {
       `unsupported root element {${root.namespace}}${root.localName}`,
     );
   }
-  return reader.readRoot(root, { fileName, language });
+  return yield* reader.readRoot(root, { fileName, language });
+}
+
+export function importFile(bytes, options) {
+  return runStepsAtOnce(importFileInSteps(bytes, options));
 }

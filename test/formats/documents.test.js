@@ -1,6 +1,7 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { computeScene } from '../../src/diagram/scene/computeScene';
 import { listAllInReadingOrder } from '../../src/diagram/reading/listAllInReadingOrder';
+import { runStepsAtOnce } from '../../src/diagram/runSteps';
 import { buildDiagramPage } from '../../src/formats/pdf/buildDiagramPage';
 import { buildHandbook } from '../../src/formats/pdf/buildHandbook';
 import { serializeSvg } from '../../src/formats/svg/serializeSvg';
@@ -49,10 +50,15 @@ async function computeDrawing({ models: [model], project }) {
 describe.each([
   ['SVG', (bundle, { scene }) => serializeSvg(scene)],
   ['XHTML', bundle => exportXhtml(bundle, OPTIONS)],
-  ['a PDF page', (bundle, drawing) => buildDiagramPage(drawing, OPTIONS).html],
+  [
+    'a PDF page',
+    (bundle, drawing) =>
+      runStepsAtOnce(buildDiagramPage(drawing, OPTIONS)).html,
+  ],
   [
     'a handbook',
-    (bundle, drawing) => buildHandbook(bundle, [drawing], OPTIONS).html,
+    (bundle, drawing) =>
+      runStepsAtOnce(buildHandbook(bundle, [drawing], OPTIONS)).html,
   ],
 ])('markup in %s', (title, writeDocument) => {
   let root;
@@ -96,7 +102,7 @@ describe('page size', () => {
       title: 'Returns',
       projectName: 'Shop',
     };
-    return buildDiagramPage(drawing, { ...OPTIONS, pageSize });
+    return runStepsAtOnce(buildDiagramPage(drawing, { ...OPTIONS, pageSize }));
   }
 
   test('is landscape for a wide diagram', () => {
@@ -190,7 +196,9 @@ describe('tables', () => {
 
   test('the handbook lists only objects that have details', async () => {
     const root = parseDocument(
-      buildHandbook(bundle, [await computeDrawing(bundle)], OPTIONS).html,
+      runStepsAtOnce(
+        buildHandbook(bundle, [await computeDrawing(bundle)], OPTIONS),
+      ).html,
     );
 
     expect(listTexts(findElements(root, 'tbody')[0], 'strong')).toEqual([

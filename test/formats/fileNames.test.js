@@ -1,4 +1,5 @@
 import { unzipSync } from 'fflate';
+import { runStepsAtOnce } from '../../src/diagram/runSteps';
 import { createFileName } from '../../src/formats/createFileName';
 import { packFiles } from '../../src/formats/packFiles';
 
@@ -29,10 +30,12 @@ test('keeps parts with equal titles apart in a zip', () => {
     bytes: Uint8Array.of(byte),
   }));
 
-  const { bytes } = packFiles(parts, {
-    extension: 'png',
-    archiveTitle: 'Shop',
-  });
+  const { bytes } = runStepsAtOnce(
+    packFiles(parts, {
+      extension: 'png',
+      archiveTitle: 'Shop',
+    }),
+  );
 
   expect(unzipSync(bytes)).toEqual({
     '1 In out.png': Uint8Array.of(1),

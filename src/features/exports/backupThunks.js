@@ -1,5 +1,5 @@
-import { exportLanewayParts } from '../../formats/laneway/exportLanewayParts';
-import { packFiles } from '../../formats/packFiles';
+import { runStepsInSlices } from '../../diagram/runSteps';
+import { buildLanewayFile } from '../../formats/laneway/buildLanewayFile';
 import { listUndeleted } from '../library/folderTree';
 import { loadBundle } from '../storage/storageThunks';
 
@@ -9,12 +9,7 @@ export const buildBackupFile = title => async (dispatch, getState) => {
   const bundles = await Promise.all(
     listUndeleted(projects).map(({ id }) => dispatch(loadBundle(id))),
   );
-  const parts = exportLanewayParts({
-    folders: listUndeleted(folders),
-    bundles,
-  });
-  return packFiles(
-    parts.map(bytes => ({ title, bytes })),
-    { extension: 'laneway', archiveTitle: title },
+  return runStepsInSlices(
+    buildLanewayFile({ folders: listUndeleted(folders), bundles }, title),
   );
 };

@@ -2,15 +2,16 @@
 // `tools` is { fileSystem, printer, captureImage, onProgress, signal }.
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { getText } from '../../diagram/model/localizedText';
-import { createSceneUpdater } from '../../diagram/scene/createSceneUpdater';
+import { waitForTimeout } from '../../diagram/waitForTimeout';
 import { exportBpmn } from '../../formats/bpmn/exportBpmn';
-import { exportLanewayParts } from '../../formats/laneway/exportLanewayParts';
+import { computeExportScene } from '../../formats/computeExportScene';
+import { buildLanewayFile } from '../../formats/laneway/buildLanewayFile';
 import { packFiles } from '../../formats/packFiles';
 import { buildDiagramPage } from '../../formats/pdf/buildDiagramPage';
 import { buildHandbook } from '../../formats/pdf/buildHandbook';
-import { serializeSvg } from '../../formats/svg/serializeSvg';
-import { exportXhtml } from '../../formats/xhtml/exportXhtml';
-import { waitForTimeout } from '../../diagram/waitForTimeout';
+import { runUntilAborted } from '../../formats/steps';
+import { serializeSvgInSteps } from '../../formats/svg/serializeSvg';
+import { exportXhtmlInSteps } from '../../formats/xhtml/exportXhtml';
 
 // The share of the page's height that each attempt fills, until the printer reports one page.
 const PAGE_HEIGHT_RATIOS = [1, 0.92, 0.75];
@@ -21,17 +22,12 @@ async function mapDrawings(
   { onProgress, signal },
   mapDrawing,
 ) {
-  const { updateScene, abortUpdate } = createSceneUpdater();
-  signal.addEventListener('abort', abortUpdate);
   const results = [];
   for (const [index, model] of models.entries()) {
     onProgress(index);
     // Lets the progress render and a tap on Cancel arrive.
     await waitForTimeout(0);
-    const scene = !signal.aborted && (await updateScene(model, languageOrder));
-    if (!scene) {
-      throw new Error(`Export aborted at diagram index ${index}`);
-    }
+    const scene = await computeExportScene(model, languageOrder, signal);
     const title = getText(model.diagram.name, languageOrder);
     results.push(await mapDrawing({ model, scene, title }));
   }
@@ -46,7 +42,9 @@ async function readTemporaryFile(fileSystem, path) {
   }
 }
 
-async function printDocument(printJob, { printer, fileSystem }) {
+/** `steps` return the print job. */
+async function printDocument(steps, { printer, fileSystem, signal }) {
+  const printJob = await runUntilAborted(steps, signal);
   const { path, pageCount } = await printer.printToPdf(printJob);
   return { bytes: await readTemporaryFile(fileSystem, path), pageCount };
 }
@@ -85,36 +83,53 @@ function writeBitmaps(job, tools) {
   });
 }
 
-function writeLaneway({ bundle, scope, models, title }) {
-  const bundles = [scope === 'diagram' ? { ...bundle, models } : bundle];
-  return exportLanewayParts({ bundles }).map(bytes => ({ title, bytes }));
-}
-
 function createTextPart(title, text) {
   return { title, bytes: utf8fromStringLoose(text) };
 }
 
-/** Each writer gives the [{ title, bytes }] of its format. */
+function writeSvg(job, tools) {
+  return mapDrawings(job, tools, async ({ scene, title }) =>
+    createTextPart(
+      title,
+      await runUntilAborted(serializeSvgInSteps(scene), tools.signal),
+    ),
+  );
+}
+
+async function writeXhtml(job, { signal }) {
+  const xhtml = await runUntilAborted(
+    exportXhtmlInSteps(job.bundle, job),
+    signal,
+  );
+  return [createTextPart(job.title, xhtml)];
+}
+
+async function writeBpmn(job, { signal }) {
+  const xml = await exportBpmn(job.bundle, { ...job, signal });
+  return [createTextPart(job.title, xml)];
+}
+
+/** Each writer resolves the [{ title, bytes }] of its format. */
 const WRITERS = {
   pdf: writePdf,
   png: writeBitmaps,
   jpg: writeBitmaps,
-  svg: (job, tools) =>
-    mapDrawings(job, tools, ({ scene, title }) =>
-      createTextPart(title, serializeSvg(scene)),
-    ),
-  xhtml: job => [createTextPart(job.title, exportXhtml(job.bundle, job))],
-  bpmn: async job => [
-    createTextPart(job.title, await exportBpmn(job.bundle, job)),
-  ],
-  laneway: writeLaneway,
+  svg: writeSvg,
+  xhtml: writeXhtml,
+  bpmn: writeBpmn,
 };
 
-/** Resolves { name, mimeType, bytes }. */
+/** Resolves { name, mimeType, bytes }. Rejects once `tools.signal` is aborted. */
 export async function buildExportFile(job, tools) {
-  const extension = job.format.value;
-  // Lets the progress render before a writer blocks the JS thread.
-  await waitForTimeout(0);
+  const { bundle, scope, models, title, format } = job;
+  const extension = format.value;
+  if (extension === 'laneway') {
+    const bundles = [scope === 'diagram' ? { ...bundle, models } : bundle];
+    return runUntilAborted(buildLanewayFile({ bundles }, title), tools.signal);
+  }
   const parts = await WRITERS[extension](job, tools);
-  return packFiles(parts, { extension, archiveTitle: job.title });
+  return runUntilAborted(
+    packFiles(parts, { extension, archiveTitle: title }),
+    tools.signal,
+  );
 }

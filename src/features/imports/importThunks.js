@@ -1,6 +1,7 @@
 import { insertRow, listBundleInsertions } from '../../database/changes';
+import { runStepsInSlices } from '../../diagram/runSteps';
 import { ImportError } from '../../formats/ImportError';
-import { importFile } from '../../formats/importFile';
+import { importFileInSteps } from '../../formats/importFile';
 import { assertFileSize } from '../../formats/limits';
 import { mergeBundle } from '../library/mergeBundle';
 import { commitDerivedChanges } from '../storage/storageThunks';
@@ -41,7 +42,9 @@ export const storeFile =
   (file, { language, folderId = null, projectId = null }) =>
   async (dispatch, getState, { fileSystem }) => {
     const bytes = await readBytes(fileSystem, file);
-    const content = importFile(bytes, { fileName: file.name, language });
+    const content = await runStepsInSlices(
+      importFileInSteps(bytes, { fileName: file.name, language }),
+    );
     const isMerged = projectId !== null && content.format !== 'laneway';
     let plan;
     await dispatch(

@@ -194,29 +194,43 @@ export function isAllowedChild(parentName, childName) {
   return CONTENT_MODELS.get(parentName)?.childRanks.has(childName) ?? false;
 }
 
+const NOTHING_REMOVED = { children: [], attributeNames: [] };
+
+function removeUnknownAttributes({ attributes }, model) {
+  const names = Object.keys(attributes).filter(
+    name => !model.attributeNames.includes(name) && !name.includes(':'),
+  );
+  names.forEach(name => delete attributes[name]);
+  return names;
+}
+
+/** Groups by rank, which on Hermes is several times faster than sorting. Returns the removed elements. */
+function arrangeChildren(element, { childRanks }) {
+  const childrenByRank = [];
+  const removedChildren = [];
+  element.children.forEach(child => {
+    const rank = isBpmnElement(child) ? childRanks.get(child.name) : undefined;
+    if (rank !== undefined) {
+      childrenByRank[rank] ??= [];
+      childrenByRank[rank].push(child);
+    } else if (isElement(child)) {
+      removedChildren.push(child);
+    }
+  });
+  element.children = childrenByRank.flat();
+  return removedChildren;
+}
+
 /**
  * Sorts the children of `element` into schema order and removes what its name does not allow.
  * Returns what it removed: { children, attributeNames }. Other elements are left as they are.
  */
 export function conformElement(element) {
   const model = CONTENT_MODELS.get(element.name);
-  if (!model) {
-    return { children: [], attributeNames: [] };
-  }
-  const attributeNames = Object.keys(element.attributes).filter(
-    name => !name.includes(':') && !model.attributeNames.includes(name),
-  );
-  attributeNames.forEach(name => delete element.attributes[name]);
-
-  const isAllowed = child =>
-    isBpmnElement(child) && model.childRanks.has(child.name);
-  const children = element.children.filter(
-    child => isElement(child) && !isAllowed(child),
-  );
-  element.children = element.children
-    .filter(isAllowed)
-    .sort(
-      (a, b) => model.childRanks.get(a.name) - model.childRanks.get(b.name),
-    );
-  return { children, attributeNames };
+  return model
+    ? {
+        attributeNames: removeUnknownAttributes(element, model),
+        children: arrangeChildren(element, model),
+      }
+    : NOTHING_REMOVED;
 }

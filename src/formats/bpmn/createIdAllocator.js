@@ -1,6 +1,8 @@
+const ID_PATTERN = /^[A-Za-z_][\w.-]*$/;
+
 /** bpmn-js accepts only ASCII ids, although XML allows more. */
 export function isValidId(id) {
-  return /^[A-Za-z_][\w.-]*$/.test(id);
+  return ID_PATTERN.test(id);
 }
 
 /** Returns `allocateId(preferredId)`, which gives a valid XML id that is not yet in use. */
@@ -8,9 +10,9 @@ export function createIdAllocator(reservedIds = []) {
   const usedIds = new Set(reservedIds);
   const lastSuffixes = new Map();
   return preferredId => {
-    const baseId = preferredId
-      .replace(/[^\w.-]/g, '_')
-      .replace(/^(?![A-Za-z_])/, '_');
+    const baseId = isValidId(preferredId)
+      ? preferredId
+      : preferredId.replace(/[^\w.-]/g, '_').replace(/^(?![A-Za-z_])/, '_');
     let id = baseId;
     while (usedIds.has(id)) {
       const suffix = (lastSuffixes.get(baseId) ?? 1) + 1;

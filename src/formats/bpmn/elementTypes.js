@@ -1,8 +1,9 @@
 // How BPMN element names correspond to object types, edge types and built-in fields.
+import { groupItems } from '../../diagram/collections';
 import { findChild, listChildElements } from '../xml/xmlTree';
 import { readBoolean, readText } from './elements';
 
-/** Each row is [element name, objectType, the built-in values that the name implies]. */
+/** Each row is [element name, objectType, the built-in values that the name implies]. A type's plain name comes first. */
 const OBJECT_ROWS = [
   ['participant', 'bpmnPool'],
   ['lane', 'bpmnLane'],
@@ -67,18 +68,29 @@ export const OBJECT_ELEMENT_NAMES = OBJECT_ROWS.map(([name]) => name).filter(
   name => !PARAMETER_NAMES.includes(name),
 );
 
+const VARIANTS_BY_OBJECT_TYPE = groupItems(
+  OBJECT_ROWS.map(([name, objectType, builtIn = {}]) => ({
+    name,
+    objectType,
+    builtIn,
+    keys: Object.keys(builtIn),
+  })),
+  variant => variant.objectType,
+);
+
 export function listElementNames(objectType) {
-  return OBJECT_ROWS.filter(row => row[1] === objectType).map(([name]) => name);
+  return (VARIANTS_BY_OBJECT_TYPE.get(objectType) ?? []).map(
+    ({ name }) => name,
+  );
 }
 
 /** Returns the name of the variant that `builtIn` selects, or else the type's plain element name. */
 export function getElementName({ objectType, builtIn }) {
-  const [plainName, ...variantNames] = listElementNames(objectType);
-  const isSelected = name =>
-    Object.entries(OBJECT_FIELDS_BY_NAME.get(name).builtIn).every(
-      ([key, value]) => builtIn[key] === value,
-    );
-  return variantNames.find(isSelected) ?? plainName;
+  const variants = VARIANTS_BY_OBJECT_TYPE.get(objectType);
+  const isSelected = variant =>
+    variant.keys.length > 0 &&
+    variant.keys.every(key => builtIn[key] === variant.builtIn[key]);
+  return (variants.find(isSelected) ?? variants[0]).name;
 }
 
 export function isEventDefinition({ name }) {

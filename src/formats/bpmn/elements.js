@@ -1,47 +1,60 @@
+import { memoizeByName } from '../xml/memoizeByName';
 import { getTextContent, isElement } from '../xml/xmlTree';
 
 /** BPMN elements whose content is text, possibly with markup of any vocabulary. */
 export const MIXED_CONTENT_NAMES = ['documentation', 'text', 'script'];
 const OPAQUE_NAMES = new Set([...MIXED_CONTENT_NAMES, 'extensionElements']);
 
+const isBpmnName = memoizeByName(
+  name => !name.includes(':') || name.startsWith('bpmndi:'),
+);
+
 /** True for BPMN model and diagram interchange elements; false for text and extensions. */
 export function isBpmnElement(node) {
   return (
     isElement(node) &&
     node.attributes.xmlns === undefined &&
-    (!node.name.includes(':') || node.name.startsWith('bpmndi:'))
+    isBpmnName(node.name)
   );
+}
+
+function collectBpmnElements(element, elements) {
+  elements.push(element);
+  const { name, children } = element;
+  if (children.length > 0 && !OPAQUE_NAMES.has(name)) {
+    for (let index = 0; index < children.length; index++) {
+      if (isBpmnElement(children[index])) {
+        collectBpmnElements(children[index], elements);
+      }
+    }
+  }
 }
 
 /** Lists `roots` and their BPMN descendants in document order, without entering extensions. */
 export function listBpmnElements(roots) {
   const elements = [];
-  const visitElement = element => {
-    elements.push(element);
-    if (!OPAQUE_NAMES.has(element.name)) {
-      element.children.filter(isBpmnElement).forEach(visitElement);
-    }
-  };
-  roots.forEach(visitElement);
+  roots.forEach(root => collectBpmnElements(root, elements));
   return elements;
 }
 
 /** Returns a Map from id to element for `roots` and their BPMN descendants. */
 export function indexElements(roots) {
-  return new Map(
-    listBpmnElements(roots)
-      .filter(({ attributes }) => attributes.id)
-      .map(element => [element.attributes.id, element]),
-  );
+  const elementsById = new Map();
+  listBpmnElements(roots).forEach(element => {
+    if (element.attributes.id) {
+      elementsById.set(element.attributes.id, element);
+    }
+  });
+  return elementsById;
 }
 
 /** Returns a Map from each id under `roots` to the root that contains it. */
 export function indexRoots(roots) {
-  return new Map(
-    roots.flatMap(root =>
-      [...indexElements([root]).keys()].map(id => [id, root]),
-    ),
-  );
+  const rootsById = new Map();
+  for (const root of roots) {
+    indexElements([root]).forEach((_, id) => rootsById.set(id, root));
+  }
+  return rootsById;
 }
 
 /** Reads an xsd:boolean attribute. `element` may be undefined. */
@@ -51,7 +64,7 @@ export function readBoolean(element, attributeName, defaultValue = false) {
 }
 
 export function normalizeText(text = '') {
-  return text.replace(/\r\n?/g, '\n').trim();
+  return (text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text).trim();
 }
 
 export function readText(element) {
@@ -59,7 +72,9 @@ export function readText(element) {
 }
 
 export function removeChildren(element, isRemoved) {
-  element.children = element.children.filter(
-    child => !isElement(child) || !isRemoved(child),
-  );
+  if (element.children.length > 0) {
+    element.children = element.children.filter(
+      child => !isElement(child) || !isRemoved(child),
+    );
+  }
 }

@@ -1,6 +1,9 @@
 import { getLanguageOrder } from '../../diagram/model/localizedText';
 import { compareOrder, listObjects } from '../../diagram/model/queries';
-import { serializeXmlDocument } from '../xml/serializeXml';
+import { visitInBatches } from '../../diagram/runSteps';
+import { mapInSteps, runUntilAborted } from '../steps';
+import { indentChildren } from '../xml/indentChildren';
+import { serializeDocumentInSteps } from '../xml/serializeXml';
 import { isElement } from '../xml/xmlTree';
 import { conformElement } from './contentModels';
 import { createIdAllocator } from './createIdAllocator';
@@ -57,59 +60,77 @@ function assignAttributeKeys(attributeDefinitions) {
 }
 
 /** Puts BPMN elements on lines of their own. Text and the inside of extensions stay as they are. */
-function indentElement(element, indentation) {
+function indentElement(element, lineStart) {
   const { name, children } = element;
   if (
     children.length > 0 &&
     children.every(isElement) &&
     !MIXED_CONTENT_NAMES.includes(name)
   ) {
+    const childLineStart = `${lineStart}  `;
     children
       .filter(isBpmnElement)
-      .forEach(child => indentElement(child, `${indentation}  `));
-    element.children = [
-      ...children.flatMap(child => [`${indentation}  `, child]),
-      indentation,
-    ];
+      .forEach(child => indentElement(child, childLineStart));
+    element.children = indentChildren(children, lineStart, childLineStart);
   }
 }
 
-/**
- * Resolves to one BPMN 2.0 document with the collaborations of `bundle`, or with the diagram of
- * `diagramId` and those it calls. Names and documentation are in `languageOrder`.
- */
-export async function exportBpmn(
+/** Returns { definitions, diagrams }: the document without its drawings, and the results of writeDiagram. */
+function* writeDefinitions(
   { project, attributeDefinitions, models },
-  { languageOrder, diagramId = null },
+  languageOrder,
+  allocateId,
 ) {
-  const selectedModels = selectModels(models, diagramId);
-  if (selectedModels.length === 0) {
-    throw new Error(
-      `bundle has no bpmnCollaboration for diagramId ${diagramId}`,
-    );
-  }
   const attributeKeys = assignAttributeKeys(attributeDefinitions);
-  const diagrams = selectedModels.map(model =>
+  const diagrams = yield* mapInSteps(models, model =>
     writeDiagram(model, { languageOrder, attributeKeys }),
   );
   addExtensions(
     diagrams[0].planeRoot,
     buildAttributeDefinitions(attributeKeys, languageOrder),
   );
-
-  const allocateId = createIdAllocator();
-  const { definitions, namespaces } = mergeDiagrams(diagrams, allocateId);
+  const { definitions, namespaces } = yield* mergeDiagrams(
+    diagrams,
+    allocateId,
+  );
   Object.assign(definitions.attributes, {
     name: definitions.attributes.name ?? project.name,
     'laneway:language': languageOrder[0],
     'laneway:languages': getLanguageOrder(project).join(' '),
   });
-  removeDanglingReferences(definitions, namespaces);
-  for (const { target, planeRoot } of diagrams) {
-    const drawings = await buildDrawings(target, planeRoot, allocateId);
+  yield* removeDanglingReferences(definitions, namespaces);
+  return { definitions, diagrams };
+}
+
+function* serializeDefinitions(definitions) {
+  yield* visitInBatches(listBpmnElements([definitions]), conformElement);
+  indentElement(definitions, '\n');
+  return yield* serializeDocumentInSteps(definitions);
+}
+
+/**
+ * Resolves to one BPMN 2.0 document with the collaborations of `bundle`, or with the diagram of
+ * `diagramId` and those it calls. Names and documentation are in `languageOrder`.
+ * Rejects once `signal` is aborted.
+ */
+export async function exportBpmn(
+  bundle,
+  { languageOrder, diagramId = null, signal },
+) {
+  const models = selectModels(bundle.models, diagramId);
+  if (models.length === 0) {
+    throw new Error(
+      `bundle has no bpmnCollaboration for diagramId ${diagramId}`,
+    );
+  }
+  const allocateId = createIdAllocator();
+  const { definitions, diagrams } = await runUntilAborted(
+    writeDefinitions({ ...bundle, models }, languageOrder, allocateId),
+    signal,
+  );
+  for (const diagram of diagrams) {
+    const drawings = await buildDrawings(diagram, allocateId, signal);
     drawings.forEach(drawing => definitions.children.push(drawing));
   }
-  listBpmnElements([definitions]).forEach(conformElement);
-  indentElement(definitions, '\n');
-  return serializeXmlDocument(definitions);
+  return runUntilAborted(serializeDefinitions(definitions), signal);
 }

@@ -7,6 +7,7 @@ import {
 import { fitName } from '../../diagram/model/names';
 import { ImportError } from '../ImportError';
 import { assertObjectCount } from '../limits';
+import { mapInSteps } from '../steps';
 import { findChild, findChildren } from '../xml/xmlTree';
 import { createIdAllocator } from './createIdAllocator';
 import { indexElements, indexRoots, removeChildren } from './elements';
@@ -66,17 +67,19 @@ function assertDiagramKind(definitions) {
 }
 
 /** Returns the repaired document with its indices, and the state that the readers share. */
-function createSource(root, fallbackLanguage) {
+function* createSource(root, fallbackLanguage) {
   const { definitions, namespaces } = normalizeNamespaces(root);
+  yield;
   assertDiagramKind(definitions);
   const skipped = [];
-  repairDocument(definitions, skipped);
+  yield* repairDocument(definitions, skipped);
 
   const isDrawing = ({ name }) => name === 'bpmndi:BPMNDiagram';
   const roots = definitions.children.filter(child => !isDrawing(child));
   const elementsById = indexElements(roots);
   const drawing = readDrawing(definitions, elementsById);
   removeChildren(definitions, isDrawing);
+  yield;
   const source = {
     ...readLanguages(definitions, fallbackLanguage),
     projectId: createId(),
@@ -128,8 +131,8 @@ function linkDiagrams(contents) {
 }
 
 /** Converts the root element of parseXml to the result of importFile. */
-export function importBpmn(root, { fileName, language }) {
-  const source = createSource(root, language);
+export function* importBpmn(root, { fileName, language }) {
+  const source = yield* createSource(root, language);
   const plans = planDiagrams(source);
   if (plans.length === 0) {
     throw new ImportError(
@@ -141,7 +144,7 @@ export function importBpmn(root, { fileName, language }) {
     fitName((fileName ?? '').replace(/(\.(bpmn\d*|xml|txt))+$/i, '')) ||
     fitName(source.definitions.attributes.name ?? '') ||
     DEFAULT_PROJECT_NAME;
-  const contents = plans.map((plan, order) =>
+  const contents = yield* mapInSteps(plans, (plan, order) =>
     readDiagram(source, plan, {
       order,
       fallbackName: order === 0 ? name : fitName(name, ` ${order + 1}`),
@@ -151,7 +154,7 @@ export function importBpmn(root, { fileName, language }) {
     contents.reduce((count, { nodes }) => count + nodes.length, 0),
   );
   linkDiagrams(contents);
-  for (const element of removeDanglingReferences(
+  for (const element of yield* removeDanglingReferences(
     source.definitions,
     source.namespaces,
   )) {
@@ -159,7 +162,7 @@ export function importBpmn(root, { fileName, language }) {
       describeSkipped(element, 'exchange.skipped.danglingReference'),
     );
   }
-  assignSourceData(source, contents);
+  yield* assignSourceData(source, contents);
 
   const bundle = {
     project: createProject({

@@ -1,8 +1,9 @@
 // BPMN refers to an element by its id, in an attribute or in the text of a child element.
+import { visitInBatches } from '../../diagram/runSteps';
+import { memoizeByName } from '../xml/memoizeByName';
 import { splitName } from '../xml/xmlNames';
 import { findChild, findChildren } from '../xml/xmlTree';
 import {
-  indexElements,
   isBpmnElement,
   listBpmnElements,
   readText,
@@ -41,45 +42,57 @@ const REQUIRED_PARTS = new Map(
   }),
 );
 
+const isReferenceElementName = memoizeByName(name =>
+  REFERENCE_ELEMENT_PATTERN.test(name),
+);
+const isReferenceAttributeName = memoizeByName(
+  name =>
+    REFERENCE_ATTRIBUTE_PATTERN.test(name) && name !== 'implementationRef',
+);
+
 function isReferenceElement(element) {
-  return isBpmnElement(element) && REFERENCE_ELEMENT_PATTERN.test(element.name);
+  return isReferenceElementName(element.name) && isBpmnElement(element);
 }
 
-function listReferenceAttributes(element) {
-  return Object.keys(element.attributes).filter(
-    name =>
-      REFERENCE_ATTRIBUTE_PATTERN.test(name) &&
-      typeof element.attributes[name] === 'string' &&
-      // These two name a type or an operation outside BPMN.
-      name !== 'implementationRef' &&
-      element.name !== 'itemDefinition',
-  );
+/** `implementationRef` and the attributes of an <itemDefinition> name an operation or a type outside BPMN. */
+function visitReferenceAttributes({ name: elementName, attributes }, visit) {
+  for (const name in attributes) {
+    if (
+      isReferenceAttributeName(name) &&
+      typeof attributes[name] === 'string' &&
+      elementName !== 'itemDefinition'
+    ) {
+      visit(attributes, name);
+    }
+  }
 }
 
 /** Returns a Map from the id of each connected element to one of its edges among `elements`. */
 export function indexEdgesByEnd(elements) {
-  return new Map(
-    elements
-      .filter(({ name }) => EDGE_TYPES_BY_NAME.has(name))
-      .flatMap(edge =>
-        END_ATTRIBUTES.flatMap(
-          name =>
-            edge.attributes[name] ?? findChildren(edge, name).map(readText),
-        ).map(id => [id, edge]),
-      ),
-  );
+  const edgesByEndId = new Map();
+  const addEnds = (edge, name) => {
+    const id = edge.attributes[name];
+    const ids =
+      id === undefined ? findChildren(edge, name).map(readText) : [id];
+    ids.forEach(endId => edgesByEndId.set(endId, edge));
+  };
+  elements
+    .filter(({ name }) => EDGE_TYPES_BY_NAME.has(name))
+    .forEach(edge => END_ATTRIBUTES.forEach(name => addEnds(edge, name)));
+  return edgesByEndId;
 }
 
-/** Replaces each reference under `roots` by `mapReference(reference)`. */
-export function mapReferences(roots, mapReference) {
-  for (const element of listBpmnElements(roots)) {
-    for (const name of listReferenceAttributes(element)) {
-      element.attributes[name] = mapReference(element.attributes[name].trim());
-    }
+/** Replaces each reference that one of `elements` holds by `mapReference(reference)`. */
+export function mapReferences(elements, mapReference) {
+  const mapAttribute = (attributes, name) => {
+    attributes[name] = mapReference(attributes[name].trim());
+  };
+  elements.forEach(element => {
+    visitReferenceAttributes(element, mapAttribute);
     if (isReferenceElement(element)) {
       element.children = [mapReference(readText(element))];
     }
-  }
+  });
 }
 
 /** An engine resolves calledElement among all deployed processes, and a type such as java:java.lang.Boolean in its own language. */
@@ -93,14 +106,15 @@ function isResolvedByEngine(attributeName, reference) {
 /** Removes the dangling references of `element` and its removed children. Returns [{ name, reference }]. */
 function removeDanglingParts(element, isDangling, removedElements) {
   const parts = [];
-  for (const name of listReferenceAttributes(element)) {
-    if (
-      !isResolvedByEngine(name, element.attributes[name]) &&
-      isDangling(element.attributes[name])
-    ) {
-      parts.push({ name, reference: element.attributes[name] });
-      delete element.attributes[name];
+  visitReferenceAttributes(element, (attributes, name) => {
+    const reference = attributes[name];
+    if (isDangling(reference) && !isResolvedByEngine(name, reference)) {
+      parts.push({ name, reference });
+      delete attributes[name];
     }
+  });
+  if (removedElements.size === 0) {
+    return parts;
   }
   removeChildren(element, child => {
     if (removedElements.has(child)) {
@@ -127,40 +141,50 @@ function findExternalPrefixes(definitions, namespaces) {
   );
 }
 
+/** Adds each element that held a dangling reference to `owners`. Returns the elements that it removed. */
+function* runRemovalPass(definitions, externalPrefixes, owners) {
+  const elements = listBpmnElements([definitions]);
+  const ids = new Set(elements.map(({ attributes }) => attributes.id));
+  const isDangling = reference =>
+    !ids.has(reference) && !externalPrefixes.has(splitName(reference).prefix);
+  const removedElements = new Set();
+  // Reverse document order visits children before their parent.
+  yield* visitInBatches(elements.reverse(), element => {
+    const parts = removeDanglingParts(element, isDangling, removedElements);
+    for (const { name, reference } of parts) {
+      if (reference) {
+        owners.add(element);
+      }
+      if (
+        REQUIRED_PARTS.get(element.name)?.includes(name) &&
+        !findChild(element, name)
+      ) {
+        removedElements.add(element);
+      }
+    }
+    if (isReferenceElement(element) && isDangling(readText(element))) {
+      removedElements.add(element);
+    }
+  });
+  return [...removedElements];
+}
+
 /**
  * Removes each reference to an id that `definitions` lacks, and the elements that depend on one.
  * A reference into an imported file stays.
  * Returns the elements that held a dangling reference.
  */
-export function removeDanglingReferences(definitions, namespaces) {
+export function* removeDanglingReferences(definitions, namespaces) {
   const externalPrefixes = findExternalPrefixes(definitions, namespaces);
   const owners = new Set();
   let hasRemovedId = true;
   for (let pass = 0; hasRemovedId && pass < MAX_PASS_COUNT; pass++) {
-    const elementsById = indexElements([definitions]);
-    const isDangling = reference =>
-      !elementsById.has(reference) &&
-      !externalPrefixes.has(splitName(reference).prefix);
-    const removedElements = new Set();
-    // Reverse document order visits children before their parent.
-    for (const element of listBpmnElements([definitions]).reverse()) {
-      const parts = removeDanglingParts(element, isDangling, removedElements);
-      if (parts.some(({ reference }) => reference)) {
-        owners.add(element);
-      }
-      const isIncomplete = parts.some(
-        ({ name }) =>
-          REQUIRED_PARTS.get(element.name)?.includes(name) &&
-          !findChild(element, name),
-      );
-      if (
-        isIncomplete ||
-        (isReferenceElement(element) && isDangling(readText(element)))
-      ) {
-        removedElements.add(element);
-      }
-    }
-    hasRemovedId = [...removedElements].some(({ attributes }) => attributes.id);
+    const removedElements = yield* runRemovalPass(
+      definitions,
+      externalPrefixes,
+      owners,
+    );
+    hasRemovedId = removedElements.some(({ attributes }) => attributes.id);
   }
   return [...owners].reverse();
 }

@@ -4,6 +4,7 @@
 // character before a lone low surrogate.
 const CANDIDATE_PATTERN =
   /[\ud800-\udbff][\udc00-\udfff]|[^\t\n\r\u0020-\ud7ff\ue000-\ufffc]|_(?=x[\dA-F]{4})/g;
+const PLAIN_TEXT_PATTERN = /^[ -^`-\ud7ff]*$/;
 const ESCAPE_PATTERN = /_x([\dA-F]{4})_/g;
 
 function escapeCodeUnit(codeUnit) {
@@ -12,6 +13,9 @@ function escapeCodeUnit(codeUnit) {
 }
 
 export function escapeText(text) {
+  if (PLAIN_TEXT_PATTERN.test(text)) {
+    return text;
+  }
   return text.replace(CANDIDATE_PATTERN, match => {
     const isSurrogatePair = match.length === 2;
     return isSurrogatePair ? match : escapeCodeUnit(match);
@@ -19,6 +23,9 @@ export function escapeText(text) {
 }
 
 export function unescapeText(text) {
+  if (!text.includes('_x')) {
+    return text;
+  }
   return text.replace(ESCAPE_PATTERN, (match, digits) =>
     String.fromCharCode(parseInt(digits, 16)),
   );

@@ -1,30 +1,41 @@
-import { mapValues } from '../../diagram/collections';
 import { remapReferences } from '../../diagram/model/copy';
 import { listEdges, listObjects } from '../../diagram/model/queries';
-import { createXmlElement, serializeXmlDocument } from '../xml/serializeXml';
+import { runStepsAtOnce } from '../../diagram/runSteps';
+import { mapInBatches, mapInSteps } from '../steps';
+import { indentChildren } from '../xml/indentChildren';
+import {
+  createXmlElement,
+  serializeDocumentInSteps,
+} from '../xml/serializeXml';
 import { escapeText } from './escapeText';
 import { FORMAT_VERSION, JSON_ELEMENT_NAMES, ROOT_NAME } from './fileSchema';
+import { getShare } from './splitBundles';
 
-function buildElement(name, attributes, children = []) {
-  const escapedAttributes = mapValues(attributes, value =>
-    typeof value === 'string' ? escapeText(value) : value,
-  );
-  return createXmlElement(name, escapedAttributes, children.flat());
+/** Escapes `attributes` in place. */
+function buildElement(name, attributes, children) {
+  for (const key in attributes) {
+    if (typeof attributes[key] === 'string') {
+      attributes[key] = escapeText(attributes[key]);
+    }
+  }
+  return createXmlElement(name, attributes, children);
 }
 
 function buildTexts(name, localizedText) {
-  return Object.entries(localizedText).map(([language, text]) =>
-    buildElement(name, { language, text }),
+  return Object.keys(localizedText).map(language =>
+    buildElement(name, { language, text: localizedText[language] }),
   );
 }
 
+function buildJsonElement(name, json) {
+  return createXmlElement(name, {}, [escapeText(JSON.stringify(json))]);
+}
+
 function buildJsonElements({ builtIn = {}, sourceData }) {
-  const hasBuiltIn = Object.keys(builtIn).length > 0;
-  return Object.entries({ builtIn: hasBuiltIn && builtIn, sourceData })
-    .filter(([, json]) => json)
-    .map(([name, json]) =>
-      buildElement(name, {}, [escapeText(JSON.stringify(json))]),
-    );
+  return [
+    Object.keys(builtIn).length > 0 && buildJsonElement('builtIn', builtIn),
+    sourceData && buildJsonElement('sourceData', sourceData),
+  ].filter(Boolean);
 }
 
 /** Numbers `entities`, so that equal content gives an equal file on every device. */
@@ -33,14 +44,13 @@ function assignFileIds(entities, prefix) {
 }
 
 function buildContent({ label, description, builtIn, sourceData }, ids) {
-  return [
-    ...buildTexts('label', label),
-    ...buildTexts('description', description),
-    ...buildJsonElements({
+  return buildTexts('label', label).concat(
+    buildTexts('description', description),
+    buildJsonElements({
       builtIn: remapReferences(builtIn, ids.objects),
       sourceData,
     }),
-  ];
+  );
 }
 
 function buildObject(object, ids) {
@@ -60,10 +70,11 @@ function buildObject(object, ids) {
     color,
     iconId,
   };
-  return buildElement('object', attributes, [
-    buildContent(object, ids),
-    values,
-  ]);
+  return buildElement(
+    'object',
+    attributes,
+    buildContent(object, ids).concat(values),
+  );
 }
 
 function buildEdge(edge, ids) {
@@ -79,7 +90,7 @@ function buildEdge(edge, ids) {
   return buildElement('edge', attributes, buildContent(edge, ids));
 }
 
-function buildDiagram(model, projectIds) {
+function* buildDiagram(model, projectIds) {
   const { id, name, type, layoutDirection, order, createdAt, updatedAt } =
     model.diagram;
   const ids = {
@@ -87,6 +98,7 @@ function buildDiagram(model, projectIds) {
     objects: assignFileIds(listObjects(model), 'o'),
     edges: assignFileIds(listEdges(model), 'e'),
   };
+  const { objects, edges } = getShare(model);
   return buildElement(
     'diagram',
     {
@@ -97,12 +109,11 @@ function buildDiagram(model, projectIds) {
       createdAt,
       updatedAt,
     },
-    [
-      buildTexts('name', name),
+    buildTexts('name', name).concat(
       buildJsonElements(model.diagram),
-      listObjects(model).map(object => buildObject(object, ids)),
-      listEdges(model).map(edge => buildEdge(edge, ids)),
-    ],
+      yield* mapInBatches(objects, object => buildObject(object, ids)),
+      yield* mapInBatches(edges, edge => buildEdge(edge, ids)),
+    ),
   );
 }
 
@@ -113,14 +124,14 @@ function buildDefinition(definition, ids) {
     'attributeDefinition',
     { id: ids.definitions.get(id), objectType, dataType, required, order },
     [
-      buildTexts('name', name),
-      options.map(text => buildElement('option', { text })),
+      ...buildTexts('name', name),
+      ...options.map(text => buildElement('option', { text })),
     ],
   );
 }
 
-/** `bundle.allModels` is set when `bundle.models` is only this file's share of the project. */
-function buildProject(bundle, folderIds) {
+/** `bundle` may be a part from splitBundles. Its file ids are those of the whole project. */
+function* buildProject(bundle, folderIds) {
   const { project, attributeDefinitions, models, allModels = models } = bundle;
   const ids = {
     definitions: assignFileIds(attributeDefinitions, 'a'),
@@ -134,14 +145,14 @@ function buildProject(bundle, folderIds) {
     folderId: folderIds.get(project.folderId),
     languages: project.languages.join(' '),
     defaultLanguage: project.defaultLanguage,
-    isContinuation: models[0] === allModels[0] ? null : true,
+    isContinuation: bundle.isContinuation,
     createdAt: project.createdAt,
     updatedAt: project.updatedAt,
   };
   return buildElement('project', attributes, [
-    buildJsonElements(project),
-    attributeDefinitions.map(definition => buildDefinition(definition, ids)),
-    models.map(model => buildDiagram(model, ids)),
+    ...buildJsonElements(project),
+    ...attributeDefinitions.map(definition => buildDefinition(definition, ids)),
+    ...(yield* mapInSteps(models, model => buildDiagram(model, ids))),
   ]);
 }
 
@@ -156,29 +167,28 @@ function buildFolder({ id, parentId, name, createdAt, updatedAt }, folderIds) {
 }
 
 function addLineBreaks(element, lineStart) {
-  if (
-    element.children.length === 0 ||
-    JSON_ELEMENT_NAMES.includes(element.name)
-  ) {
-    return element;
+  const { name, children } = element;
+  if (children.length > 0 && !JSON_ELEMENT_NAMES.includes(name)) {
+    const childLineStart = `${lineStart}  `;
+    children.forEach(child => addLineBreaks(child, childLineStart));
+    element.children = indentChildren(children, lineStart, childLineStart);
   }
-  const childLineStart = `${lineStart}  `;
-  const children = element.children.flatMap(child => [
-    childLineStart,
-    addLineBreaks(child, childLineStart),
-  ]);
-  return { ...element, children: [...children, lineStart] };
 }
 
 /**
  * Returns the Laneway document of `bundles` and, for a backup, their `folders`.
  * A reference to a folder, diagram or attribute definition outside the file is left out.
  */
-export function exportLaneway({ folders = [], bundles }) {
+export function* exportLanewayInSteps({ folders = [], bundles }) {
   const folderIds = assignFileIds(folders, 'f');
   const root = buildElement(ROOT_NAME, { version: FORMAT_VERSION }, [
-    folders.map(folder => buildFolder(folder, folderIds)),
-    bundles.map(bundle => buildProject(bundle, folderIds)),
+    ...folders.map(folder => buildFolder(folder, folderIds)),
+    ...(yield* mapInSteps(bundles, bundle => buildProject(bundle, folderIds))),
   ]);
-  return serializeXmlDocument(addLineBreaks(root, '\n'));
+  addLineBreaks(root, '\n');
+  return yield* serializeDocumentInSteps(root);
+}
+
+export function exportLaneway(content) {
+  return runStepsAtOnce(exportLanewayInSteps(content));
 }

@@ -3,6 +3,7 @@
 import { z } from 'zod';
 import { MAX_NAME_LENGTH, nameSchema } from '../../diagram/model/names';
 import { MAX_NESTING_DEPTH } from '../limits';
+import { dataTypeSchema, languageSchema, numberSchema } from '../valueSchemas';
 
 export const ROOT_NAME = 'laneway';
 export const FORMAT_VERSION = 1;
@@ -11,14 +12,13 @@ export const JSON_ELEMENT_NAMES = ['builtIn', 'sourceData'];
 // `sourceData` holds XML elements, each of which takes two levels.
 const MAX_JSON_DEPTH = 3 * MAX_NESTING_DEPTH;
 
-function isWithinDepthLimit(json) {
-  let values = [json];
-  for (let depth = 0; depth < MAX_JSON_DEPTH && values.length > 0; depth++) {
-    values = values.flatMap(value =>
-      typeof value === 'object' ? Object.values(value ?? {}) : [],
-    );
-  }
-  return values.length === 0;
+function isWithinDepth(value, maxDepth) {
+  return (
+    typeof value !== 'object' ||
+    value === null ||
+    (maxDepth > 1 &&
+      Object.values(value).every(child => isWithinDepth(child, maxDepth - 1)))
+  );
 }
 
 function parseJson(text, context) {
@@ -30,30 +30,40 @@ function parseJson(text, context) {
   }
 }
 
-const createListSchema = schema => z.array(schema).prefault([]);
+// `default` skips the schema for an absent element, which `prefault` would run.
+const createListSchema = schema => z.array(schema).default(() => []);
 const areUnique = values => new Set(values).size === values.length;
+const createKeyedListSchema = (schema, key) =>
+  z
+    .array(schema)
+    .refine(
+      items => items.length === 1 || areUnique(items.map(item => item[key])),
+    );
 
 const idSchema = z.string().regex(/^[A-Za-z\d][\w-]*$/);
 const referenceSchema = idSchema.nullable().default(null);
-const numberSchema = z.string().trim().min(1).pipe(z.coerce.number());
 const tokenSchema = z.string().max(MAX_NAME_LENGTH);
-const languageSchema = z.string().regex(/^[a-z]{2,3}(-[a-z\d]{1,8}){0,8}$/i);
 const timestampFields = {
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 };
 
-const localizedTextSchema = createListSchema(
+function convertToLocalizedText(entries) {
+  const localizedText = {};
+  for (const { language, text } of entries) {
+    if (text) {
+      localizedText[language] = text;
+    }
+  }
+  return localizedText;
+}
+
+const localizedTextSchema = createKeyedListSchema(
   z.strictObject({ language: languageSchema, text: z.string() }),
+  'language',
 )
-  .refine(entries => areUnique(entries.map(({ language }) => language)))
-  .transform(entries =>
-    Object.fromEntries(
-      entries
-        .filter(({ text }) => text)
-        .map(({ language, text }) => [language, text]),
-    ),
-  );
+  .transform(convertToLocalizedText)
+  .default(() => ({}));
 
 const localizedNameSchema = localizedTextSchema.pipe(
   z.record(z.string(), nameSchema),
@@ -64,21 +74,16 @@ const jsonElementSchema = z
     z
       .string()
       .transform(parseJson)
-      .pipe(z.record(z.string(), z.unknown()).refine(isWithinDepthLimit)),
+      .pipe(
+        z
+          .record(z.string(), z.unknown())
+          .refine(json => isWithinDepth(json, MAX_JSON_DEPTH)),
+      ),
   )
   .max(1)
-  .prefault([]);
-const builtInSchema = jsonElementSchema.transform(([json]) => json ?? {});
-const sourceDataSchema = jsonElementSchema.transform(([json]) => json ?? null);
-
-/** Reads the `value` of an <attribute>, by the `dataType` of its definition. */
-export const ATTRIBUTE_VALUE_SCHEMAS = {
-  text: z.string(),
-  number: numberSchema,
-  boolean: z.stringbool(),
-  date: z.iso.date(),
-  choice: z.string(),
-};
+  .transform(([json]) => json);
+const builtInSchema = jsonElementSchema.default(() => ({}));
+const sourceDataSchema = jsonElementSchema.default(null);
 
 const elementFields = {
   id: idSchema,
@@ -101,9 +106,10 @@ const objectSchema = z.strictObject({
   linkedDiagramId: referenceSchema,
   shape: tokenSchema.nullable().default(null),
   iconId: tokenSchema.nullable().default(null),
-  attribute: createListSchema(
+  attribute: createKeyedListSchema(
     z.strictObject({ definitionId: idSchema, value: z.string() }),
-  ).refine(values => areUnique(values.map(value => value.definitionId))),
+    'definitionId',
+  ).default(() => []),
 });
 
 const edgeSchema = z.strictObject({
@@ -129,7 +135,7 @@ const diagramSchema = z.strictObject({
 const definitionSchema = z.strictObject({
   id: idSchema,
   objectType: tokenSchema,
-  dataType: z.enum(Object.keys(ATTRIBUTE_VALUE_SCHEMAS)),
+  dataType: dataTypeSchema,
   required: z.stringbool(),
   order: numberSchema,
   name: localizedNameSchema,

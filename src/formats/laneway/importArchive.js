@@ -2,7 +2,8 @@
 import { unzipSync } from 'fflate';
 import { ImportError } from '../ImportError';
 import { assertFileSize, MAX_UNZIPPED_MEGABYTES } from '../limits';
-import { parseXml } from '../xml/parseXml';
+import { mapInSteps } from '../steps';
+import { parseXmlInSteps } from '../xml/parseXml';
 import {
   importRecords,
   LANEWAY_OBJECT_NAMES,
@@ -17,21 +18,50 @@ export function isArchive(bytes) {
   return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
 }
 
-/** Returns the bytes of each Laneway file by its name. Sizes are checked before an entry is inflated. */
-function unzipParts(bytes) {
-  let byteCount = 0;
-  function acceptEntry({ name, originalSize }) {
-    const isPart = PART_NAME_PATTERN.test(name);
-    byteCount += isPart ? originalSize : 0;
-    assertFileSize(byteCount, MAX_UNZIPPED_MEGABYTES);
-    return isPart;
-  }
+function unzipEntries(bytes, filter) {
   try {
-    return unzipSync(bytes, { filter: acceptEntry });
+    return unzipSync(bytes, { filter });
   } catch (error) {
-    throw error instanceof ImportError
-      ? error
-      : new ImportError('exchange.errors.truncated', error.message);
+    throw new ImportError('exchange.errors.truncated', error.message);
+  }
+}
+
+/** Returns the sorted names of the Laneway files, and checks their total size, without inflating them. */
+function listPartNames(bytes) {
+  const names = new Set();
+  let byteCount = 0;
+  unzipEntries(bytes, ({ name, originalSize }) => {
+    if (PART_NAME_PATTERN.test(name)) {
+      names.add(name);
+      byteCount += originalSize;
+    }
+    return false;
+  });
+  assertFileSize(byteCount, MAX_UNZIPPED_MEGABYTES);
+  return [...names].sort();
+}
+
+/** A part may exceed the size of a plain file, since export cannot split a single object. */
+function* readPart(bytes, name) {
+  const partBytes = unzipEntries(bytes, entry => entry.name === name)[name];
+  yield;
+  const root = yield* parseXmlInSteps(partBytes, {
+    objectTagNames: LANEWAY_OBJECT_NAMES,
+    maxMegabytes: MAX_UNZIPPED_MEGABYTES,
+  });
+  return yield* parseRecords(root);
+}
+
+/** The first diagram of a continuation continues the last one of `project` when it has the same id. */
+function continueProject(project, continuation) {
+  const last = project.diagram[project.diagram.length - 1];
+  const [first, ...others] = continuation.diagram;
+  if (last && last.id === first?.id) {
+    last.object = last.object.concat(first.object);
+    last.edge = last.edge.concat(first.edge);
+    project.diagram = project.diagram.concat(others);
+  } else {
+    project.diagram = project.diagram.concat(continuation.diagram);
   }
 }
 
@@ -41,7 +71,7 @@ function joinParts(parts) {
   for (const project of parts.flatMap(part => part.project)) {
     const previous = projects[projects.length - 1];
     if (project.isContinuation && previous) {
-      previous.diagram = previous.diagram.concat(project.diagram);
+      continueProject(previous, project);
     } else {
       projects.push(project);
     }
@@ -49,20 +79,15 @@ function joinParts(parts) {
   return { folder: parts[0].folder, project: projects };
 }
 
-export function importArchive(bytes) {
+export function* importArchive(bytes) {
   assertFileSize(bytes.length);
-  const bytesByName = unzipParts(bytes);
-  const names = Object.keys(bytesByName).sort();
+  const names = listPartNames(bytes);
   if (names.length === 0) {
     throw new ImportError(
       'exchange.errors.notXml',
       'archive has no .laneway entry',
     );
   }
-  const parts = names.map(name =>
-    parseRecords(
-      parseXml(bytesByName[name], { objectTagNames: LANEWAY_OBJECT_NAMES }),
-    ),
-  );
-  return importRecords(joinParts(parts));
+  const parts = yield* mapInSteps(names, name => readPart(bytes, name));
+  return yield* importRecords(joinParts(parts));
 }

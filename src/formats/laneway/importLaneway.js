@@ -1,4 +1,3 @@
-import { groupItems } from '../../diagram/collections';
 import { copyBundle } from '../../diagram/model/copy';
 import {
   createAttributeDefinition,
@@ -10,7 +9,10 @@ import {
 } from '../../diagram/model/entities';
 import { getText } from '../../diagram/model/localizedText';
 import { ImportError } from '../ImportError';
-import { getTextContent, isElement, listChildElements } from '../xml/xmlTree';
+import { mapInBatches, mapInSteps } from '../steps';
+import { ATTRIBUTE_VALUE_SCHEMAS } from '../valueSchemas';
+import { splitName } from '../xml/xmlNames';
+import { getTextContent, isElement } from '../xml/xmlTree';
 import { assertBundle, assertValue } from './assertBundle';
 import {
   assertForest,
@@ -19,7 +21,6 @@ import {
 } from './assertReferences';
 import { unescapeText } from './escapeText';
 import {
-  ATTRIBUTE_VALUE_SCHEMAS,
   fileSchema,
   FORMAT_VERSION,
   JSON_ELEMENT_NAMES,
@@ -49,23 +50,25 @@ function readRecord(element) {
   if (JSON_ELEMENT_NAMES.includes(localName)) {
     return readText(getTextContent(element));
   }
-  assertValue(
-    children.every(child => isElement(child) || !child.trim()),
-    localName,
-  );
-  const childrenByName = groupItems(
-    listChildElements(element),
-    child => child.localName,
-  );
-  return Object.fromEntries([
-    ...Object.entries(attributes)
-      .filter(([name]) => !name.includes(':'))
-      .map(([name, value]) => [name, readText(value)]),
-    ...[...childrenByName].map(([name, group]) => [
-      name,
-      group.map(readRecord),
-    ]),
-  ]);
+  const record = {};
+  for (const name in attributes) {
+    if (!splitName(name).prefix) {
+      record[name] = readText(attributes[name]);
+    }
+  }
+  children.forEach(child => {
+    if (isElement(child)) {
+      const key = child.localName;
+      assertValue(key !== '__proto__', localName);
+      if (!Array.isArray(record[key])) {
+        record[key] = [];
+      }
+      record[key].push(readRecord(child));
+    } else {
+      assertValue(!child.trim(), localName);
+    }
+  });
+  return record;
 }
 
 /** Formats the path of a zod issue, as in "project 1 › diagram 3 › type". */
@@ -78,7 +81,7 @@ function formatLocation({ path, keys = [] }) {
 }
 
 /** Converts the root element of parseXml to validated { folder, project } records. */
-export function parseRecords(root) {
+export function* parseRecords(root) {
   const { version } = root.attributes;
   if (Number(version) > FORMAT_VERSION) {
     throw new ImportError(
@@ -86,7 +89,10 @@ export function parseRecords(root) {
       `version ${version} exceeds ${FORMAT_VERSION}`,
     );
   }
-  const { data, error } = fileSchema.safeParse(readRecord(root));
+  const record = readRecord(root);
+  yield;
+  const { data, error } = fileSchema.safeParse(record);
+  yield;
   assertValue(!error, error && formatLocation(error.issues[0]));
   return data;
 }
@@ -120,19 +126,22 @@ function ensureName(record, { defaultLanguage }) {
     : { ...record, name: { [defaultLanguage]: record.id } };
 }
 
-function readModel({ object: objects, edge: edges, ...fields }, context) {
+function* readModel({ object: objects, edge: edges, ...fields }, context) {
   indexUniqueIds(
     [...objects, ...edges],
     `${context.project.name} › ${fields.id}`,
   );
   return createModel(
     createDiagram(ensureName(fields, context.project)),
-    objects.map(object => readObject(object, context)),
-    edges.map(({ type, ...edge }) => ({ ...edge, edgeType: type })),
+    yield* mapInBatches(objects, object => readObject(object, context)),
+    yield* mapInBatches(edges, ({ type, ...edge }) => ({
+      ...edge,
+      edgeType: type,
+    })),
   );
 }
 
-function readBundle(record, skipped) {
+function* readBundle(record, skipped) {
   const {
     attributeDefinition,
     diagram: diagrams,
@@ -149,14 +158,14 @@ function readBundle(record, skipped) {
   );
   const definitionsById = indexUniqueIds(attributeDefinitions, project.name);
   indexUniqueIds(diagrams, project.name);
-  const models = diagrams.map(diagram =>
+  const models = yield* mapInSteps(diagrams, diagram =>
     readModel(diagram, { project, definitionsById, skipped }),
   );
   return { project, attributeDefinitions, models };
 }
 
 /** Converts the result of parseRecords to the result of importFile. */
-export function importRecords({
+export function* importRecords({
   folder: folderRecords,
   project: projectRecords,
 }) {
@@ -171,15 +180,20 @@ export function importRecords({
     }),
   );
   const skipped = [];
-  const bundles = projectRecords.map(record => {
+  const bundles = [];
+  for (const record of projectRecords) {
     assertReference(record.folderId, folderIds, record.name);
-    const bundle = readBundle(record, skipped);
+    const bundle = yield* readBundle(record, skipped);
     assertBundle(bundle);
-    return copyBundle(bundle, { folderId: getFolderId(record.folderId) });
-  });
+    yield;
+    bundles.push(
+      copyBundle(bundle, { folderId: getFolderId(record.folderId) }),
+    );
+    yield;
+  }
   return { format: 'laneway', folders, bundles, skipped };
 }
 
-export function importLaneway(root) {
-  return importRecords(parseRecords(root));
+export function* importLaneway(root) {
+  return yield* importRecords(yield* parseRecords(root));
 }

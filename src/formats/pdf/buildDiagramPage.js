@@ -1,3 +1,5 @@
+import { joinDetails } from '../../diagram/text/joinDetails';
+import { DOCUMENT_COLORS } from '../documentColors';
 import { formatLongDate } from '../formatValues';
 import { getPictureFrame } from '../svg/serializeSvg';
 import { createHtmlElement, createTextElement } from '../xhtml/htmlElements';
@@ -59,7 +61,7 @@ function buildStyle(headerScale) {
   const formatLength = points => `${(points * headerScale).toFixed(1)}pt`;
   return `
 main { display: flex; flex-direction: column; padding: ${formatLength(MARGIN)}; }
-header { flex: none; padding-bottom: ${formatLength(8)}; border-bottom: ${formatLength(1.5)} solid #D4AF37; font-size: ${formatLength(10)}; }
+header { flex: none; padding-bottom: ${formatLength(8)}; border-bottom: ${formatLength(1.5)} solid ${DOCUMENT_COLORS.accent}; font-size: ${formatLength(10)}; }
 h1 { margin-bottom: ${formatLength(2)}; font-size: ${formatLength(TITLE_FONT_SIZE)}; }
 figure { position: relative; flex: 1; margin-top: ${formatLength(8)}; }
 `;
@@ -69,7 +71,7 @@ figure { position: relative; flex: 1; margin-top: ${formatLength(8)}; }
  * Returns the print job that puts `scene` on one page, under its `title`, project and date.
  * `pageSize` is 'fit', 'a4' or 'letter'. A `heightRatio` below 1 leaves more of the page empty.
  */
-export function buildDiagramPage(
+export function* buildDiagramPage(
   { scene, title, projectName },
   { pageSize, languageOrder, locale, date, heightRatio = 1 },
 ) {
@@ -89,13 +91,13 @@ export function buildDiagramPage(
       createTextElement('h1', title),
       createTextElement(
         'p',
-        `${projectName} · ${formatLongDate(date, locale)}`,
+        joinDetails([projectName, formatLongDate(date, locale)]),
         'muted',
       ),
     ),
-    createHtmlElement('figure', {}, createPicture(scene)),
+    createHtmlElement('figure', {}, yield* createPicture(scene)),
   );
-  return createPrintJob(
+  return yield* createPrintJob(
     { width, height, margin: 0 },
     {
       title,

@@ -1,6 +1,8 @@
 import { joinDetails } from '../../diagram/text/joinDetails';
 import { describeModel } from '../describeModel';
+import { DOCUMENT_COLORS } from '../documentColors';
 import { formatLongDate } from '../formatValues';
+import { mapInSteps } from '../steps';
 import { getPictureFrame } from '../svg/serializeSvg';
 import {
   createEntryList,
@@ -26,19 +28,19 @@ const HEADER_SPACING = 44;
 const PRINTED_FIELD_TYPES = ['text', 'lines'];
 
 const STYLE = `
-@page { @bottom-right { content: counter(page); color: #5B6770; font: 8pt Helvetica, Arial, sans-serif; } }
+@page { @bottom-right { content: counter(page); color: ${DOCUMENT_COLORS.textMuted}; font: 8pt Helvetica, Arial, sans-serif; } }
 @page :first { @bottom-right { content: none; } }
 body { font-size: 10pt; }
-.cover { display: flex; flex-direction: column; justify-content: flex-end; padding: 48pt; border-radius: 12pt; background: #143F45; color: #BFD3D6; font-size: 12pt; }
+.cover { display: flex; flex-direction: column; justify-content: flex-end; padding: 48pt; border-radius: 12pt; background: ${DOCUMENT_COLORS.headerBackground}; color: ${DOCUMENT_COLORS.headerMuted}; font-size: 12pt; }
 .cover svg { bottom: auto; height: 46%; }
-.cover h1 { margin: 10pt 0 22pt; padding-bottom: 22pt; border-bottom: 1.5pt solid #D4AF37; color: #FFFFFF; font-size: 30pt; }
-.cover .overline { color: #E9C95C; font-size: 12pt; }
-.overline { display: block; color: #6F5607; font-size: 9.5pt; }
+.cover h1 { margin: 10pt 0 22pt; padding-bottom: 22pt; border-bottom: 1.5pt solid ${DOCUMENT_COLORS.accent}; color: ${DOCUMENT_COLORS.headerForeground}; font-size: 30pt; }
+.cover .overline { color: ${DOCUMENT_COLORS.accentBright}; font-size: 12pt; }
+.overline { display: block; color: ${DOCUMENT_COLORS.accentText}; font-size: 9.5pt; }
 section { page-break-before: always; }
-header { margin-bottom: 8pt; padding-bottom: 8pt; border-bottom: 1.5pt solid #D4AF37; }
+header { margin-bottom: 8pt; padding-bottom: 8pt; border-bottom: 1.5pt solid ${DOCUMENT_COLORS.accent}; }
 h2 { font-size: ${TITLE_FONT_SIZE}pt; }
-nav a { display: flex; align-items: baseline; padding: 6pt 0; border-bottom: 1px solid #E5E7EB; font-size: 11pt; page-break-inside: avoid; }
-nav strong { flex: none; width: 28pt; color: #6F5607; }
+nav a { display: flex; align-items: baseline; padding: 6pt 0; border-bottom: 1px solid ${DOCUMENT_COLORS.dividerStroke}; font-size: 11pt; page-break-inside: avoid; }
+nav strong { flex: none; width: 28pt; color: ${DOCUMENT_COLORS.accentText}; }
 nav .name { flex: 1; min-width: 0; padding-right: 16pt; }
 nav .muted { font-size: 9.5pt; }
 table { margin-top: 12pt; table-layout: fixed; }
@@ -61,26 +63,33 @@ function buildCoverArt() {
     { viewBox: '0 0 520 250' },
     createPath(
       [50, 115, 180, 245].map(y => `M-1000 ${y}h2520`).join(''),
-      '#1E5058',
+      DOCUMENT_COLORS.coverFill,
     ),
     createPath(
       'M72 82H218q8 0 8 8V129M260 147h66q8 0 8 8V194M368 212H448',
-      '#5E9199',
+      DOCUMENT_COLORS.coverEdgeStroke,
     ),
     createPath(
       buildEventPath(60, 82) +
         buildTaskPath(116, 82) +
         buildTaskPath(200, 147) +
         buildTaskPath(308, 212),
-      '#7CC4CC',
-      '#1E5058',
+      DOCUMENT_COLORS.coverShapeStroke,
+      DOCUMENT_COLORS.coverFill,
     ),
-    createPath(buildEventPath(460, 212), '#D4AF37', '#D4AF37'),
+    createPath(
+      buildEventPath(460, 212),
+      DOCUMENT_COLORS.accent,
+      DOCUMENT_COLORS.accent,
+    ),
   );
 }
 
 function buildCover(projectName, diagramCount, area, { t, date, locale }) {
-  const summary = `${formatLongDate(date, locale)} · ${t('exports.diagramCount', { count: diagramCount })}`;
+  const summary = joinDetails([
+    formatLongDate(date, locale),
+    t('exports.diagramCount', { count: diagramCount }),
+  ]);
   return createBox(
     area,
     createHtmlElement(
@@ -166,7 +175,7 @@ function buildDetailTable(rows, diagramName, t) {
   ]);
 }
 
-function buildChapter(chapter, { width, height }, t) {
+function* buildChapter(chapter, { width, height }, t) {
   const { number, name, notationName, scene } = chapter;
   const frame = getPictureFrame(scene);
   const headerHeight =
@@ -179,11 +188,18 @@ function buildChapter(chapter, { width, height }, t) {
     createHtmlElement(
       'header',
       {},
-      createTextElement('strong', `${number} · ${notationName}`, 'overline'),
+      createTextElement(
+        'strong',
+        joinDetails([number, notationName]),
+        'overline',
+      ),
       createTextElement('h2', name),
     ),
-    createBox({ width, height: frame.height * scale }, createPicture(scene)),
-    rows.length > 0 && buildDetailTable(rows, name, t),
+    createBox(
+      { width, height: frame.height * scale },
+      yield* createPicture(scene),
+    ),
+    rows.length > 0 && (yield* buildDetailTable(rows, name, t)),
   );
 }
 
@@ -203,7 +219,7 @@ function getDiagramArea(paper) {
  * Returns the print job of a project's handbook. `drawings` is [{ model, scene }], one for each chapter.
  * `options` is { pageSize, languageOrder, locale, t, date }, with a `pageSize` of 'a4' or 'letter'.
  */
-export function buildHandbook(bundle, drawings, options) {
+export function* buildHandbook(bundle, drawings, options) {
   const { pageSize, languageOrder, t } = options;
   const paper = choosePaper(
     pageSize,
@@ -211,12 +227,15 @@ export function buildHandbook(bundle, drawings, options) {
     getDiagramArea,
   );
   const area = getContentArea(paper);
-  const chapters = drawings.map(({ model, scene }, index) => ({
-    ...describeModel(model, bundle, options),
+  const descriptions = yield* mapInSteps(drawings, ({ model }) =>
+    describeModel(model, bundle, options),
+  );
+  const chapters = drawings.map(({ scene }, index) => ({
+    ...descriptions[index],
     number: index + 1,
     scene,
   }));
-  return createPrintJob(
+  return yield* createPrintJob(
     { ...paper, margin: MARGIN },
     {
       title: bundle.project.name,
@@ -225,7 +244,9 @@ export function buildHandbook(bundle, drawings, options) {
       content: [
         buildCover(bundle.project.name, chapters.length, area, options),
         buildContents(chapters, t),
-        ...chapters.map(chapter => buildChapter(chapter, area, t)),
+        ...(yield* mapInSteps(chapters, chapter =>
+          buildChapter(chapter, area, t),
+        )),
       ],
     },
   );

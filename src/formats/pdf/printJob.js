@@ -3,7 +3,7 @@
 import { measureText } from '../../diagram/text/measureText';
 import { buildSvgElement, getPictureFrame } from '../svg/serializeSvg';
 import { createHtmlElement, createHtmlRoot } from '../xhtml/htmlElements';
-import { serializeXml } from '../xml/serializeXml';
+import { serializeXmlInSteps } from '../xml/serializeXml';
 
 /** The size at which a diagram prints when there is room: labels are 10.5 points high. */
 const POINTS_PER_UNIT = 0.75;
@@ -63,17 +63,20 @@ export function createBox(size, content) {
 }
 
 /** Returns the picture of `scene`, which fills its positioned parent but is not enlarged. */
-export function createPicture(scene) {
-  const svg = buildSvgElement(scene);
+export function* createPicture(scene) {
+  const svg = yield* buildSvgElement(scene);
   svg.attributes.style = `max-width: ${svg.attributes.width * POINTS_PER_UNIT}pt`;
   return svg;
 }
 
 /** Returns the argument of printer.printToPdf. `page` is { width, height, margin }. */
-export function createPrintJob(page, { style, ...documentFields }) {
+export function* createPrintJob(page, { style, ...documentFields }) {
   const root = createHtmlRoot({
     ...documentFields,
     style: `@page { margin: ${page.margin}pt; }${PRINT_STYLE}${style}`,
   });
-  return { ...page, html: `<!DOCTYPE html>${serializeXml(root)}` };
+  return {
+    ...page,
+    html: `<!DOCTYPE html>${yield* serializeXmlInSteps(root)}`,
+  };
 }

@@ -1,8 +1,13 @@
+import { runStepsAtOnce } from '../../diagram/runSteps';
 import { drawItem } from '../../diagram/scene/drawItem';
 import { PAINTS } from '../../diagram/shapes/paints';
 import { roundCoordinate } from '../../diagram/shapes/paths';
 import { buildFontStyle, FONT_FACES, TEXT_FONT_STACK } from '../embedFonts';
-import { createXmlElement, serializeXmlDocument } from '../xml/serializeXml';
+import { mapInBatches } from '../steps';
+import {
+  createXmlElement,
+  serializeDocumentInSteps,
+} from '../xml/serializeXml';
 
 const SVG_MARGIN = 24;
 
@@ -19,7 +24,9 @@ function buildPrimitiveElement(primitive, paints) {
       fill: paints[fill],
       transform,
     };
-    return { ...createXmlElement('text', attributes, [primitive.text]), font };
+    const element = createXmlElement('text', attributes, [primitive.text]);
+    element.font = font;
+    return element;
   }
   return createXmlElement('path', {
     d: primitive.d,
@@ -50,9 +57,12 @@ export function getPictureFrame(scene) {
 }
 
 /** Returns the <svg> element of `scene`, in the light theme on white, without font data. */
-export function buildSvgElement(scene) {
+export function* buildSvgElement(scene) {
   const paints = PAINTS.light;
   const { viewBox, ...frame } = getPictureFrame(scene);
+  const items = yield* mapInBatches(scene.items, item =>
+    buildItemElement(item, paints),
+  );
   return createXmlElement(
     'svg',
     {
@@ -66,16 +76,20 @@ export function buildSvgElement(scene) {
       // Keeps glyph advances as measured at any scale.
       'text-rendering': 'geometricPrecision',
     },
-    [
-      createXmlElement('rect', { ...frame, fill: paints.surface }),
-      ...scene.items.map(item => buildItemElement(item, paints)),
-    ],
+    [createXmlElement('rect', { ...frame, fill: paints.surface }), ...items],
   );
 }
 
 /** Returns a standalone SVG document with its fonts embedded. */
-export function serializeSvg(scene) {
-  const svg = buildSvgElement(scene);
+export function* serializeSvgInSteps(scene) {
+  const svg = yield* buildSvgElement(scene);
   const style = createXmlElement('style', {}, [buildFontStyle(svg)]);
-  return serializeXmlDocument({ ...svg, children: [style, ...svg.children] });
+  return yield* serializeDocumentInSteps({
+    ...svg,
+    children: [style, ...svg.children],
+  });
+}
+
+export function serializeSvg(scene) {
+  return runStepsAtOnce(serializeSvgInSteps(scene));
 }

@@ -1,6 +1,10 @@
+import { runStepsAtOnce } from '../../diagram/runSteps';
+import { joinDetails } from '../../diagram/text/joinDetails';
 import { describeModel } from '../describeModel';
+import { DOCUMENT_COLORS } from '../documentColors';
 import { formatLongDate } from '../formatValues';
-import { serializeXml } from '../xml/serializeXml';
+import { mapInSteps } from '../steps';
+import { serializeXmlInSteps } from '../xml/serializeXml';
 import {
   createEntryList,
   createHtmlElement,
@@ -11,15 +15,15 @@ import {
 
 const PROLOG = '<?xml version="1.0" encoding="UTF-8"?>\n<!DOCTYPE html>\n';
 const STYLE = `
-body { background: #F8F9FB; font-size: 14px; }
-header { padding: 32px 4%; border-bottom: 4px solid #D4AF37; background: #143F45; color: #BFD3D6; }
-h1 { margin-bottom: 6px; color: #FFFFFF; font-size: 26px; }
+body { background: ${DOCUMENT_COLORS.pageBackground}; font-size: 14px; }
+header { padding: 32px 4%; border-bottom: 4px solid ${DOCUMENT_COLORS.accent}; background: ${DOCUMENT_COLORS.headerBackground}; color: ${DOCUMENT_COLORS.headerMuted}; }
+h1 { margin-bottom: 6px; color: ${DOCUMENT_COLORS.headerForeground}; font-size: 26px; }
 main { padding: 0 4% 48px; }
 nav { padding-top: 24px; }
-nav a { display: inline-block; margin: 0 8px 8px 0; padding: 6px 14px; border: 1px solid #D5DAE0; border-radius: 18px; background: #FFFFFF; }
+nav a { display: inline-block; margin: 0 8px 8px 0; padding: 6px 14px; border: 1px solid ${DOCUMENT_COLORS.inputStroke}; border-radius: 18px; background: ${DOCUMENT_COLORS.surfaceBackground}; }
 h2 { margin-top: 36px; font-size: 20px; }
-h3 { margin-top: 20px; color: #143F45; font-size: 15px; }
-.card { margin-top: 12px; overflow-x: auto; border: 1px solid #E5E7EB; border-radius: 12px; background: #FFFFFF; }
+h3 { margin-top: 20px; color: ${DOCUMENT_COLORS.headingText}; font-size: 15px; }
+.card { margin-top: 12px; overflow-x: auto; border: 1px solid ${DOCUMENT_COLORS.dividerStroke}; border-radius: 12px; background: ${DOCUMENT_COLORS.surfaceBackground}; }
 td { min-width: 8em; max-width: 28em; }
 tr:last-child td { border-bottom: 0; }
 @media print {
@@ -41,11 +45,11 @@ function createListColumn(heading, key) {
   return { heading, buildCell: row => createEntryList(row[key]) };
 }
 
-function buildCard(rows, columns) {
+function* buildCard(rows, columns) {
   return createHtmlElement(
     'div',
     { class: 'card' },
-    createTable(rows, columns),
+    yield* createTable(rows, columns),
   );
 }
 
@@ -61,10 +65,10 @@ function buildObjectTable(objects, t) {
   ]);
 }
 
-function buildEdgeTable(edges, t) {
+function* buildEdgeTable(edges, t) {
   return [
     createTextElement('h3', t('exports.document.connections')),
-    buildCard(edges, [
+    yield* buildCard(edges, [
       createTextColumn(t('exports.document.type'), 'typeName'),
       createTextColumn(t('exports.document.source'), 'sourceName'),
       createTextColumn(t('exports.document.target'), 'targetName'),
@@ -75,15 +79,15 @@ function buildEdgeTable(edges, t) {
   ];
 }
 
-function buildSection({ name, notationName, objects, edges }, id, t) {
+function* buildSection({ name, notationName, objects, edges }, id, t) {
   const objectCount = t('exports.objectCount', { count: objects.length });
   return createHtmlElement(
     'section',
     { id },
     createTextElement('h2', name),
-    createTextElement('p', `${notationName} · ${objectCount}`, 'muted'),
-    objects.length > 0 && buildObjectTable(objects, t),
-    edges.length > 0 && buildEdgeTable(edges, t),
+    createTextElement('p', joinDetails([notationName, objectCount]), 'muted'),
+    objects.length > 0 && (yield* buildObjectTable(objects, t)),
+    edges.length > 0 && (yield* buildEdgeTable(edges, t)),
   );
 }
 
@@ -91,11 +95,14 @@ function buildSection({ name, notationName, objects, edges }, id, t) {
  * Returns an XHTML document that lists every object and connection of `bundle`, or of one diagram.
  * `options` is { languageOrder, locale, t, date, diagramId }.
  */
-export function exportXhtml(bundle, options) {
+export function* exportXhtmlInSteps(bundle, options) {
   const { languageOrder, locale, t, date, diagramId } = options;
-  const descriptions = bundle.models
-    .filter(({ diagram }) => !diagramId || diagram.id === diagramId)
-    .map(model => describeModel(model, bundle, options));
+  const descriptions = yield* mapInSteps(
+    bundle.models.filter(
+      ({ diagram }) => !diagramId || diagram.id === diagramId,
+    ),
+    model => describeModel(model, bundle, options),
+  );
   const getSectionId = index => `diagram-${index + 1}`;
   const links = descriptions.map(({ name }, index) =>
     createHtmlElement('a', { href: `#${getSectionId(index)}` }, name),
@@ -106,14 +113,17 @@ export function exportXhtml(bundle, options) {
     createTextElement('h1', bundle.project.name),
     createTextElement(
       'p',
-      `${t('exports.document.objectList')} · ${formatLongDate(date, locale)}`,
+      joinDetails([
+        t('exports.document.objectList'),
+        formatLongDate(date, locale),
+      ]),
     ),
   );
   const main = createHtmlElement(
     'main',
     {},
     links.length > 1 && createHtmlElement('nav', {}, links),
-    descriptions.map((description, index) =>
+    yield* mapInSteps(descriptions, (description, index) =>
       buildSection(description, getSectionId(index), t),
     ),
   );
@@ -123,5 +133,9 @@ export function exportXhtml(bundle, options) {
     style: STYLE,
     content: [header, main],
   });
-  return `${PROLOG}${serializeXml(root)}\n`;
+  return `${PROLOG}${yield* serializeXmlInSteps(root)}\n`;
+}
+
+export function exportXhtml(bundle, options) {
+  return runStepsAtOnce(exportXhtmlInSteps(bundle, options));
 }

@@ -1,8 +1,10 @@
+import { DOCUMENT_COLORS } from '../documentColors';
 import {
   buildFontStyle,
   TEXT_FONT_STACK,
   TITLE_FONT_STACK,
 } from '../embedFonts';
+import { mapInBatches, mapInSteps } from '../steps';
 import { createXmlElement } from '../xml/serializeXml';
 
 // The fonts that BASE_STYLE gives to elements, for buildFontStyle.
@@ -18,27 +20,30 @@ const ELEMENT_FONTS = {
 const BASE_STYLE = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
-body { color: #1A1A1A; font-family: ${TEXT_FONT_STACK}; line-height: 1.4; overflow-wrap: break-word; text-rendering: geometricPrecision; }
-h1, h2 { color: #143F45; font-family: ${TITLE_FONT_STACK}; font-weight: 600; line-height: 1.25; }
+body { color: ${DOCUMENT_COLORS.textDefault}; font-family: ${TEXT_FONT_STACK}; line-height: 1.4; overflow-wrap: break-word; text-rendering: geometricPrecision; }
+h1, h2 { color: ${DOCUMENT_COLORS.headingText}; font-family: ${TITLE_FONT_STACK}; font-weight: 600; line-height: 1.25; }
 h3, strong, th { font-weight: 700; }
 a { color: inherit; text-decoration: none; }
 ul, ol { list-style: none; }
 p, li { white-space: pre-line; }
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 0.6em 0.8em; text-align: start; vertical-align: top; }
-th { background: #E6F0F1; color: #143F45; }
-td { border-bottom: 1px solid #E5E7EB; }
+th { background: ${DOCUMENT_COLORS.controlTint}; color: ${DOCUMENT_COLORS.headingText}; }
+td { border-bottom: 1px solid ${DOCUMENT_COLORS.dividerStroke}; }
 tr { page-break-inside: avoid; }
-.muted { color: #5B6770; }
+.muted { color: ${DOCUMENT_COLORS.textMuted}; }
 `;
 
 /** `children` may hold nested arrays. An element is never empty, since HTML reads <td/> as a start tag. */
 export function createHtmlElement(name, attributes, ...children) {
   const content = children.flat().filter(Boolean);
-  return {
-    ...createXmlElement(name, attributes, content.length > 0 ? content : [' ']),
-    font: ELEMENT_FONTS[name],
-  };
+  const element = createXmlElement(
+    name,
+    attributes,
+    content.length > 0 ? content : [' '],
+  );
+  element.font = ELEMENT_FONTS[name];
+  return element;
 }
 
 /** Returns an element that holds the user's `text` in its own writing direction, or null without text. */
@@ -63,14 +68,17 @@ export function createEntryList(entries) {
 }
 
 /** `columns` is [{ heading, buildCell(row) }]. A column whose cells are all null is left out. */
-export function createTable(rows, columns) {
+export function* createTable(rows, columns) {
+  const cellLists = yield* mapInSteps(columns, ({ buildCell }) =>
+    mapInBatches(rows, buildCell),
+  );
   const filledColumns = columns
-    .map(({ heading, buildCell }) => ({ heading, cells: rows.map(buildCell) }))
+    .map(({ heading }, index) => ({ heading, cells: cellLists[index] }))
     .filter(({ cells }) => cells.some(Boolean));
   const headings = filledColumns.map(({ heading }) =>
     createHtmlElement('th', { scope: 'col' }, heading),
   );
-  const bodyRows = rows.map((row, index) =>
+  const bodyRows = yield* mapInBatches(rows, (row, index) =>
     createHtmlElement(
       'tr',
       {},

@@ -1,13 +1,21 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { runStepsAtOnce } from '../../diagram/runSteps';
 import { ImportError } from '../ImportError';
 import { assertFileSize, MAX_NESTING_DEPTH } from '../limits';
 import { assertXmlLimits } from './assertXmlLimits';
+import { buildTree, CDATA_KEY } from './buildTree';
 import { decodeReferences } from './decodeReferences';
-import { isQualifiedName, splitName, XML_NAMESPACE } from './xmlNames';
 
 const DECLARATION_BYTE_COUNT = 1024;
 const ENCODING_PATTERN = /^\s*<\?xml[^>]*\sencoding\s*=\s*["']([^"']+)["']/;
+
+function decodeAttribute(name, rawValue) {
+  const hasWhiteSpace = rawValue.includes('\n') || rawValue.includes('\t');
+  return decodeReferences(
+    hasWhiteSpace ? rawValue.replace(/[\t\n]/g, ' ') : rawValue,
+  );
+}
 
 // Entity processing is off because the parser's default leaves numeric references undecoded.
 const PARSER_OPTIONS = {
@@ -19,9 +27,10 @@ const PARSER_OPTIONS = {
   parseTagValue: false,
   trimValues: false,
   processEntities: false,
-  cdataPropName: '#cdata',
+  cdataPropName: CDATA_KEY,
   maxNestedTags: MAX_NESTING_DEPTH,
   jPath: false,
+  attributeValueProcessor: decodeAttribute,
 };
 
 function decodeBytes(bytes) {
@@ -64,72 +73,21 @@ function assertWellFormed(text) {
   }
 }
 
-function parseRootNode(text) {
-  let nodes;
+/** Returns `shortText` if it is well-formed. Otherwise `text` is checked, since only that gives the line in the file. */
+function selectValidText(text, shortText) {
+  if (shortText !== text && XMLValidator.validate(shortText) === true) {
+    return shortText;
+  }
+  assertWellFormed(text);
+  return text;
+}
+
+function parseNodes(text) {
   try {
-    nodes = new XMLParser(PARSER_OPTIONS).parse(text);
+    return new XMLParser(PARSER_OPTIONS).parse(text);
   } catch (error) {
     throw new ImportError('exchange.errors.malformed', error.message);
   }
-  const roots = nodes.filter(node => !('#text' in node || '#cdata' in node));
-  if (roots.length !== 1) {
-    throw new ImportError(
-      'exchange.errors.malformed',
-      `expected 1 root element, found ${roots.length}`,
-    );
-  }
-  return roots[0];
-}
-
-function assertName(name, namespaces) {
-  if (!isQualifiedName(name)) {
-    throw new ImportError('exchange.errors.malformed', `invalid name ${name}`);
-  }
-  const { prefix } = splitName(name);
-  if (prefix && !namespaces[prefix]) {
-    throw new ImportError(
-      'exchange.errors.undeclaredPrefix',
-      `prefix of ${name} is not declared`,
-      { prefix },
-    );
-  }
-}
-
-function buildElement(node, parentNamespaces) {
-  const name = Object.keys(node).find(key => key !== ':@');
-  const attributes = {};
-  let namespaces = parentNamespaces;
-  for (const [key, rawValue] of Object.entries(node[':@'] ?? {})) {
-    const value = decodeReferences(rawValue.replace(/[\t\n]/g, ' '));
-    if (key === 'xmlns' || (key.startsWith('xmlns:') && isQualifiedName(key))) {
-      if (namespaces === parentNamespaces) {
-        namespaces = Object.create(parentNamespaces);
-      }
-      namespaces[key.slice('xmlns:'.length)] = value;
-    } else {
-      attributes[key] = value;
-    }
-  }
-  assertName(name, namespaces);
-  Object.keys(attributes).forEach(key => assertName(key, namespaces));
-  const { prefix, localName } = splitName(name);
-  return {
-    name,
-    localName,
-    namespace: namespaces[prefix] ?? '',
-    namespaces,
-    attributes,
-    children: node[name].map(child => buildNode(child, namespaces)),
-  };
-}
-
-function buildNode(node, namespaces) {
-  if ('#text' in node) {
-    return decodeReferences(node['#text']);
-  }
-  return '#cdata' in node
-    ? node['#cdata'][0]['#text']
-    : buildElement(node, namespaces);
 }
 
 /**
@@ -137,17 +95,29 @@ function buildNode(node, namespaces) {
  * An element is { name, localName, namespace, namespaces, attributes, children }: `namespaces` maps
  * each prefix in scope to its URI, and `children` holds elements and strings, white space included.
  * Elements whose local name is in `objectTagNames` count toward the object limit.
+ * `maxMegabytes` replaces the limit on the size of a file. `shortenText(text)` may omit elements that the caller does not read.
  */
-export function parseXml(bytes, { objectTagNames = [] } = {}) {
-  assertFileSize(bytes.length);
+export function* parseXmlInSteps(
+  bytes,
+  { objectTagNames = [], maxMegabytes, shortenText = text => text } = {},
+) {
+  assertFileSize(bytes.length, maxMegabytes);
   // A binary file is refused by its header, before the scan takes its bytes for tags.
   decodeXmlText(bytes.subarray(0, DECLARATION_BYTE_COUNT));
   assertXmlLimits(bytes, objectTagNames);
+  yield;
   const text = decodeXmlText(bytes);
   if (!text) {
     throw new ImportError('exchange.errors.empty', 'document is empty');
   }
-  assertWellFormed(text);
-  const namespaces = Object.assign(Object.create(null), { xml: XML_NAMESPACE });
-  return buildElement(parseRootNode(text), namespaces);
+  yield;
+  const validText = selectValidText(text, shortenText(text));
+  yield;
+  const nodes = parseNodes(validText);
+  yield;
+  return buildTree(nodes);
+}
+
+export function parseXml(bytes, options) {
+  return runStepsAtOnce(parseXmlInSteps(bytes, options));
 }

@@ -1,45 +1,19 @@
 import { XMLBuilder } from 'fast-xml-parser';
+import { escapeXmlAttribute, escapeXmlText } from './escapeXml';
 
-// XML 1.0 cannot hold most control characters or a lone surrogate, not even as a reference.
-// The group matches a valid pair: Babel's output for the `u` flag mishandles lone low surrogates.
-const ILLEGAL_CHARACTER_PATTERN =
-  /([\ud800-\udbff][\udc00-\udfff])|[^\t\n\r\u0020-\ud7ff\ue000-\ufffd]/g;
-// Printable ASCII other than the characters in REFERENCES.
-const PLAIN_TEXT_PATTERN = /^[ !#-%'-;=?-~]*$/;
-const REFERENCES = {
-  '&': '&amp;',
-  '<': '&lt;',
-  '>': '&gt;',
-  '"': '&quot;',
-  '\t': '&#9;',
-  '\n': '&#10;',
-  '\r': '&#13;',
-};
+const DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
+const NODES_PER_STEP = 1000;
+const BATCH_NAME = 'batch';
 
-function escapeValue(value, pattern) {
-  const text = String(value);
-  if (PLAIN_TEXT_PATTERN.test(text)) {
-    return text;
-  }
-  return text
-    .replace(
-      ILLEGAL_CHARACTER_PATTERN,
-      (match, surrogatePair) => surrogatePair ?? '\ufffd',
-    )
-    .replace(pattern, character => REFERENCES[character]);
-}
-
-// The builder's own escaping leaves line breaks in attributes, which a parser turns into spaces.
+// The builder's own escaping leaves line breaks in attributes, so it is given escaped values.
+// It writes the content of a stop node as it is, with empty elements as <name/>, and in half the time.
 const BUILDER_OPTIONS = {
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  suppressEmptyNode: true,
-  suppressBooleanAttributes: false,
   processEntities: false,
+  stopNodes: [BATCH_NAME],
   maxNestedTags: 1000,
-  tagValueProcessor: (name, value) => escapeValue(value, /[&<>\r]/g),
-  attributeValueProcessor: (name, value) => escapeValue(value, /[&<>"\t\n\r]/g),
 };
 
 /** `children` holds elements and strings. Null, undefined and false children, and null or undefined attributes, are omitted. */
@@ -47,28 +21,84 @@ export function createXmlElement(name, attributes = {}, children = []) {
   return { name, attributes, children };
 }
 
-function toBuilderNode(node) {
-  if (typeof node === 'string') {
-    return { '#text': node };
-  }
-  const attributes = {};
-  for (const name of Object.keys(node.attributes)) {
-    const value = node.attributes[name];
+function createBuilderElement({ name, attributes }, content) {
+  const escapedAttributes = {};
+  for (const key in attributes) {
+    const value = attributes[key];
     if (value !== null && value !== undefined) {
-      attributes[name] = value;
+      escapedAttributes[key] = escapeXmlAttribute(value);
     }
   }
-  return {
-    [node.name]: node.children.filter(Boolean).map(toBuilderNode),
-    ':@': attributes,
-  };
+  const builderElement = {};
+  builderElement[name] = content;
+  builderElement[':@'] = escapedAttributes;
+  return builderElement;
+}
+
+function toBuilderNode(node) {
+  if (typeof node === 'string') {
+    return { '#text': escapeXmlText(node) };
+  }
+  const { children } = node;
+  const content = [];
+  for (let index = 0; index < children.length; index++) {
+    if (children[index]) {
+      content.push(toBuilderNode(children[index]));
+    }
+  }
+  return createBuilderElement(node, content);
+}
+
+/** Writes `builderNodes` as the content of a stop node, and removes that node's tags. */
+function buildBatch(builder, builderNodes) {
+  return builder
+    .build([{ [BATCH_NAME]: builderNodes }])
+    .slice(`<${BATCH_NAME}>`.length, -`</${BATCH_NAME}>`.length);
+}
+
+/** Counts `node` and its descendants, but stops once they exceed NODES_PER_STEP. */
+function countNodes(node) {
+  const children = node?.children;
+  let nodeCount = 1;
+  for (let index = 0; index < children?.length; index++) {
+    nodeCount += countNodes(children[index]);
+    if (nodeCount > NODES_PER_STEP) {
+      break;
+    }
+  }
+  return nodeCount;
+}
+
+/** Hands `nodes` to `builder` in batches. The content of a large element is written first, and handed over as text. */
+function* serializeNodes(nodes, builder) {
+  const fragments = [];
+  let batch = [];
+  let batchNodeCount = 0;
+  for (const node of nodes.filter(Boolean)) {
+    const nodeCount = countNodes(node);
+    batch.push(
+      nodeCount > NODES_PER_STEP
+        ? createBuilderElement(node, [
+            { '#text': yield* serializeNodes(node.children, builder) },
+          ])
+        : toBuilderNode(node),
+    );
+    batchNodeCount += nodeCount;
+    if (batchNodeCount > NODES_PER_STEP) {
+      fragments.push(buildBatch(builder, batch));
+      batch = [];
+      batchNodeCount = 0;
+      yield;
+    }
+  }
+  return [...fragments, buildBatch(builder, batch)].join('');
 }
 
 /** Adds no white space, so text is written exactly as given. */
-export function serializeXml(element) {
-  return new XMLBuilder(BUILDER_OPTIONS).build([toBuilderNode(element)]);
+export function serializeXmlInSteps(element) {
+  return serializeNodes([element], new XMLBuilder(BUILDER_OPTIONS));
 }
 
-export function serializeXmlDocument(element) {
-  return `<?xml version="1.0" encoding="UTF-8"?>\n${serializeXml(element)}\n`;
+export function* serializeDocumentInSteps(element) {
+  return `${DECLARATION}\n${yield* serializeXmlInSteps(element)}\n`;
 }

@@ -1,3 +1,5 @@
+import { memoizeByName } from './memoizeByName';
+
 export const XML_NAMESPACE = 'http://www.w3.org/XML/1998/namespace';
 
 // The NCName production of "Namespaces in XML", within the Basic Multilingual Plane.
@@ -7,15 +9,15 @@ const NAME_CHARACTERS = `\\u0300-\\u036f${START_CHARACTERS}\\d\\xb7.-`;
 const LOCAL_NAME = `[${START_CHARACTERS}][${NAME_CHARACTERS}]*`;
 const QUALIFIED_NAME_PATTERN = new RegExp(`^${LOCAL_NAME}(?::${LOCAL_NAME})?$`);
 
-export function isQualifiedName(name) {
-  return QUALIFIED_NAME_PATTERN.test(name);
-}
+export const isQualifiedName = memoizeByName(name =>
+  QUALIFIED_NAME_PATTERN.test(name),
+);
 
 /** Returns { prefix, localName }. `prefix` is '' when `name` has none. */
-export function splitName(name) {
+export const splitName = memoizeByName(name => {
   const colonIndex = name.indexOf(':');
   return {
     prefix: name.slice(0, Math.max(colonIndex, 0)),
     localName: name.slice(colonIndex + 1),
   };
-}
+});

@@ -18,5 +18,11 @@ export function findChild(element, name) {
 
 /** Returns the text of `node` and all its descendants; '' when `node` is undefined. */
 export function getTextContent(node = '') {
-  return isElement(node) ? node.children.map(getTextContent).join('') : node;
+  if (!isElement(node)) {
+    return node;
+  }
+  const { children } = node;
+  return children.length === 1
+    ? getTextContent(children[0])
+    : children.map(getTextContent).join('');
 }

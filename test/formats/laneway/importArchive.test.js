@@ -1,13 +1,24 @@
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { createFolder } from '../../../src/diagram/model/entities';
-import { listObjects } from '../../../src/diagram/model/queries';
+import { listEdges, listObjects } from '../../../src/diagram/model/queries';
+import { runStepsAtOnce } from '../../../src/diagram/runSteps';
 import { importFile } from '../../../src/formats/importFile';
-import { exportLanewayParts } from '../../../src/formats/laneway/exportLanewayParts';
-import { packFiles } from '../../../src/formats/packFiles';
-import { createTestBundle } from '../../helpers/bundles';
+import { buildLanewayFile } from '../../../src/formats/laneway/buildLanewayFile';
+import { MAX_FILE_BYTES } from '../../../src/formats/limits';
+import { createStepChain, createTestBundle } from '../../helpers/bundles';
 
 const readBytes = bytes =>
   importFile(bytes, { fileName: 'Backup.zip', language: 'en' });
+
+const buildBackup = content =>
+  runStepsAtOnce(buildLanewayFile(content, 'Backup'));
+
+function restoreDiagram(diagram) {
+  const { bytes } = buildBackup({
+    bundles: [createTestBundle({ diagrams: [diagram] })],
+  });
+  return readBytes(bytes).bundles[0].models;
+}
 
 function createLargeDiagram(id, linkedDiagramId) {
   const objects = Array.from({ length: 10001 }, (_, index) => ({
@@ -26,14 +37,10 @@ describe('a backup of one project beyond the object limit', () => {
       createLargeDiagram('First', 'Second'),
       createLargeDiagram('Second', null),
     ];
-    const parts = exportLanewayParts({
+    const archive = buildBackup({
       folders: [createFolder({ id: 'clients', name: 'Clients' })],
       bundles: [createTestBundle({ folderId: 'clients', diagrams })],
     });
-    const archive = packFiles(
-      parts.map(bytes => ({ title: 'Backup', bytes })),
-      { extension: 'laneway', archiveTitle: 'Backup' },
-    );
     result = readBytes(archive.bytes);
   });
 
@@ -56,6 +63,68 @@ describe('a backup of one project beyond the object limit', () => {
       { name: 'Clients', id: result.bundles[0].project.folderId },
     ]);
   });
+});
+
+test('splits a backup between projects into files that import alone', () => {
+  const bundles = ['First', 'Second'].map(name =>
+    createTestBundle({ name, diagrams: [createLargeDiagram(name, null)] }),
+  );
+
+  const parts = Object.values(unzipSync(buildBackup({ bundles }).bytes));
+
+  expect(parts.map(bytes => readBytes(bytes).bundles[0].project.name)).toEqual([
+    'First',
+    'Second',
+  ]);
+});
+
+describe('a backup of one diagram beyond the object limit', () => {
+  const labels = Array.from({ length: 20001 }, (_, index) => `Step ${index}`);
+  let models;
+
+  beforeAll(() => {
+    models = restoreDiagram(createStepChain(labels));
+  });
+
+  test('comes back as one diagram with its objects in order', () => {
+    const labelLists = models.map(model =>
+      listObjects(model).map(({ label }) => label.en),
+    );
+
+    expect(labelLists).toEqual([labels]);
+  });
+
+  test('keeps the edges between objects of different parts', () => {
+    const [model] = models;
+    const objectIds = listObjects(model).map(({ id }) => id);
+
+    expect(
+      listEdges(model).map(edge => [edge.sourceId, edge.targetId]),
+    ).toEqual(objectIds.slice(1).map((id, index) => [objectIds[index], id]));
+  });
+});
+
+test('restores a single object that exceeds the size of a file', () => {
+  const sourceData = { text: 'x'.repeat(MAX_FILE_BYTES) };
+
+  const [model] = restoreDiagram({
+    objects: [{ id: 'step', objectType: 'flowStep', sourceData }],
+  });
+
+  expect(listObjects(model)[0].sourceData.text).toHaveLength(MAX_FILE_BYTES);
+});
+
+test('refuses to back up a diagram of 1,001 levels, which import would refuse', () => {
+  const objects = Array.from({ length: 1001 }, (_, index) => ({
+    id: `topic${index}`,
+    objectType: 'mindNode',
+    parentId: index ? `topic${index - 1}` : null,
+  }));
+  const bundles = [
+    createTestBundle({ diagrams: [{ type: 'mindMap', objects }] }),
+  ];
+
+  expect(() => buildBackup({ bundles })).toThrow('depth');
 });
 
 describe('refusals', () => {

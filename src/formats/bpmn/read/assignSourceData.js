@@ -1,5 +1,7 @@
 // `sourceData` holds what is left of an element once the model has taken its share.
+import { visitInBatches } from '../../../diagram/runSteps';
 import { createXmlElement } from '../../xml/serializeXml';
+import { splitName } from '../../xml/xmlNames';
 import { isElement } from '../../xml/xmlTree';
 
 // The exporter derives these from the model.
@@ -8,12 +10,15 @@ const SHARED_ROOT_NAMES = ['import', 'extension'];
 // Colors are excluded because the exporter writes the model's.
 const VENDOR_ATTRIBUTE_PATTERN = /^(?!(?:color|bioc|xsi):)[^:]+:/;
 
-const isOwnExtension = name => name.startsWith('laneway:');
+const isOwnExtension = name => splitName(name).prefix === 'laneway';
 
 function extractRemainder(source, element, omittedAttributes = []) {
-  const attributes = Object.entries(element.attributes).filter(
-    ([name]) => !omittedAttributes.includes(name) && !isOwnExtension(name),
-  );
+  const attributes = {};
+  for (const name in element.attributes) {
+    if (!omittedAttributes.includes(name) && !isOwnExtension(name)) {
+      attributes[name] = element.attributes[name];
+    }
+  }
   const children = element.children
     .filter(
       child =>
@@ -24,11 +29,7 @@ function extractRemainder(source, element, omittedAttributes = []) {
     .filter(
       child => child.name !== 'extensionElements' || child.children.length > 0,
     );
-  return createXmlElement(
-    element.name,
-    Object.fromEntries(attributes),
-    children,
-  );
+  return createXmlElement(element.name, attributes, children);
 }
 
 /** Returns { figureAttributes } with the vendor attributes of a shape, edge or plane, or null if it has none. */
@@ -59,20 +60,20 @@ function buildObjectSourceData(source, node, plan) {
  */
 function collectUsedRoots(source, elements) {
   const usedRoots = new Set();
-  const pendingNodes = [...elements];
-  while (pendingNodes.length > 0) {
-    const node = pendingNodes.pop();
-    if (isElement(node)) {
-      [...Object.values(node.attributes), ...node.children].forEach(child =>
-        pendingNodes.push(child),
-      );
-      continue;
-    }
-    const root = source.rootsById.get(node);
+  const pendingElements = [...elements];
+  function addRoot(id) {
+    const root = source.rootsById.get(id);
     if (root && !source.consumedElements.has(root) && !usedRoots.has(root)) {
       usedRoots.add(root);
-      pendingNodes.push(root);
+      pendingElements.push(root);
     }
+  }
+  const addChild = child =>
+    isElement(child) ? pendingElements.push(child) : addRoot(child);
+  while (pendingElements.length > 0) {
+    const { attributes, children } = pendingElements.pop();
+    Object.values(attributes).forEach(addRoot);
+    children.forEach(addChild);
   }
   return usedRoots;
 }
@@ -107,14 +108,31 @@ function distributeRoots(source, contents) {
   );
 }
 
+function buildEdgeSourceData(
+  source,
+  { edge, element, sourceNode, targetNode },
+) {
+  const isAcrossScopes =
+    edge.edgeType === 'sequence' && sourceNode.scope !== targetNode.scope;
+  return {
+    element: extractRemainder(source, element, DERIVED_ATTRIBUTES),
+    ...extractFigureAttributes(
+      source.drawing.figuresById.get(element.attributes.id),
+    ),
+    ...(edge.builtIn.flowType === 'default' && { isDefault: true }),
+    ...(isAcrossScopes && { isAcrossScopes }),
+  };
+}
+
 /** Sets `sourceData` on the diagram, objects and edges of each of `contents`. */
-export function assignSourceData(source, contents) {
+export function* assignSourceData(source, contents) {
   const rootLists = distributeRoots(source, contents);
   const definitions = extractRemainder(source, {
     ...source.definitions,
     children: [],
   });
-  contents.forEach(({ plan, diagram, nodes, connections }, index) => {
+  for (const [index, content] of contents.entries()) {
+    const { plan, diagram, nodes, connections } = content;
     diagram.sourceData = {
       namespaces: source.namespaces,
       definitions: { ...definitions, children: rootLists[index] },
@@ -124,20 +142,11 @@ export function assignSourceData(source, contents) {
       }),
       ...(plan.process && { process: extractRemainder(source, plan.process) }),
     };
-    for (const node of nodes) {
+    yield* visitInBatches(nodes, node => {
       node.object.sourceData = buildObjectSourceData(source, node, plan);
-    }
-    for (const { edge, element, sourceNode, targetNode } of connections) {
-      const isAcrossScopes =
-        edge.edgeType === 'sequence' && sourceNode.scope !== targetNode.scope;
-      edge.sourceData = {
-        element: extractRemainder(source, element, DERIVED_ATTRIBUTES),
-        ...extractFigureAttributes(
-          source.drawing.figuresById.get(element.attributes.id),
-        ),
-        ...(edge.builtIn.flowType === 'default' && { isDefault: true }),
-        ...(isAcrossScopes && { isAcrossScopes }),
-      };
-    }
-  });
+    });
+    yield* visitInBatches(connections, connection => {
+      connection.edge.sourceData = buildEdgeSourceData(source, connection);
+    });
+  }
 }

@@ -55,20 +55,23 @@ function normalizeName(name, scope, table) {
 
 function normalizeAttributes({ attributes, namespaces }, table) {
   const result = {};
-  for (const [name, value] of Object.entries(attributes)) {
-    const key = name.includes(':')
+  for (const name in attributes) {
+    const key = splitName(name).prefix
       ? normalizeName(name, namespaces, table)
       : name;
     result[key] =
       key === 'xsi:type'
-        ? normalizeName(value.trim(), namespaces, table)
-        : value;
+        ? normalizeName(attributes[name].trim(), namespaces, table)
+        : attributes[name];
   }
   return result;
 }
 
 /** Omits the indentation between BPMN elements. Text and extension content stay as they are. */
 function listSignificantChildren({ namespace, localName, children }) {
+  if (namespace === RESERVED_NAMESPACES.bpmndi) {
+    return children.filter(isElement);
+  }
   const isStructural =
     namespace === MODEL_NAMESPACE &&
     !MIXED_CONTENT_NAMES.includes(localName) &&
@@ -92,7 +95,7 @@ export function normalizeNamespaces(root) {
     }
     const name = normalizeName(element.name, element.namespaces, table);
     const attributes = normalizeAttributes(element, table);
-    const defaultNamespace = name.includes(':')
+    const defaultNamespace = splitName(name).prefix
       ? parentDefault
       : element.namespace;
     if (defaultNamespace !== parentDefault) {

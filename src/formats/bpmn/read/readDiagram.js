@@ -27,7 +27,7 @@ function readName(source, plan, roots, fallbackName) {
 }
 
 /** Returns the content of one diagram: { plan, roots, diagram, nodes, connections }. */
-export function readDiagram(source, plan, { order, fallbackName }) {
+export function* readDiagram(source, plan, { order, fallbackName }) {
   const roots = [
     plan.collaboration,
     plan.process,
@@ -35,8 +35,11 @@ export function readDiagram(source, plan, { order, fallbackName }) {
   ].filter(Boolean);
   const diagramId = createId();
   const nodesById = readNodes(source, plan, diagramId);
+  yield;
   const connections = readConnections(source, roots, nodesById);
+  yield;
   assignContainers(source, nodesById, connections);
+  yield;
 
   const nodes = [...nodesById.values()];
   const layoutDirection =

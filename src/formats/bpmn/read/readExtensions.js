@@ -4,12 +4,16 @@ import { mapValues } from '../../../diagram/collections';
 import { createAttributeDefinition } from '../../../diagram/model/entities';
 import { fitName } from '../../../diagram/model/names';
 import { getSwatchName } from '../../../diagram/shapes/paints';
+import {
+  ATTRIBUTE_VALUE_SCHEMAS,
+  dataTypeSchema,
+  languageSchema,
+} from '../../valueSchemas';
 import { findChild, findChildren, getTextContent } from '../../xml/xmlTree';
 import { normalizeText, readBoolean, readText } from '../elements';
 import { listElementNames } from '../elementTypes';
 import { describeSkipped } from './repairDocument';
 
-const languageSchema = z.string().regex(/^[a-z]{2,3}(-[A-Za-z\d]{2,8})*$/);
 const colorSchema = z
   .string()
   .regex(/^#[\dA-Fa-f]{6}$/)
@@ -19,15 +23,8 @@ const definitionSchema = z.object({
   objectType: z
     .string()
     .refine(objectType => listElementNames(objectType).length > 0),
-  dataType: z.enum(['text', 'number', 'boolean', 'date', 'choice']),
+  dataType: dataTypeSchema,
 });
-const VALUE_SCHEMAS = {
-  text: z.string(),
-  choice: z.string(),
-  number: z.string().trim().min(1).pipe(z.coerce.number()),
-  boolean: z.stringbool(),
-  date: z.iso.date(),
-};
 // Other tools write white, gray or black for every element that has no color of its own.
 const GRAY_PATTERN = /^#(..)\1\1$/;
 
@@ -110,7 +107,7 @@ export function readAttributeValues(source, element) {
   const values = {};
   for (const extension of findExtensions(element, 'laneway:attribute')) {
     const definition = source.definitionsByKey.get(extension.attributes.key);
-    const result = VALUE_SCHEMAS[definition?.dataType]?.safeParse(
+    const result = ATTRIBUTE_VALUE_SCHEMAS[definition?.dataType]?.safeParse(
       getTextContent(extension),
     );
     if (result?.success) {

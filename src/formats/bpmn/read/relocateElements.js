@@ -1,15 +1,16 @@
 // Some tools write an element where the schema does not allow it. Moving it keeps it in the model.
 import { groupItems } from '../../../diagram/collections';
+import { visitInBatches } from '../../../diagram/runSteps';
 import { createXmlElement } from '../../xml/serializeXml';
-import { findChild, listChildElements } from '../../xml/xmlTree';
+import { splitName } from '../../xml/xmlNames';
+import { findChild, isElement } from '../../xml/xmlTree';
 import { isAllowedChild } from '../contentModels';
 import { listBpmnElements, removeChildren } from '../elements';
 import { isEventDefinition } from '../elementTypes';
 
 function isVendorElement({ name, attributes }) {
-  return name.includes(':')
-    ? !name.startsWith('bpmndi:')
-    : Boolean(attributes.xmlns);
+  const { prefix } = splitName(name);
+  return prefix ? prefix !== 'bpmndi' : Boolean(attributes.xmlns);
 }
 
 /** Returns the name of the element that `child` must move to, or undefined if it stays in `parent`. */
@@ -48,18 +49,25 @@ function findOrCreateDestination(definitions, parent, name) {
   return findChild(owner, name);
 }
 
-/** Moves each misplaced element under `definitions` to the first container of the kind that allows it. */
-export function relocateElements(definitions) {
-  for (const parent of listBpmnElements([definitions])) {
-    const childrenByDestination = groupItems(listChildElements(parent), child =>
-      findDestinationName(parent, child),
-    );
-    childrenByDestination.delete(undefined);
-    for (const [name, children] of childrenByDestination) {
-      const movedChildren = new Set(children);
-      removeChildren(parent, child => movedChildren.has(child));
-      const destination = findOrCreateDestination(definitions, parent, name);
-      destination.children = [...destination.children, ...children];
-    }
+function moveChildren(definitions, parent, children) {
+  const childrenByDestination = groupItems(children, child =>
+    findDestinationName(parent, child),
+  );
+  for (const [name, movedChildren] of childrenByDestination) {
+    const destination = findOrCreateDestination(definitions, parent, name);
+    destination.children = destination.children.concat(movedChildren);
   }
+}
+
+/** Moves each misplaced element under `definitions` to the first container of the kind that allows it. */
+export function* relocateElements(definitions) {
+  yield* visitInBatches(listBpmnElements([definitions]), parent => {
+    const isMisplaced = child =>
+      isElement(child) && findDestinationName(parent, child) !== undefined;
+    if (parent.children.some(isMisplaced)) {
+      const children = parent.children.filter(isMisplaced);
+      removeChildren(parent, isMisplaced);
+      moveChildren(definitions, parent, children);
+    }
+  });
 }

@@ -1,4 +1,6 @@
 // Attribute values as the OMG schema spells them. Tools also write "", "True" or "diverging".
+import { memoizeByName } from '../../xml/memoizeByName';
+
 const BOOLEAN_NAME_PATTERN =
   /^(?:is[A-Z]\w+|cancelActivity|cancelRemainingInstances|instantiate|mustUnderstand|parallelMultiple|testBefore|triggeredByEvent|waitForCompletion)$/;
 const INTEGER_NAME_PATTERN =
@@ -19,26 +21,34 @@ const ENUMERATIONS = new Map(
   }),
 );
 
-/** Returns the valid spelling of `value`, or undefined if the attribute `name` has no such value. */
-function normalizeValue(name, value) {
-  const text = value.trim();
+function findOption(options, value) {
+  const text = value.trim().toLowerCase();
+  return options.find(option => option.toLowerCase() === text);
+}
+
+/** Returns a function that gives the valid spelling of a value of the attribute `name`, or undefined if there is none. */
+const getNormalizer = memoizeByName(name => {
   const options = BOOLEAN_NAME_PATTERN.test(name)
     ? BOOLEAN_VALUES
     : ENUMERATIONS.get(name);
   if (options) {
-    return options.find(option => option.toLowerCase() === text.toLowerCase());
+    return value => findOption(options, value);
   }
   if (INTEGER_NAME_PATTERN.test(name)) {
-    return text.match(/^([+-]?\d+)(?:\.0*)?$/)?.[1];
+    return value => value.trim().match(/^([+-]?\d+)(?:\.0*)?$/)?.[1];
   }
-  return REFERENCE_NAME_PATTERN.test(name) && !text ? undefined : value;
-}
+  if (REFERENCE_NAME_PATTERN.test(name)) {
+    return value => (value.trim() ? value : undefined);
+  }
+  return value => value;
+});
 
 /** Respells or removes each invalid value. Returns the names of the removed attributes that were not empty. */
 export function repairAttributes({ attributes }) {
   const removedNames = [];
-  for (const [name, value] of Object.entries(attributes)) {
-    const validValue = normalizeValue(name, value);
+  for (const name in attributes) {
+    const value = attributes[name];
+    const validValue = getNormalizer(name)(value);
     if (validValue === undefined) {
       delete attributes[name];
       if (value.trim()) {

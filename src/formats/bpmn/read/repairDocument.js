@@ -1,11 +1,17 @@
 // Brings a normalized document to the state that the readers assume: supported content only,
 // ids that are valid and unique, and references that are bare ids of existing elements.
 import { groupItems } from '../../../diagram/collections';
+import { visitInBatches } from '../../../diagram/runSteps';
 import { splitName } from '../../xml/xmlNames';
 import { findChild, findChildren, listChildElements } from '../../xml/xmlTree';
 import { conformElement } from '../contentModels';
 import { createIdAllocator, isValidId } from '../createIdAllocator';
-import { listBpmnElements, readText, removeChildren } from '../elements';
+import {
+  isBpmnElement,
+  listBpmnElements,
+  readText,
+  removeChildren,
+} from '../elements';
 import {
   EDGE_TYPES_BY_NAME,
   OBJECT_ELEMENT_NAMES,
@@ -17,6 +23,10 @@ import { repairAttributes } from './repairAttributes';
 import { repairReferences } from './repairReferences';
 
 const DERIVED_NAMES = ['incoming', 'outgoing'];
+const DRAWABLE_NAMES = new Set([
+  ...OBJECT_ELEMENT_NAMES,
+  ...EDGE_TYPES_BY_NAME.keys(),
+]);
 const CONTAINER_NAMES = ['process', 'collaboration'];
 
 /** Returns a row of the import summary. */
@@ -30,7 +40,7 @@ export function describeSkipped(element, reasonKey) {
 }
 
 function isModelElement({ name }) {
-  return !name.includes(':');
+  return !splitName(name).prefix;
 }
 
 /** The schema requires a target, and an association without children says nothing. */
@@ -42,20 +52,18 @@ function isEmptyDataAssociation({ name, children }) {
 
 function removeUnsupportedContent(element, skipped) {
   const removed = conformElement(element);
-  for (const child of removed.children) {
-    skipped.push(describeSkipped(child, 'exchange.skipped.unsupported'));
-  }
+  removed.children.forEach(child =>
+    skipped.push(describeSkipped(child, 'exchange.skipped.unsupported')),
+  );
   const reportAttributes = (names, reasonKey) =>
     names.forEach(name =>
       skipped.push({ name, elementType: element.name, reasonKey }),
     );
   reportAttributes(removed.attributeNames, 'exchange.skipped.invalidAttribute');
-  if (isModelElement(element)) {
-    reportAttributes(
-      repairAttributes(element),
-      'exchange.skipped.invalidAttributeValue',
-    );
-  }
+  reportAttributes(
+    repairAttributes(element),
+    'exchange.skipped.invalidAttributeValue',
+  );
   removeChildren(
     element,
     child =>
@@ -64,23 +72,26 @@ function removeUnsupportedContent(element, skipped) {
   return removed.children;
 }
 
-function removeUnsupportedElements(definitions, skipped) {
+function* removeUnsupportedElements(definitions, skipped) {
   const removedElements = new Set();
-  for (const element of listBpmnElements([definitions])) {
+  yield* visitInBatches(listModelElements(definitions), element => {
     if (!removedElements.has(element)) {
       listBpmnElements(removeUnsupportedContent(element, skipped)).forEach(
         removed => removedElements.add(removed),
       );
     }
-  }
+  });
 }
 
 function isDrawable({ name }) {
-  return OBJECT_ELEMENT_NAMES.includes(name) || EDGE_TYPES_BY_NAME.has(name);
+  return DRAWABLE_NAMES.has(name);
 }
 
 function listModelElements(definitions) {
-  return listBpmnElements([definitions]).filter(isModelElement);
+  const roots = definitions.children.filter(
+    root => isBpmnElement(root) && isModelElement(root),
+  );
+  return [definitions, ...listBpmnElements(roots)].filter(isModelElement);
 }
 
 /** Of the objects and edges that share an id, the first stays. */
@@ -133,7 +144,7 @@ function repairIds(definitions) {
     }
   }
   mapReferences(
-    [definitions],
+    listBpmnElements([definitions]),
     reference =>
       newIds.get(reference) ??
       newIds.get(splitName(reference).localName) ??
@@ -166,12 +177,14 @@ function reportDrawingExtensions(definitions, skipped) {
 }
 
 /** Changes `definitions` in place, and appends a row to `skipped` for all that it removes. */
-export function repairDocument(definitions, skipped) {
-  relocateElements(definitions);
-  removeUnsupportedElements(definitions, skipped);
+export function* repairDocument(definitions, skipped) {
+  yield* relocateElements(definitions);
+  yield* removeUnsupportedElements(definitions, skipped);
   reportDrawingExtensions(definitions, skipped);
   removeDuplicates(definitions, skipped);
+  yield;
   repairIds(definitions);
+  yield;
   repairReferences(definitions);
-  listModelElements(definitions).forEach(mergeExtensions);
+  yield* visitInBatches(listModelElements(definitions), mergeExtensions);
 }

@@ -5,8 +5,9 @@ import {
   isSubprocess,
   isSwimlane,
 } from '../../../diagram/notations/bpmn/predicates';
-import { computeScene } from '../../../diagram/scene/computeScene';
 import { getSwatchName, PAINTS } from '../../../diagram/shapes/paints';
+import { computeExportScene } from '../../computeExportScene';
+import { mapInBatches, runUntilAborted } from '../../steps';
 import { createXmlElement } from '../../xml/serializeXml';
 import { findChildren } from '../../xml/xmlTree';
 import { splitIntoPlanes } from './splitIntoPlanes';
@@ -19,8 +20,10 @@ function toCoordinates({ x, y }) {
 }
 
 function buildBounds(frame) {
+  const { x, y } = toCoordinates(frame);
   return createXmlElement('dc:Bounds', {
-    ...toCoordinates(frame),
+    x,
+    y,
     width: Math.round(frame.width),
     height: Math.round(frame.height),
   });
@@ -42,10 +45,9 @@ function getFigureAttributes({ color }, { attributes: { id } }, allocateId) {
 }
 
 function addVendorAttributes(figure, vendorAttributes) {
-  return {
-    ...figure,
-    attributes: { ...vendorAttributes, ...figure.attributes },
-  };
+  return vendorAttributes
+    ? { ...figure, attributes: { ...vendorAttributes, ...figure.attributes } }
+    : figure;
 }
 
 function buildShape(target, item, allocateId) {
@@ -116,58 +118,61 @@ function buildEdge(target, scene, item, allocateId) {
   );
 }
 
-/** Resolves to one <BPMNDiagram> for the diagram, and one for each collapsed subprocess with content. */
-export async function buildDrawings(target, planeRoot, allocateId) {
+/** Returns the shapes of `scene`, then its edges. */
+function* buildFigures(target, scene, allocateId) {
+  const items = ['object', 'edge'].flatMap(kind =>
+    scene.items.filter(item => item.kind === kind),
+  );
+  return yield* mapInBatches(items, item =>
+    addVendorAttributes(
+      item.kind === 'object'
+        ? buildShape(target, item, allocateId)
+        : buildEdge(target, scene, item, allocateId),
+      target.parts.get(item.id).figureAttributes,
+    ),
+  );
+}
+
+/** Returns the <BPMNDiagram> of the main plane, or of the collapsed subprocess `subprocessId`. */
+function* buildDrawing({ target, planeRoot }, subprocessId, scene, allocateId) {
   const { model, languageOrder } = target;
+  const rootId = subprocessId
+    ? target.getElementId(subprocessId)
+    : planeRoot.attributes.id;
+  const name = getText(
+    model.objects[subprocessId]?.label ?? model.diagram.name,
+    languageOrder,
+  );
+  const figures = yield* buildFigures(target, scene, allocateId);
+  const plane = createXmlElement(
+    'bpmndi:BPMNPlane',
+    { id: allocateId(`${rootId}_plane`), bpmnElement: rootId },
+    subprocessId
+      ? figures
+      : [...figures, ...buildHiddenPoolShapes(planeRoot, figures, allocateId)],
+  );
+  return createXmlElement(
+    'bpmndi:BPMNDiagram',
+    {
+      ...target.namespaceDeclarations,
+      id: allocateId(`${rootId}_diagram`),
+      name: name || null,
+    },
+    [addVendorAttributes(plane, target.planeAttributes)],
+  );
+}
+
+/**
+ * Resolves to one <BPMNDiagram> for `diagram`, a result of writeDiagram, and one for each
+ * collapsed subprocess with content.
+ */
+export async function buildDrawings(diagram, allocateId, signal) {
+  const { model, languageOrder } = diagram.target;
   const drawings = [];
   for (const [subprocessId, planeModel] of splitIntoPlanes(model)) {
-    const scene = await computeScene(planeModel, languageOrder);
-    const rootId = subprocessId
-      ? target.getElementId(subprocessId)
-      : planeRoot.attributes.id;
-    const name = getText(
-      model.objects[subprocessId]?.label ?? model.diagram.name,
-      languageOrder,
-    );
-    const figures = [
-      ...scene.items
-        .filter(({ kind }) => kind === 'object')
-        .map(item =>
-          addVendorAttributes(
-            buildShape(target, item, allocateId),
-            target.parts.get(item.id).figureAttributes,
-          ),
-        ),
-      ...scene.items
-        .filter(({ kind }) => kind === 'edge')
-        .map(item =>
-          addVendorAttributes(
-            buildEdge(target, scene, item, allocateId),
-            target.parts.get(item.id).figureAttributes,
-          ),
-        ),
-    ];
-    const plane = createXmlElement(
-      'bpmndi:BPMNPlane',
-      { id: allocateId(`${rootId}_plane`), bpmnElement: rootId },
-      subprocessId
-        ? figures
-        : [
-            ...figures,
-            ...buildHiddenPoolShapes(planeRoot, figures, allocateId),
-          ],
-    );
-    drawings.push(
-      createXmlElement(
-        'bpmndi:BPMNDiagram',
-        {
-          ...target.namespaceDeclarations,
-          id: allocateId(`${rootId}_diagram`),
-          name: name || null,
-        },
-        [addVendorAttributes(plane, target.planeAttributes)],
-      ),
-    );
+    const scene = await computeExportScene(planeModel, languageOrder, signal);
+    const steps = buildDrawing(diagram, subprocessId, scene, allocateId);
+    drawings.push(await runUntilAborted(steps, signal));
   }
   return drawings;
 }

@@ -3,17 +3,17 @@ import { mapReferences } from '../references';
 
 /**
  * Gives each element under `roots` an unused id, its own where possible, and updates the references
- * under `roots`. Returns the Map from old id to new id, which starts as `knownIds`.
+ * under `roots`. Adds each old id with its new id to the Map `newIds`, and returns that.
  */
-export function claimIds(roots, allocateId, knownIds = []) {
-  const newIds = new Map(knownIds);
-  for (const { attributes } of listBpmnElements(roots)) {
+export function claimIds(roots, allocateId, newIds = new Map()) {
+  const elements = listBpmnElements(roots);
+  elements.forEach(({ attributes }) => {
     if (attributes.id) {
       const id = allocateId(attributes.id);
       newIds.set(attributes.id, id);
       attributes.id = id;
     }
-  }
-  mapReferences(roots, reference => newIds.get(reference) ?? reference);
+  });
+  mapReferences(elements, reference => newIds.get(reference) ?? reference);
   return newIds;
 }

@@ -18,6 +18,7 @@ import {
   isFlowNode,
 } from '../../../diagram/notations/bpmn/predicates';
 import { getScopeId } from '../../../diagram/notations/flowRules';
+import { visitInBatches } from '../../../diagram/runSteps';
 import { createXmlElement } from '../../xml/serializeXml';
 import { conformElement } from '../contentModels';
 import { createIdAllocator } from '../createIdAllocator';
@@ -121,7 +122,7 @@ function addPart(target, entity, getName) {
   target.parts.set(entity.id, { ...sourceData, element, newIds });
 }
 
-export function createTarget(model, { languageOrder, attributeKeys }) {
+export function* createTarget(model, { languageOrder, attributeKeys }) {
   const {
     definitions,
     namespaces = {},
@@ -157,9 +158,11 @@ export function createTarget(model, { languageOrder, attributeKeys }) {
         children,
       ),
   };
-  listObjects(model).forEach(object =>
+  yield* visitInBatches(listObjects(model), object =>
     addPart(target, object, getObjectElementName),
   );
-  listEdges(model).forEach(edge => addPart(target, edge, getEdgeElementName));
+  yield* visitInBatches(listEdges(model), edge =>
+    addPart(target, edge, getEdgeElementName),
+  );
   return target;
 }

@@ -30,17 +30,18 @@ function mergeNamespaces(namespaces, target, roots) {
 }
 
 /** Returns all root elements. Equal messages, errors and the like are written once; other repeated ids are replaced. */
-function mergeRoots(diagrams, namespaces, allocateId) {
+function* mergeRoots(diagrams, namespaces, allocateId) {
   const elementIndicesByContent = new Map();
-  return diagrams.flatMap(diagram => {
-    const knownIds = [];
+  const rootLists = [];
+  for (const diagram of diagrams) {
+    const knownIds = new Map();
     const newRoots = [];
     for (const root of diagram.target.sharedRoots) {
       const content = JSON.stringify(root);
       if (elementIndicesByContent.has(content)) {
         elementIndicesByContent
           .get(content)
-          .forEach((element, id) => knownIds.push([id, element.attributes.id]));
+          .forEach((element, id) => knownIds.set(id, element.attributes.id));
       } else {
         elementIndicesByContent.set(content, indexElements([root]));
         newRoots.push(root);
@@ -49,8 +50,10 @@ function mergeRoots(diagrams, namespaces, allocateId) {
     const roots = [...newRoots, ...diagram.ownRoots];
     diagram.newIds = claimIds(roots, allocateId, knownIds);
     mergeNamespaces(namespaces, diagram.target, roots);
-    return roots;
-  });
+    rootLists.push(roots);
+    yield;
+  }
+  return rootLists.flat();
 }
 
 function findCalledProcess({ processes, newIds }, importedId) {
@@ -91,7 +94,7 @@ function writeLinks(diagrams) {
 }
 
 /** Joins the results of writeDiagram into one <definitions>. Returns { definitions, namespaces }. */
-export function mergeDiagrams(diagrams, allocateId) {
+export function* mergeDiagrams(diagrams, allocateId) {
   const imported = diagrams.find(({ target }) => target.definitionAttributes)
     ?.target.definitionAttributes;
   const attributes = {
@@ -102,7 +105,7 @@ export function mergeDiagrams(diagrams, allocateId) {
   };
   attributes.id = allocateId(attributes.id);
   const namespaces = new Map(Object.entries(RESERVED_NAMESPACES));
-  const roots = mergeRoots(diagrams, namespaces, allocateId);
+  const roots = yield* mergeRoots(diagrams, namespaces, allocateId);
   writeLinks(diagrams);
   const declarations = Object.fromEntries(
     [...namespaces].map(([prefix, uri]) => [`xmlns:${prefix}`, uri]),

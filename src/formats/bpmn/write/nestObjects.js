@@ -9,6 +9,7 @@ import {
   isProcessParameter,
   isSubprocess,
 } from '../../../diagram/notations/bpmn/predicates';
+import { visitInBatches } from '../../../diagram/runSteps';
 import { findChildren } from '../../xml/xmlTree';
 import { readText } from '../elements';
 import { findHost, getContainerId } from './createTarget';
@@ -120,7 +121,7 @@ function writeMemberships(target, object) {
   }
 }
 
-export function nestObjects(target, roots) {
+export function* nestObjects(target, roots) {
   const objects = listObjects(target.model);
   nestLanes(target, roots, objects.filter(isLane));
   nestParameters(target, roots, objects.filter(isProcessParameter));
@@ -129,13 +130,16 @@ export function nestObjects(target, roots) {
     // bpmn-js draws a process that no pool refers to only if it has a lane set.
     findOrAppendChild(target, poollessProcess, 'laneSet');
   }
-  for (const object of objects.filter(
-    other => !isLane(other) && !isProcessParameter(other),
-  )) {
+  const contentObjects = objects.filter(
+    object => !isLane(object) && !isProcessParameter(object),
+  );
+  yield* visitInBatches(contentObjects, object => {
     const { element, newDataObject } = target.parts.get(object.id);
-    getContainerElement(target, roots, object).children.push(
-      ...[newDataObject, element].filter(Boolean),
-    );
+    const container = getContainerElement(target, roots, object);
+    if (newDataObject) {
+      appendChild(container, newDataObject);
+    }
+    appendChild(container, element);
     writeMemberships(target, object);
-  }
+  });
 }

@@ -14,6 +14,9 @@ function findCollapsedIds(model) {
       .map(({ id }) => id),
   );
   for (const { sourceId, targetId } of listEdges(model)) {
+    if (model.objects[sourceId].parentId === model.objects[targetId].parentId) {
+      continue;
+    }
     const ancestorLists = [
       listAncestors(model, sourceId),
       listAncestors(model, targetId),
@@ -31,6 +34,9 @@ function findCollapsedIds(model) {
 
 /** Returns a Map from null to the visible part of `model`, and from the id of each collapsed subprocess to its content. */
 export function splitIntoPlanes(model) {
+  if (!listObjects(model).some(({ builtIn }) => builtIn.isCollapsed)) {
+    return new Map([[null, model]]);
+  }
   const collapsedIds = findCollapsedIds(model);
   const planeIds = new Map(
     listObjects(model).map(({ id }) => [

@@ -1,4 +1,5 @@
 import { listEdges, listObjects } from '../../../diagram/model/queries';
+import { visitInBatches } from '../../../diagram/runSteps';
 import { createXmlElement } from '../../xml/serializeXml';
 import { createRoots } from './createRoots';
 import { createTarget } from './createTarget';
@@ -8,12 +9,16 @@ import { addExtensions, buildTranslations } from './writeExtensions';
 import { writeObjectFields } from './writeObjectFields';
 
 /** Returns { target, planeRoot, processes, ownRoots }, with ids that are unique within this diagram. */
-export function writeDiagram(model, options) {
-  const target = createTarget(model, options);
+export function* writeDiagram(model, options) {
+  const target = yield* createTarget(model, options);
   const roots = createRoots(target);
-  listObjects(model).forEach(object => writeObjectFields(target, object));
-  nestObjects(target, roots);
-  listEdges(model).forEach(edge => writeEdge(target, roots, edge));
+  yield* visitInBatches(listObjects(model), object =>
+    writeObjectFields(target, object),
+  );
+  yield* nestObjects(target, roots);
+  yield* visitInBatches(listEdges(model), edge =>
+    writeEdge(target, roots, edge),
+  );
 
   const { planeRoot, collaboration, processesByPoolId } = roots;
   addExtensions(planeRoot, [

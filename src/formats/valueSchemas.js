@@ -1,0 +1,18 @@
+// How the values that BPMN and Laneway files share are read from text.
+import { z } from 'zod';
+
+export const numberSchema = z.string().trim().min(1).pipe(z.coerce.number());
+export const languageSchema = z
+  .string()
+  .regex(/^[a-z]{2,3}(-[a-z\d]{1,8}){0,8}$/i);
+
+/** Reads the value of a custom attribute, by the `dataType` of its definition. */
+export const ATTRIBUTE_VALUE_SCHEMAS = {
+  text: z.string(),
+  number: numberSchema,
+  boolean: z.stringbool(),
+  date: z.iso.date(),
+  choice: z.string(),
+};
+
+export const dataTypeSchema = z.enum(Object.keys(ATTRIBUTE_VALUE_SCHEMAS));
