@@ -27,7 +27,7 @@ function listTypeChoices(t, { model, notation, labelActions }, object) {
     .filter(item => item.id === currentItem?.id || isOffered(item));
   const choices = sortByFrequency(model, items).map(item => ({
     id: item.id,
-    label: t(item.nameKey),
+    label: t(item.shortNameKey ?? item.nameKey),
     isSelected: item.id === currentItem?.id,
     onPress: () => labelActions.chooseType(item),
   }));

@@ -3,6 +3,7 @@ import {
   NOTATION_GROUPS,
   NOTATIONS,
 } from '../../../src/diagram/notations/registry';
+import { findMatchingItem } from '../../../src/diagram/operations/paletteItems';
 import { drawSymbol } from '../../../src/diagram/scene/drawSymbol';
 import { PAINTS } from '../../../src/diagram/shapes/paints';
 import english from '../../../src/i18n/locales/en';
@@ -142,5 +143,17 @@ test.each(NOTATIONS.filter(({ wizard }) => wizard))(
     );
     expect(typeNames.filter(name => !objectTypes[name])).toEqual([]);
     expect(edgeTypes).toHaveProperty(wizard.edgeType);
+  },
+);
+
+test.each(NOTATIONS)(
+  'no two palette items of $type create the same object',
+  notation => {
+    const model = buildModel({ type: notation.type, name: 'Palette' });
+    const items = notation.listPaletteItems(model);
+    const matchingIds = items.map(
+      ({ fields }) => findMatchingItem(model, { builtIn: {}, ...fields }).id,
+    );
+    expect(matchingIds).toEqual(items.map(({ id }) => id));
   },
 );

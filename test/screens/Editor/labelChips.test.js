@@ -67,3 +67,22 @@ describe('in a tree', () => {
     expect(queryButton('Outdent')).toBeDisabled();
   });
 });
+
+test('the Gateway chip makes a parallel gateway exclusive', async () => {
+  const split = {
+    id: 'split',
+    objectType: 'bpmnGateway',
+    label: 'Split',
+    builtIn: { gatewayType: 'parallel' },
+  };
+  const { readObject } = await openEditor(
+    { type: 'bpmnCollaboration', objects: [split] },
+    { focusObjectId: 'split' },
+  );
+  await pressControl('Rename');
+
+  await pressControl('Gateway');
+
+  expect((await readObject('Split')).builtIn).toEqual({});
+  expect(queryButton('Gateway')).toBeSelected();
+});

@@ -7,7 +7,7 @@ import {
   listChoreographyWarnings,
   listParticipants,
 } from './choreographyWarnings';
-import { createTextField, GATEWAY_NAME_KEYS, loopTypeField } from './fields';
+import { createTextField, loopTypeField } from './fields';
 import { drawChoreographyPicture } from './pictures';
 import { choreographyActivityShape } from './shapes/choreographyShapes';
 import {
@@ -17,6 +17,7 @@ import {
   endEventType,
   gatewayType,
   intermediateEventType,
+  listGatewayItems,
   listVariantItems,
   sequenceFlowType,
   startEventType,
@@ -97,14 +98,7 @@ const palette = createPalette(objectTypes, {
     },
     {
       groupKey: 'bpmn.groups.gateways',
-      items: [
-        'choreographyGateway',
-        ...listVariantItems(
-          'choreographyGateway',
-          'gatewayType',
-          GATEWAY_NAME_KEYS,
-        ),
-      ],
+      items: listGatewayItems('choreographyGateway'),
     },
     {
       groupKey: 'bpmn.groups.events',

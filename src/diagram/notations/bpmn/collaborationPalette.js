@@ -1,7 +1,10 @@
 import { createPalette } from '../createPalette';
 import { objectTypes } from './collaborationTypes';
-import { GATEWAY_NAME_KEYS } from './fields';
-import { createDockItem, listVariantItems } from './sharedTypes';
+import {
+  createDockItem,
+  listGatewayItems,
+  listVariantItems,
+} from './sharedTypes';
 import {
   BOUNDARY_EVENT_NAME_KEYS,
   CATCH_EVENT_NAME_KEYS,
@@ -71,10 +74,7 @@ export const palette = createPalette(objectTypes, {
     },
     {
       groupKey: 'bpmn.groups.gateways',
-      items: [
-        'bpmnGateway',
-        ...listVariantItems('bpmnGateway', 'gatewayType', GATEWAY_NAME_KEYS),
-      ],
+      items: listGatewayItems('bpmnGateway'),
     },
     {
       groupKey: 'bpmn.groups.startEvents',

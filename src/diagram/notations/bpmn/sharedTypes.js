@@ -175,3 +175,17 @@ export function listVariantItems(objectType, key, nameKeys) {
 export function createDockItem(objectType, nameKey) {
   return { id: objectType, nameKey, fields: { objectType } };
 }
+
+/** Returns one palette item for each kind of gateway. The dock calls the exclusive one "Gateway". */
+export function listGatewayItems(objectType) {
+  const { exclusive, ...otherNameKeys } = GATEWAY_NAME_KEYS;
+  return [
+    {
+      id: objectType,
+      nameKey: exclusive,
+      shortNameKey: gatewayType.nameKey,
+      fields: { objectType },
+    },
+    ...listVariantItems(objectType, 'gatewayType', otherNameKeys),
+  ];
+}
