@@ -1,7 +1,7 @@
 import { createStepChain } from '../../test/helpers/bundles';
 import { openScreen, tapControl } from '../helpers/app';
 import { getElement } from '../helpers/canvas';
-import { getOutlineRow, openDiagram } from '../helpers/editor';
+import { chooseFromMenu, getOutlineRow, openDiagram } from '../helpers/editor';
 import { expect, test } from '../helpers/fixtures';
 
 const SCREEN_READER = { query: '?screenReader=on' };
@@ -20,6 +20,20 @@ test('a flow with a loop is modeled in the outline alone', async ({ page }) => {
   await expect(getOutlineRow(page, 'Goes back to “Review”')).toBeVisible();
   await tapControl(page, 'Diagram');
   await expect(getElement(page, 'Publish')).toBeVisible();
+});
+
+test('a long outline opens at the selection', async ({ page, t }) => {
+  const labels = Array.from({ length: 200 }, (_, index) => `Step ${index + 1}`);
+  await openDiagram(page, createStepChain(labels));
+  for (const label of ['Step 150', 'Step 200']) {
+    await openScreen(page, 'Editor', {
+      diagramId: 'diagram',
+      focusObjectId: label,
+    });
+    await chooseFromMenu(page, t, 'outline.title');
+    await expect(getOutlineRow(page, label)).toBeInViewport({ ratio: 1 });
+    await tapControl(page, 'Diagram');
+  }
 });
 
 test('a long outline scrolls to the selection and follows typing', async ({

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useMemo, useState } from 'react';
+import { memo, useImperativeHandle, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { getClearArea } from '../../diagram/scene/camera';
@@ -32,7 +32,7 @@ function createCommands(setRequest) {
 }
 
 /** The zoomable picture of `scene`, which may be null. docs/canvas.md lists the props and the ref's methods. */
-export function DiagramCanvas({
+export const DiagramCanvas = memo(function DiagramCanvas({
   ref,
   scene,
   contentInsets: { top = 0, right = 0, bottom = 0, left = 0 } = {},
@@ -98,7 +98,7 @@ export function DiagramCanvas({
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   canvas: {

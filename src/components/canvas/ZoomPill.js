@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '../../constants/dimensions';
@@ -12,7 +13,7 @@ const MARGIN = 12;
 export const ZOOM_PILL_INSET = MARGIN + TOUCH_TARGET_SIZE;
 
 /** Shows the zoom level, and fits the diagram when pressed. */
-export function ZoomPill({ scale, onPress }) {
+export const ZoomPill = memo(function ZoomPill({ scale, onPress }) {
   const { t } = useTranslation();
   const pillStyles = usePillStyles();
   const zoomLevel = t('canvas.zoomLevel', {
@@ -37,7 +38,7 @@ export function ZoomPill({ scale, onPress }) {
       <Icon name="fit-screen" color="controlFill" />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   position: { position: 'absolute', top: MARGIN, right: MARGIN },

@@ -3,6 +3,7 @@ import { RADII, TOUCH_TARGET_SIZE } from '../../constants/dimensions';
 import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { Icon } from './Icon';
+import { memoizeButton } from './memoizeButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,7 +17,7 @@ const FOREGROUND_COLORS = {
 };
 
 /** `variant` is a key of FOREGROUND_COLORS. */
-export function Button({
+export const Button = memoizeButton(function Button({
   label,
   variant = 'filled',
   icon,
@@ -54,7 +55,7 @@ export function Button({
       {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   base: {

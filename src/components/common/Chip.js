@@ -3,11 +3,12 @@ import { RADII, TOUCH_TARGET_SIZE } from '../../constants/dimensions';
 import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { Icon } from './Icon';
+import { memoizeButton } from './memoizeButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** The touch target is 4 points taller than the outline on each side, so rows of chips need no row gap. */
-export function Chip({
+export const Chip = memoizeButton(function Chip({
   label,
   icon,
   trailingIcon,
@@ -39,7 +40,7 @@ export function Chip({
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   target: {

@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '../../constants/dimensions';
 import { Icon } from './Icon';
+import { memoizeButton } from './memoizeButton';
 import { Touchable } from './Touchable';
 
 /** `label` is what a screen reader announces. */
-export function IconButton({
+export const IconButton = memoizeButton(function IconButton({
   icon,
   label,
   color = 'textMuted',
@@ -17,7 +18,7 @@ export function IconButton({
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: {

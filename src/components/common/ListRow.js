@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { FittedText } from './FittedText';
 import { Icon } from './Icon';
+import { memoizeButton } from './memoizeButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -10,7 +11,7 @@ import { Touchable } from './Touchable';
  * `trailing` and a chevron. Large text moves `value` and `accessory` below the title. It is a button
  * when it has `onPress`.
  */
-export function ListRow({
+export const ListRow = memoizeButton(function ListRow({
   icon,
   leading,
   title,
@@ -74,7 +75,7 @@ export function ListRow({
       )}
     </Container>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

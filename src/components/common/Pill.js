@@ -1,4 +1,5 @@
 import { Icon } from './Icon';
+import { memoizeButton } from './memoizeButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { RADII, SHADOWS, TOUCH_TARGET_SIZE } from '../../constants/dimensions';
@@ -6,7 +7,13 @@ import { MAX_FONT_SCALE } from '../../constants/fonts';
 import { createThemedStyles } from '../../context/ThemeContext';
 
 /** A button that floats above the canvas. */
-export function Pill({ icon, label, trailingIcon, isWarning, ...props }) {
+export const Pill = memoizeButton(function Pill({
+  icon,
+  label,
+  trailingIcon,
+  isWarning,
+  ...props
+}) {
   const styles = usePillStyles();
   const color = isWarning ? 'accentText' : 'controlFill';
   return (
@@ -28,7 +35,7 @@ export function Pill({ icon, label, trailingIcon, isWarning, ...props }) {
       )}
     </Touchable>
   );
-}
+});
 
 export const usePillStyles = createThemedStyles(colors => ({
   pill: {

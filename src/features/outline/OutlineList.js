@@ -6,21 +6,31 @@ import { useOutlineRows } from './useOutlineRows';
 
 // The last visible rows may be cut off, or lie behind the action bar.
 const COVERED_ROW_COUNT = 2;
+// The list opens with this many rows above the selection.
+const LEADING_ROW_COUNT = 3;
 const END_PADDING = 8;
 
 const getRowKey = ({ kind, elementId }) => `${kind}:${elementId}`;
 const getRowKind = ({ kind }) => kind;
+const findRowIndex = (rows, id) =>
+  rows.findIndex(({ elementId }) => elementId === id);
 
 /** The diagram as a list that keeps the selection in view. `bottomInset` is the height that controls cover. */
 export function OutlineList({ editor, elementActions, bottomInset }) {
   const { selectedId } = editor;
-  const { rows, warningsById } = useOutlineRows(editor);
+  const { rows, warningsById, readingGraph } = useOutlineRows(editor);
   const listRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [height, setHeight] = useState(0);
 
+  // Starting at the selection is far cheaper than scrollToIndex, which renders rows on its way.
+  const [initialScrollIndex] = useState(() => {
+    const index = findRowIndex(rows, selectedId) - LEADING_ROW_COUNT;
+    return index > 0 ? index : undefined;
+  });
+
   const revealSelection = useEffectEvent(async () => {
-    const index = rows.findIndex(({ elementId }) => elementId === selectedId);
+    const index = findRowIndex(rows, selectedId);
     const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
     const isInView =
       index > startIndex && index <= endIndex - COVERED_ROW_COUNT;
@@ -47,12 +57,14 @@ export function OutlineList({ editor, elementActions, bottomInset }) {
       <FlashList
         ref={listRef}
         data={rows}
+        initialScrollIndex={initialScrollIndex}
         keyExtractor={getRowKey}
         getItemType={getRowKind}
         renderItem={({ item }) => (
           <OutlineRow
             editor={editor}
             elementActions={elementActions}
+            readingGraph={readingGraph}
             row={item}
             warnings={warningsById.get(item.elementId)}
           />

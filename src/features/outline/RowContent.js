@@ -28,15 +28,15 @@ function RowTitle({ kind, title, isFallback }) {
 }
 
 /** The symbol and texts of an outline row. `texts` is the result of describeRow. */
-export function RowContent({ model, row, texts }) {
-  const { kind, elementId, isIncoming } = row;
+export function RowContent({ diagramType, object, row, texts }) {
+  const { kind, isIncoming } = row;
   const { title, isFallback, detail, warningText } = texts;
   return (
     <>
       {kind === 'object' && (
         <ObjectSymbol
-          diagramType={model.diagram.type}
-          fields={model.objects[elementId]}
+          diagramType={diagramType}
+          fields={object}
           width={32}
           height={26}
         />

@@ -9,16 +9,15 @@ import {
   hasRole,
   listOutgoingFlows,
 } from '../../diagram/operations/roles';
-import { getReadingGraph } from '../../diagram/reading/getReadingGraph';
 import { joinDetails } from '../../diagram/text/joinDetails';
 import { getElementName } from '../editor/getElementName';
 
 const MAX_SPOKEN_PREDECESSOR_COUNT = 3;
 
 /** Says in words what indentation and order show. */
-function listContextParts({ t, model, getName }, object) {
+function listContextParts({ t, model, readingGraph, getName }, object) {
   const { id, parentId, builtIn } = object;
-  const entries = getReadingGraph(model)
+  const entries = readingGraph
     .listEntries(id)
     .slice(0, MAX_SPOKEN_PREDECESSOR_COUNT);
   const parentKey = getModelNotation(model).isTree
@@ -107,9 +106,14 @@ function describeEdge(context, row, edge, label) {
 }
 
 /** Returns the texts of an outline row: { title, isFallback, detail, warningText, spokenLabel }. */
-export function describeRow(t, { model, languageOrder }, row, warnings) {
+export function describeRow(
+  t,
+  { model, languageOrder, readingGraph },
+  row,
+  warnings,
+) {
   const getName = id => getElementName(t, model, id, languageOrder);
-  const context = { t, model, getName };
+  const context = { t, model, readingGraph, getName };
   const object = model.objects[row.elementId];
   const edge = model.edges[row.elementId];
   const { text, isFallback } = resolveText(

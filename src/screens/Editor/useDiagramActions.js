@@ -61,7 +61,10 @@ export function useDiagramActions(editor) {
 
   async function showCheck() {
     leaveMode();
-    const warnings = editor.listCurrentWarnings();
+    // `editor.warnings` is empty while the label bar is open.
+    const warnings = editor.labelMode
+      ? editor.listCurrentWarnings()
+      : editor.warnings;
     if (warnings.length === 0) {
       showConfirmation({
         icon: 'task-alt',

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -48,8 +48,11 @@ function ElementSheet({ model, element, onClose }) {
   const elementForm = useElementForm(model, element, definitions);
   const pickType = useTypeChange(model, element, elementForm);
 
-  const { form, editedElement, hasChanges, saveInput, leaveForm } = elementForm;
-  const ownDefinitions = listOwnDefinitions(definitions, element);
+  const { form, styledElement, hasChanges, saveInput, leaveForm } = elementForm;
+  const ownDefinitions = useMemo(
+    () => listOwnDefinitions(definitions, element),
+    [definitions, element],
+  );
   const otherDiagrams = diagrams.filter(({ id }) => id !== diagramId);
   const localizedProps = {
     component: LocalizedTextField,
@@ -86,7 +89,7 @@ function ElementSheet({ model, element, onClose }) {
       header={
         <InspectorHeader
           model={model}
-          element={editedElement}
+          element={styledElement}
           languageOrder={languageOrder}
           onChangeType={pickType}
         />
@@ -101,10 +104,10 @@ function ElementSheet({ model, element, onClose }) {
           multiline={needsSeveralLines(element.label)}
           {...localizedProps}
         />
-        <StyleFields model={model} element={editedElement} />
+        <StyleFields model={model} element={styledElement} />
         <BuiltInFields
           model={model}
-          element={editedElement}
+          element={styledElement}
           languageOrder={languageOrder}
         />
       </FieldGrid>
@@ -149,7 +152,8 @@ function ElementSheet({ model, element, onClose }) {
       <StructureActions
         model={model}
         element={element}
-        elementForm={elementForm}
+        runStructureEdit={elementForm.runStructureEdit}
+        leaveForm={leaveForm}
         onClose={onClose}
       />
     </FormSheet>

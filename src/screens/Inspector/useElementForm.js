@@ -8,6 +8,8 @@ import { listIncidentEdges } from '../../diagram/operations/roles';
 import { isDeepEqual } from '../../diagram/isDeepEqual';
 import { useEdit } from '../../features/editor/useEdit';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { useStableValue } from '../../hooks/useStableValue';
 import {
   applyInputs,
   createFormSchema,
@@ -33,6 +35,7 @@ function replaceElement(draft, element) {
 /**
  * Returns the inspector's form for `element`:
  * - editedElement: `element` with the valid input applied
+ * - styledElement: the same with its stored label, description and attributes, so typing those does not change it
  * - saveInput(onSaved): validates, saves as one undo step and calls `onSaved`
  * - leaveForm(onLeave): the same, but an unchanged form is not validated
  * - runStructureEdit(operation, replacedNames): applies an undo step of its own, and keeps the
@@ -91,12 +94,21 @@ export function useElementForm(model, element, definitions) {
     }
   }
 
+  const { label, description, attributes } = element;
   return {
     form,
     editedElement,
+    styledElement: useStableValue({
+      ...editedElement,
+      label,
+      description,
+      attributes,
+    }),
     hasChanges,
     saveInput,
-    leaveForm: onLeave => (hasChanges ? saveInput(onLeave) : onLeave()),
-    runStructureEdit,
+    leaveForm: useStableCallback(onLeave =>
+      hasChanges ? saveInput(onLeave) : onLeave(),
+    ),
+    runStructureEdit: useStableCallback(runStructureEdit),
   };
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/common/Icon';
+import { memoizeButton } from '../../../components/common/memoizeButton';
 import { Pill } from '../../../components/common/Pill';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
@@ -12,6 +13,36 @@ import { useWindowClass } from '../../../hooks/useWindowClass';
 // The width at font scale 1. Captions grow only as far as the bar can.
 const BAR_WIDTH = 380;
 const MIN_FULL_CAPTION_WIDTH = 360;
+
+const ActionButton = memoizeButton(function ActionButton({
+  icon,
+  label,
+  isPrimary,
+  hasSmallCaption,
+  maxFontScale,
+  onPress,
+}) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.action}>
+      <Icon
+        name={icon}
+        size={22}
+        color={isPrimary ? 'accentBright' : 'headerForeground'}
+      />
+      <Text
+        variant="caption"
+        color="headerForeground"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxFontScale}
+        style={hasSmallCaption && styles.smallCaption}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 /** Shows the result of listActions. Contextual actions are pills, so that the bar fits a phone. */
 export function ActionBar({ name, actions }) {
@@ -34,28 +65,15 @@ export function ActionBar({ name, actions }) {
     >
       <View style={[styles.bar, { maxWidth: barWidth }]}>
         {barActions.map(({ icon, label, isPrimary, onPress }) => (
-          <Touchable
+          <ActionButton
             key={label}
-            aria-label={label}
+            icon={icon}
+            label={label}
+            isPrimary={isPrimary}
+            hasSmallCaption={width < MIN_FULL_CAPTION_WIDTH}
+            maxFontScale={Math.max(1, barWidth / BAR_WIDTH)}
             onPress={onPress}
-            style={styles.action}
-          >
-            <Icon
-              name={icon}
-              size={22}
-              color={isPrimary ? 'accentBright' : 'headerForeground'}
-            />
-            <Text
-              variant="caption"
-              color="headerForeground"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={Math.max(1, barWidth / BAR_WIDTH)}
-              style={width < MIN_FULL_CAPTION_WIDTH && styles.smallCaption}
-            >
-              {label}
-            </Text>
-          </Touchable>
+          />
         ))}
       </View>
       {pillActions.length > 0 && (

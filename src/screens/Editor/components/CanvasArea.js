@@ -9,6 +9,7 @@ import { Pill } from '../../../components/common/Pill';
 import { listObjects } from '../../../diagram/model/queries';
 import { canAddNext } from '../../../diagram/operations/adding/continuation';
 import { PresentationControls } from '../../../features/presentation/PresentationControls';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useWindowClass } from '../../../hooks/useWindowClass';
 import { EmptyDiagram } from './EmptyDiagram';
 import { LanguagePill } from './LanguagePill';
@@ -74,6 +75,18 @@ export function CanvasArea({
     () => new Set(warnings.map(({ elementId }) => elementId)),
     [warnings],
   );
+  const topInset = hasPresentationControls ? ZOOM_PILL_INSET : 0;
+  const contentInsets = useMemo(
+    () => ({ top: topInset, bottom: bottomInset }),
+    [topInset, bottomInset],
+  );
+  const handleTap = useStableCallback(editor.tapElement);
+  const handleLongPress = useStableCallback(
+    elementId => elementId && elementActions.inspectElement(elementId),
+  );
+  const handleAddHandlePress = useStableCallback(() =>
+    editor.addNextObject(selectedId),
+  );
 
   useEffect(() => {
     if (walkedId) {
@@ -108,15 +121,10 @@ export function CanvasArea({
           hasAddHandle={
             selectedId !== null && !isInMode && canAddNext(model, selectedId)
           }
-          contentInsets={{
-            top: hasPresentationControls ? ZOOM_PILL_INSET : 0,
-            bottom: bottomInset,
-          }}
-          onTap={editor.tapElement}
-          onLongPress={elementId =>
-            elementId && elementActions.inspectElement(elementId)
-          }
-          onAddHandlePress={() => editor.addNextObject(selectedId)}
+          contentInsets={contentInsets}
+          onTap={handleTap}
+          onLongPress={handleLongPress}
+          onAddHandlePress={handleAddHandlePress}
         />
       )}
       {objectCount === 0 && (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,14 +33,19 @@ function DockButton({ caption, isVertical, children, ...props }) {
   );
 }
 
-/** The common palette items, along the bottom edge or, when `isVertical`, the left one. */
-export function Dock({ editor, isVertical, onShowAll }) {
+/** The common ones of the palette `items`, along the bottom edge or, when `isVertical`, the left one. */
+export const Dock = memo(function Dock({
+  diagramType,
+  items,
+  isVertical,
+  onAdd,
+  onShowAll,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { model, notation } = editor;
-  const items = notation.listPaletteItems(model);
   const commonItems = items.filter(({ isCommon }) => isCommon);
+  const getName = ({ shortNameKey, nameKey }) => t(shortNameKey ?? nameKey);
   return (
     <View
       role="toolbar"
@@ -64,12 +70,12 @@ export function Dock({ editor, isVertical, onShowAll }) {
         {commonItems.map(item => (
           <DockButton
             key={item.id}
-            aria-label={t('editor.palette.add', { name: t(item.nameKey) })}
-            caption={t(item.nameKey)}
+            aria-label={t('editor.palette.add', { name: getName(item) })}
+            caption={getName(item)}
             isVertical={isVertical}
-            onPress={() => editor.addItem(item)}
+            onPress={() => onAdd(item)}
           >
-            <ObjectSymbol diagramType={notation.type} fields={item.fields} />
+            <ObjectSymbol diagramType={diagramType} fields={item.fields} />
           </DockButton>
         ))}
       </ScrollView>
@@ -88,7 +94,7 @@ export function Dock({ editor, isVertical, onShowAll }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   horizontal: { flexDirection: 'row', justifyContent: 'center' },

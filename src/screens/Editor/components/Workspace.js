@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../../context/ThemeContext';
@@ -10,6 +10,8 @@ import { usePresentation } from '../../../features/presentation/usePresentation'
 import { useWalkThrough } from '../../../features/presentation/useWalkThrough';
 import { WalkPanel } from '../../../features/presentation/WalkPanel';
 import { UnsavedEditsBanner } from '../../../features/storage/UnsavedEditsBanner';
+import { useStableCallback } from '../../../hooks/useStableCallback';
+import { useStableValue } from '../../../hooks/useStableValue';
 import { useWindowClass } from '../../../hooks/useWindowClass';
 import { useDiagramActions } from '../useDiagramActions';
 import { useModeExit } from '../useModeExit';
@@ -47,11 +49,19 @@ export function Workspace({ diagramId, focusObjectId, relatedIds }) {
   const isCompact = isLabeling && isLandscape && !isTablet;
   const hasToolbars = !isPresenting && !isCompact;
   const hasSideDock = hasToolbars && isLandscape;
+  const { model, notation } = editor;
+  const paletteItems = useStableValue(
+    useMemo(() => notation.listPaletteItems(model), [model, notation]),
+  );
+  const addItem = useStableCallback(editor.addItem);
+  const showPalette = useStableCallback(diagramActions.showPalette);
   const dock = (
     <Dock
-      editor={editor}
+      diagramType={notation.type}
+      items={paletteItems}
       isVertical={isLandscape}
-      onShowAll={diagramActions.showPalette}
+      onAdd={addItem}
+      onShowAll={showPalette}
     />
   );
   const footerContent =

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { AttributeField } from '../../../components/fields/AttributeField';
 import { FieldGrid, FormField } from '../../../components/fields/FormField';
@@ -10,7 +10,11 @@ import { getAttributeName } from '../bindings';
 
 const COMPACT_DATA_TYPES = ['number', 'date'];
 
-export function AttributeFields({ projectId, definitions, languageOrder }) {
+export const AttributeFields = memo(function AttributeFields({
+  projectId,
+  definitions,
+  languageOrder,
+}) {
   const dispatch = useDispatch();
   // Reading the whole project waits until a text field has the focus.
   const [needsSuggestions, setNeedsSuggestions] = useState(false);
@@ -48,4 +52,4 @@ export function AttributeFields({ projectId, definitions, languageOrder }) {
       })}
     </FieldGrid>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ObjectSymbol } from '../../../components/canvas/ObjectSymbol';
 import { ChoiceField } from '../../../components/fields/ChoiceField';
@@ -81,7 +82,11 @@ function BuiltInField({ model, element, field, languageOrder }) {
 }
 
 /** The fields that the notation defines for `element`, which holds the form's current input. */
-export function BuiltInFields({ model, element, languageOrder }) {
+export const BuiltInFields = memo(function BuiltInFields({
+  model,
+  element,
+  languageOrder,
+}) {
   return listVisibleFields(model, element).map(field => (
     <BuiltInField
       key={field.key}
@@ -91,4 +96,4 @@ export function BuiltInFields({ model, element, languageOrder }) {
       languageOrder={languageOrder}
     />
   ));
-}
+});

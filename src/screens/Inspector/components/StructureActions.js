@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListRow } from '../../../components/common/ListRow';
@@ -11,15 +12,24 @@ import {
 import { useStructureActions } from '../useStructureActions';
 import { PositionRow } from './PositionRow';
 
-export function StructureActions({ model, element, elementForm, onClose }) {
+export const StructureActions = memo(function StructureActions({
+  model,
+  element,
+  runStructureEdit,
+  leaveForm,
+  onClose,
+}) {
   const { t } = useTranslation();
-  const actions = useStructureActions(model, element, elementForm, onClose);
+  const actions = useStructureActions(
+    model,
+    element,
+    { runStructureEdit, leaveForm },
+    onClose,
+  );
   const siblings = listSiblings(model, element.id);
 
   function moveElement(offset) {
-    elementForm.runStructureEdit(draft =>
-      moveAmongSiblings(draft, element.id, offset),
-    );
+    runStructureEdit(draft => moveAmongSiblings(draft, element.id, offset));
   }
 
   if (actions.length === 0 && siblings.length === 1) {
@@ -50,7 +60,7 @@ export function StructureActions({ model, element, elementForm, onClose }) {
       </Text>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hint: { paddingTop: 8, paddingHorizontal: 2 },

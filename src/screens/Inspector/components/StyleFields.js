@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ObjectSymbol } from '../../../components/canvas/ObjectSymbol';
 import { ColorField } from '../../../components/fields/ColorField';
@@ -15,7 +16,7 @@ const ARROW_HEADS = [
 ];
 
 /** Color and, where the type of `element` offers them, shape, icon and arrow head. */
-export function StyleFields({ model, element }) {
+export const StyleFields = memo(function StyleFields({ model, element }) {
   const { t } = useTranslation();
   const { getColor, shapeOptions, hasIcon, hasArrowHead } = getElementType(
     model,
@@ -79,4 +80,4 @@ export function StyleFields({ model, element }) {
       )}
     </>
   );
-}
+});
