@@ -1,5 +1,6 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/AppNavigator';
+import { runInAsyncAct } from '../helpers/actScope';
 import { createTestBundle } from '../helpers/bundles';
 import { completeExport, openExport } from '../helpers/exportScreen';
 
@@ -43,7 +44,7 @@ test('a BPMN export reimports with the same task, event and flow counts', async 
   await completeExport('BPMN 2.0');
   const [{ name, bytes }] = services.share.sharedFiles;
 
-  await act(async () =>
+  await runInAsyncAct(() =>
     services.incomingFiles.emitFile({ name, content: bytes }),
   );
 

@@ -1,5 +1,5 @@
 // Touches the topmost canvas through its real gesture handlers and hit test. Await every action.
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { getCenter } from '../../src/diagram/geometry';
@@ -9,6 +9,7 @@ import {
   getFocusFrame,
   isNode,
 } from '../../src/diagram/scene/itemGeometry';
+import { runInAsyncAct } from './actScope';
 import {
   getCanvasState,
   getItem,
@@ -32,7 +33,9 @@ export function getGesture(gestureName) {
 
 async function fireGesture(gestureName, events) {
   await flushPromises();
-  await act(async () => fireGestureHandler(getGesture(gestureName), events));
+  await runInAsyncAct(() =>
+    fireGestureHandler(getGesture(gestureName), events),
+  );
   await flushPromises();
 }
 
@@ -61,7 +64,7 @@ export function pinchCanvas(
 /** As on a device, the pan handler also sees the finger go down. */
 async function touchPoint(gestureName, { x, y }) {
   await flushPromises();
-  await act(async () => getGesture('pan').handlers.onBegin({ x, y }));
+  await runInAsyncAct(() => getGesture('pan').handlers.onBegin({ x, y }));
   await fireGesture(gestureName, [
     { state: State.BEGAN, x, y },
     { state: State.ACTIVE, x, y },

@@ -2,13 +2,14 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/AppNavigator';
+import { runInAsyncAct } from './actScope';
 import { createTestServices } from './createTestServices';
 
 export const PHONE_SIZE = { width: 390, height: 844 };
 
 /** Lets pending promises, and the renders that they cause, finish. */
 export function flushPromises() {
-  return act(
+  return runInAsyncAct(
     () =>
       new Promise(resolve =>
         jest.requireActual('node:timers').setImmediate(resolve),

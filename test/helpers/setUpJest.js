@@ -1,6 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
-import { act, configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+import { runInAct } from './actScope';
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
@@ -35,11 +37,10 @@ jest.mock('react-native-reanimated', () => ({
 // The stack navigator and FlashList set state a few frames after they mount.
 const requestFrame = global.requestAnimationFrame;
 global.requestAnimationFrame = callback =>
-  requestFrame(timestamp =>
-    act(() => {
-      callback(timestamp);
-    }),
-  );
+  requestFrame(timestamp => runInAct(() => callback(timestamp)));
+
+// The automatic cleanup first yields to the event loop, where a timer of the app could set state.
+afterEach(() => cleanupAsync());
 
 setUpTests();
 configure({ asyncUtilTimeout: 10000 });

@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { setAppState } from '../helpers/appState';
 import { failWrites } from '../helpers/failWrites';
 import {
   flushPromises,
@@ -17,20 +17,6 @@ import {
 import { blockWrites, createSeed } from './storeTestKit';
 
 const NOT_SAVED_MESSAGE = 'Not saved. Check that your device has free storage.';
-const appStateListeners = new Set();
-
-async function setAppState(appState) {
-  act(() => appStateListeners.forEach(listener => listener(appState)));
-  await flushPromises();
-}
-
-beforeAll(() => {
-  AppState.addEventListener.mockImplementation((eventName, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-});
-
 describe('with the label bar open', () => {
   let editor;
 

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { runInAsyncAct } from '../../helpers/actScope';
 import {
   areConnected,
   listConnections,
@@ -31,7 +32,7 @@ test.each(['Add after selection', 'Add next', 'Add Document'])(
     const { readObjects } = await openEditor(THREE_STEPS);
     await tapElement('Receive');
     const button = queryButton(controlName);
-    await act(async () => {
+    await runInAsyncAct(() => {
       fireEvent.press(button);
       fireEvent.press(button);
     });
@@ -48,6 +49,17 @@ test.each([
   await typeText('Search elements', query);
   expect(queryButton(itemName)).toBeOnTheScreen();
 });
+
+test.each(['bpmnCollaboration', 'bpmnChoreography'])(
+  'all elements of %s name the exclusive gateway once',
+  async type => {
+    await openEditor({ type });
+    expect(queryButton('Add Gateway')).toBeOnTheScreen();
+    await pressControl('All elements');
+    expect(queryButton('Exclusive gateway')).toBeOnTheScreen();
+    expect(queryButton('Gateway')).toBeNull();
+  },
+);
 
 test('Add next splits the selected edge', async () => {
   await openEditor(THREE_STEPS);

@@ -1,6 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../../src/navigation/AppNavigator';
+import { runInAsyncAct } from '../../helpers/actScope';
 import { createTestBundle } from '../../helpers/bundles';
 import { openScreen, pressControl, renderApp } from '../../helpers/renderApp';
 import { THREE_STEPS } from './editorTestKit';
@@ -43,7 +44,7 @@ describe('with the setting off', () => {
   test('does not offer again in the next editor', async () => {
     await openOnDisplay(settings);
     await pressControl('Not now');
-    await act(async () => navigationRef.goBack());
+    await runInAsyncAct(() => navigationRef.goBack());
     await openDiagram();
     expect(isOffered()).toBe(false);
   });
@@ -78,7 +79,7 @@ describe('with the setting on', () => {
   test('stays out of the mode after a connection and Exit in a linked diagram', async () => {
     const setConnected = await openOnDisplay(settings);
     await setConnected(false);
-    await act(async () =>
+    await runInAsyncAct(() =>
       navigationRef.dispatch(
         StackActions.push('Editor', { diagramId: 'diagram' }),
       ),

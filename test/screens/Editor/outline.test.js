@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { EXAMPLES } from '../../../src/diagram/examples';
 import { createEdgeChain } from '../../../src/diagram/examples/createEdgeChain';
+import { runInAsyncAct } from '../../helpers/actScope';
 import { getSelectedLabel, tapElement } from '../../helpers/canvas';
 import { flushPromises, pressControl } from '../../helpers/renderApp';
 import { enterText, openEditor, THREE_STEPS } from './editorTestKit';
@@ -19,7 +20,7 @@ function listRowLabels() {
 
 async function openWithScreenReader(diagram, options) {
   const context = await openEditor(diagram, options);
-  await act(async () => context.services.screenReader.setEnabled(true));
+  await runInAsyncAct(() => context.services.screenReader.setEnabled(true));
   await flushPromises();
   return context;
 }

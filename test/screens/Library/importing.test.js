@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFolder } from '../../../src/diagram/model/entities';
 import { exportLaneway } from '../../../src/formats/laneway/exportLaneway';
 import { MAX_FILE_BYTES } from '../../../src/formats/limits';
+import { runInAsyncAct } from '../../helpers/actScope';
 import { createTestBundle } from '../../helpers/bundles';
 import { createTestServices } from '../../helpers/createTestServices';
 import { failWrites } from '../../helpers/failWrites';
@@ -196,7 +197,7 @@ describe('a file from another app', () => {
   test('is imported after one that is still in progress', async () => {
     const { services, database } = await renderApp();
 
-    await act(async () => {
+    await runInAsyncAct(() => {
       services.incomingFiles.emitFile(SAMPLE_IMPORT_FILE);
       services.incomingFiles.emitFile({
         ...SAMPLE_IMPORT_FILE,

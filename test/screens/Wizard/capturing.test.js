@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { runInAsyncAct } from '../../helpers/actScope';
 import {
   flushPromises,
   pressControl,
@@ -12,7 +13,7 @@ jest.useFakeTimers();
 test('keeps keystrokes that arrive before the input was cleared', async () => {
   const { finishAndReadFlows } = await openWizard();
   const { onChangeText, onSubmitEditing } = getInput().props;
-  await act(async () => {
+  await runInAsyncAct(() => {
     onChangeText('Pack');
     onSubmitEditing();
     onChangeText('PackG');
