@@ -1,4 +1,5 @@
 import { memoizeByName } from '../xml/memoizeByName';
+import { splitName } from '../xml/xmlNames';
 import { getTextContent, isElement } from '../xml/xmlTree';
 
 /** BPMN elements whose content is text, possibly with markup of any vocabulary. */
@@ -35,6 +36,15 @@ export function listBpmnElements(roots) {
   const elements = [];
   roots.forEach(root => collectBpmnElements(root, elements));
   return elements;
+}
+
+/** Lists `definitions` and its BPMN descendants without the drawings. */
+export function listModelElements(definitions) {
+  const isModelElement = ({ name }) => !splitName(name).prefix;
+  const roots = definitions.children
+    .filter(isBpmnElement)
+    .filter(isModelElement);
+  return [definitions, ...listBpmnElements(roots)].filter(isModelElement);
 }
 
 /** Returns a Map from id to element for `roots` and their BPMN descendants. */

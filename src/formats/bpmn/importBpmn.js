@@ -13,6 +13,7 @@ import { createIdAllocator } from './createIdAllocator';
 import { indexElements, indexRoots, removeChildren } from './elements';
 import { EXPORTER_NAME, MODEL_NAMESPACE } from './namespaces';
 import { assignSourceData } from './read/assignSourceData';
+import { describeSkipped } from './read/describeSkipped';
 import { findDirectData } from './read/findDirectData';
 import { normalizeNamespaces } from './read/normalizeNamespaces';
 import { hasObjects, planDiagrams } from './read/planDiagrams';
@@ -23,13 +24,20 @@ import {
   readAttributeDefinitions,
   readLanguages,
 } from './read/readExtensions';
-import { describeSkipped, repairDocument } from './read/repairDocument';
+import { repairDocument } from './read/repairDocument';
 import { indexEdgesByEnd, removeDanglingReferences } from './references';
 
 const CONVERSATION_NAMES = [
   'conversation',
   'subConversation',
   'callConversation',
+];
+const OPTIONAL_FIGURE_NAMES = [
+  'message',
+  'dataInput',
+  'dataOutput',
+  'dataInputAssociation',
+  'dataOutputAssociation',
 ];
 const DEFAULT_PROJECT_NAME = 'BPMN';
 
@@ -72,7 +80,7 @@ function* createSource(root, fallbackLanguage) {
   yield;
   assertDiagramKind(definitions);
   const skipped = [];
-  yield* repairDocument(definitions, skipped);
+  yield* repairDocument(definitions, namespaces, skipped);
 
   const isDrawing = ({ name }) => name === 'bpmndi:BPMNDiagram';
   const roots = definitions.children.filter(child => !isDrawing(child));
@@ -130,6 +138,24 @@ function linkDiagrams(contents) {
   }
 }
 
+/** Reports what the file draws, but the model only preserves. Other elements that are not shown have their own rows. */
+function reportUnshownFigures({
+  drawing,
+  elementsById,
+  consumedElements,
+  skipped,
+}) {
+  for (const id of drawing.figuresById.keys()) {
+    const element = elementsById.get(id);
+    if (
+      OPTIONAL_FIGURE_NAMES.includes(element.name) &&
+      !consumedElements.has(element)
+    ) {
+      skipped.push(describeSkipped(element, 'exchange.skipped.notShown'));
+    }
+  }
+}
+
 /** Converts the root element of parseXml to the result of importFile. */
 export function* importBpmn(root, { fileName, language }) {
   const source = yield* createSource(root, language);
@@ -154,6 +180,7 @@ export function* importBpmn(root, { fileName, language }) {
     contents.reduce((count, { nodes }) => count + nodes.length, 0),
   );
   linkDiagrams(contents);
+  reportUnshownFigures(source);
   for (const element of yield* removeDanglingReferences(
     source.definitions,
     source.namespaces,

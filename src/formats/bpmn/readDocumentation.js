@@ -1,5 +1,7 @@
 import { decodeReferences } from '../xml/decodeReferences';
-import { findChildren } from '../xml/xmlTree';
+import { escapeXmlText } from '../xml/escapeXml';
+import { splitName } from '../xml/xmlNames';
+import { findChildren, isElement } from '../xml/xmlTree';
 import { readText } from './elements';
 
 // Bizagi and Trisotech write HTML without declaring it in `textFormat`.
@@ -7,19 +9,33 @@ const HTML_PATTERN = /^<(?:html|p|div|span|ul|ol|h\d)[\s>]/i;
 
 function convertHtmlToText(html) {
   const text = html
+    .replace(/<(head|style|script)[\s>][^]*?(?:<\/\1>|$)/gi, '')
     .replace(/\s+|&nbsp;/g, ' ')
-    .replace(/<br ?\/?>|<\/(?:p|div|li|tr|h\d)> ?/gi, '\n')
-    .replace(/<[^<>]*>/g, '');
+    .replace(/<br\b[^<>]*>|<\/(?:p|div|li|tr|h\d)> ?/gi, '\n')
+    .replace(/<\/t[dh]> ?(?=<t[dh])/gi, ' ')
+    .replace(/<[/!a-z][^<>]*>/gi, '');
   return decodeReferences(text).trim();
 }
 
+/** Returns the markup of `node` without attributes and prefixes, which the text does not need. */
+function formatAsHtml(node) {
+  if (!isElement(node)) {
+    return escapeXmlText(node);
+  }
+  const { localName } = splitName(node.name);
+  return `<${localName}>${node.children.map(formatAsHtml).join('')}</${localName}>`;
+}
+
 function readPlainText(documentation) {
-  const text = readText(documentation);
-  const { textFormat } = documentation.attributes;
-  const isHtml = textFormat
-    ? textFormat === 'text/html'
-    : HTML_PATTERN.test(text);
-  return isHtml ? convertHtmlToText(text) : text;
+  const { attributes, children } = documentation;
+  const isDeclaredHtml = attributes.textFormat === 'text/html';
+  // The HTML is either escaped text or, as XHTML, child elements.
+  const markup = children.some(isElement)
+    ? children.map(formatAsHtml).join('').trim()
+    : readText(documentation);
+  return isDeclaredHtml || (!attributes.textFormat && HTML_PATTERN.test(markup))
+    ? convertHtmlToText(markup)
+    : readText(documentation);
 }
 
 /** Returns all <documentation> of `element` as one plain text. */

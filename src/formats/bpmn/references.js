@@ -129,7 +129,7 @@ function removeDanglingParts(element, isDangling, removedElements) {
 }
 
 /** Returns the prefixes of XML Schema's types and of the files that `definitions` imports. */
-function findExternalPrefixes(definitions, namespaces) {
+export function findExternalPrefixes(definitions, namespaces) {
   const uris = new Set([
     SCHEMA_NAMESPACE,
     ...findChildren(definitions, 'import').map(

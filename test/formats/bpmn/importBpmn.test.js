@@ -110,6 +110,39 @@ describe('elements', () => {
     });
   });
 
+  test.each([
+    [
+      'a style sheet',
+      '<![CDATA[<html><style>p { color: red }</style><p>Fish</p></html>]]>',
+      'Fish',
+    ],
+    [
+      'a line break with attributes',
+      '<![CDATA[<p>Fish<br class="x">Peas</p>]]>',
+      'Fish\nPeas',
+    ],
+    [
+      'table cells',
+      '<![CDATA[<div><table><tr><td>Fish</td><td>2</td></tr></table></div>]]>',
+      'Fish 2',
+    ],
+    [
+      'comparison signs',
+      '<![CDATA[<p>1 < 2 and 3 > 2</p>]]>',
+      '1 < 2 and 3 > 2',
+    ],
+    [
+      'XHTML elements',
+      '<div xmlns="http://www.w3.org/1999/xhtml"><p>a &lt;b&gt;</p><p>Peas</p></div>',
+      'a <b>\nPeas',
+    ],
+  ])('reads HTML documentation with %s', (_, html, expected) => {
+    const result = importXml(
+      wrapProcess(`<task id="a"><documentation>${html}</documentation></task>`),
+    );
+    expect(result.findEntity('a').description).toEqual({ en: expected });
+  });
+
   test('moves a boundary event out of the subprocess that it is attached to', () => {
     const result = importXml(
       wrapProcess(

@@ -203,3 +203,26 @@ describe('flow ends', () => {
     });
   });
 });
+
+test('keeps a reference into an imported file whose id also occurs in this one', async () => {
+  const { bundle } = importXml(
+    wrapDefinitions(
+      `<import namespace="urn:other" location="other.bpmn" importType="urn:type"/>
+      <process id="process"><callActivity id="a" calledElement="other:process"/></process>`,
+      'xmlns:other="urn:other"',
+    ),
+  );
+  const { findElement } = await exportXml(bundle);
+  expect(findElement('a').attributes.calledElement).toBe('other:process');
+});
+
+test('does not give the name of its data store to an object whose label was cleared', async () => {
+  const { bundle, findEntity } = importXml(
+    wrapDefinitions(
+      '<dataStore id="store" name="Archive"/><process id="process"><dataStoreReference id="a" dataStoreRef="store"/></process>',
+    ),
+  );
+  findEntity('a').label = {};
+  const { xml } = await exportXml(bundle);
+  expect(importXml(xml).findEntity('a').label).toEqual({});
+});

@@ -120,3 +120,70 @@ test('reads a tall pool without isHorizontal as vertical', () => {
   );
   expect(model.diagram.layoutDirection).toBe('down');
 });
+
+test.each([
+  ['rgb(187, 222, 251)', '#BBDEFB'],
+  ['#f80', '#FF8800'],
+  ['rgb(255, 255, 255)', null],
+  ['rgb(300, 0, 0)', null],
+])('reads the fill %s as %s', (fill, expected) => {
+  const drawing = buildDrawing('process', { a: [0, 0] }).replace(
+    'bpmnElement="a"',
+    `$& bioc:fill="${fill}"`,
+  );
+  const { findEntity } = importXml(
+    wrapDefinitions(
+      `<process id="process"><task id="a"/></process>${drawing}`,
+      'xmlns:bioc="http://bpmn.io/schema/bpmn/biocolor/1.0"',
+    ),
+  );
+  expect(findEntity('a').color).toBe(expected);
+});
+
+test('exports the envelope of a message flow again', async () => {
+  const drawing = buildDrawing('c', { a: [0, 0], b: [0, 100] }, [
+    'flow',
+  ]).replace('bpmnElement="flow"', '$& messageVisibleKind="non_initiating"');
+  const { bundle } = importXml(
+    wrapDefinitions(`<collaboration id="c"><participant id="a"/><participant id="b"/>
+      <messageFlow id="flow" sourceRef="a" targetRef="b"/></collaboration>${drawing}`),
+  );
+  const { findElement } = await exportXml(bundle);
+  expect(findElement('flow_di').attributes.messageVisibleKind).toBe(
+    'non_initiating',
+  );
+});
+
+describe('waypoints', () => {
+  const WAYPOINT = '<waypoint x="1" y="2"/>';
+  const drawing = buildDrawing('process', { a: [0, 0] }).replace(
+    '</d:BPMNPlane>',
+    `<d:BPMNEdge>${WAYPOINT}\n${WAYPOINT}\n</d:BPMNEdge>$&`,
+  );
+
+  test.each([
+    [
+      'a script',
+      `<script><![CDATA[${WAYPOINT}]]></script>`,
+      '&lt;waypoint x="1" y="2"/&gt;',
+    ],
+    [
+      'an extension',
+      `<extensionElements><route xmlns="urn:vendor">${WAYPOINT}</route></extensionElements>`,
+      '<ns:waypoint x="1" y="2"/>',
+    ],
+  ])('stay in %s', async (_, content, expected) => {
+    const { bundle } = importXml(
+      wrapDefinitions(
+        `<process id="process"><scriptTask id="a">${content}</scriptTask></process>${drawing}`,
+      ),
+    );
+    expect((await exportXml(bundle)).xml).toContain(expected);
+  });
+
+  test('count toward the line of an error', () => {
+    expect(() => importXml(wrapDefinitions(`${drawing}</process>`))).toThrow(
+      expect.objectContaining({ values: { line: 5 } }),
+    );
+  });
+});

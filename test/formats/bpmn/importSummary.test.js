@@ -68,6 +68,20 @@ describe('summary', () => {
     ]);
   });
 
+  test('reports a drawn element that is only preserved', () => {
+    const { skipped } = importXml(
+      wrapDefinitions(`<message id="order" name="X"/><process id="process"><task id="a"/></process>
+        ${buildDrawing('process', { a: [0, 0], order: [100, 0] })}`),
+    );
+    expect(skipped).toEqual([
+      {
+        name: 'X',
+        elementType: 'message',
+        reasonKey: 'exchange.skipped.notShown',
+      },
+    ]);
+  });
+
   test('reports an attribute value that BPMN does not allow', () => {
     expect(
       importXml(wrapProcess('<task startQuantity="many"/>')).skipped,

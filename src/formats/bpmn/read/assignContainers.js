@@ -7,7 +7,7 @@ import {
 } from '../../../diagram/notations/bpmn/predicates';
 import { findChildren } from '../../xml/xmlTree';
 import { readText } from '../elements';
-import { describeSkipped } from './repairDocument';
+import { describeSkipped } from './describeSkipped';
 
 const hasType = objectType => node => node.object.objectType === objectType;
 

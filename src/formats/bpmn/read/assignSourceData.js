@@ -9,6 +9,7 @@ const DERIVED_ATTRIBUTES = ['name', 'default'];
 const SHARED_ROOT_NAMES = ['import', 'extension'];
 // Colors are excluded because the exporter writes the model's.
 const VENDOR_ATTRIBUTE_PATTERN = /^(?!(?:color|bioc|xsi):)[^:]+:/;
+const MESSAGE_VISIBLE_KINDS = ['initiating', 'non_initiating'];
 
 const isOwnExtension = name => splitName(name).prefix === 'laneway';
 
@@ -32,10 +33,17 @@ function extractRemainder(source, element, omittedAttributes = []) {
   return createXmlElement(element.name, attributes, children);
 }
 
-/** Returns { figureAttributes } with the vendor attributes of a shape, edge or plane, or null if it has none. */
+/** `messageVisibleKind` makes other tools draw an envelope on a message flow. */
+function isPreservedAttribute([name, value]) {
+  return name === 'messageVisibleKind'
+    ? MESSAGE_VISIBLE_KINDS.includes(value)
+    : VENDOR_ATTRIBUTE_PATTERN.test(name);
+}
+
+/** Returns { figureAttributes } with the preserved attributes of a shape, edge or plane, or null if it has none. */
 function extractFigureAttributes(figure) {
   const attributes = Object.entries(figure?.element.attributes ?? {}).filter(
-    ([name]) => VENDOR_ATTRIBUTE_PATTERN.test(name),
+    isPreservedAttribute,
   );
   return attributes.length > 0
     ? { figureAttributes: Object.fromEntries(attributes) }

@@ -9,7 +9,7 @@ import {
   END_ATTRIBUTES,
 } from '../elementTypes';
 import { readCommonFields } from './readFields';
-import { describeSkipped } from './repairDocument';
+import { describeSkipped } from './describeSkipped';
 
 function readSequenceFields(element, sourceNode) {
   const expression = findChild(element, 'conditionExpression');

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { mapValues } from '../../../diagram/collections';
 import { createAttributeDefinition } from '../../../diagram/model/entities';
 import { fitName } from '../../../diagram/model/names';
-import { getSwatchName } from '../../../diagram/shapes/paints';
 import {
   ATTRIBUTE_VALUE_SCHEMAS,
   dataTypeSchema,
@@ -12,12 +11,8 @@ import {
 import { findChild, findChildren, getTextContent } from '../../xml/xmlTree';
 import { normalizeText, readBoolean, readText } from '../elements';
 import { listElementNames } from '../elementTypes';
-import { describeSkipped } from './repairDocument';
+import { describeSkipped } from './describeSkipped';
 
-const colorSchema = z
-  .string()
-  .regex(/^#[\dA-Fa-f]{6}$/)
-  .toUpperCase();
 const definitionSchema = z.object({
   key: z.string(),
   objectType: z
@@ -25,8 +20,6 @@ const definitionSchema = z.object({
     .refine(objectType => listElementNames(objectType).length > 0),
   dataType: dataTypeSchema,
 });
-// Other tools write white, gray or black for every element that has no color of its own.
-const GRAY_PATTERN = /^#(..)\1\1$/;
 
 function parseOptional(schema, value) {
   return value ? schema.safeParse(value).data : undefined;
@@ -119,25 +112,4 @@ export function readAttributeValues(source, element) {
     }
   }
   return values;
-}
-
-/** The drawn color wins over our extension when another tool has changed it. */
-export function readColor(source, element) {
-  const figure = source.drawing.figuresById.get(element.attributes.id);
-  const attributes = figure?.element.attributes ?? {};
-  const drawnColor = parseOptional(
-    colorSchema,
-    figure?.bounds
-      ? (attributes['color:background-color'] ?? attributes['bioc:fill'])
-      : (attributes['color:border-color'] ?? attributes['bioc:stroke']),
-  );
-  const ownColor = parseOptional(
-    colorSchema,
-    readText(findExtensions(element, 'laneway:color')[0]),
-  );
-  const isDrawnColorIgnored =
-    !drawnColor ||
-    GRAY_PATTERN.test(drawnColor) ||
-    (ownColor && getSwatchName(ownColor) === getSwatchName(drawnColor));
-  return isDrawnColorIgnored ? (ownColor ?? null) : drawnColor;
 }

@@ -8,15 +8,15 @@ import {
   readEventDefinition,
   readLoopType,
 } from '../elementTypes';
+import { readColor } from './readColor';
 import {
   findExtensions,
   readAttributeValues,
-  readColor,
   readLocalizedText,
 } from './readExtensions';
-import { describeSkipped } from './repairDocument';
+import { describeSkipped } from './describeSkipped';
 
-function readLabelText({ elementsById }, element) {
+function readLabelText({ elementsById, isOwnExport }, element) {
   const { name, categoryValueRef, dataObjectRef, dataStoreRef } =
     element.attributes;
   if (element.name === 'textAnnotation') {
@@ -25,9 +25,11 @@ function readLabelText({ elementsById }, element) {
   if (element.name === 'group') {
     return elementsById.get(categoryValueRef)?.attributes.value;
   }
-  return (
-    name ?? elementsById.get(dataObjectRef ?? dataStoreRef)?.attributes.name
-  );
+  // Our own export omits the name only of an object without a label.
+  const data = isOwnExport
+    ? null
+    : elementsById.get(dataObjectRef ?? dataStoreRef);
+  return name ?? data?.attributes.name;
 }
 
 /** Returns the fields that objects and edges share. */

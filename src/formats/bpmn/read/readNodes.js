@@ -5,7 +5,7 @@ import { createXmlElement } from '../../xml/serializeXml';
 import { findChildren } from '../../xml/xmlTree';
 import { OBJECT_FIELDS_BY_NAME, PARAMETER_NAMES } from '../elementTypes';
 import { readObjectFields } from './readFields';
-import { describeSkipped } from './repairDocument';
+import { describeSkipped } from './describeSkipped';
 
 function listLanes(element) {
   return [
