@@ -7,7 +7,7 @@ export const OverlayContext = createContext(null);
  * - showOverlay(close => element): resolves the argument of `close`
  * - showConfirmation(props of ConfirmDialog): resolves true when confirmed
  * - showNamePrompt(props of NameDialog): resolves the trimmed name
- * - showMenu(props of MenuSheet): calls the chosen item's `onPress` and resolves the item
+ * - showMenu(props of Menu): calls the chosen item's `onPress` and resolves the item
  * - showToast({ message, tone, actions })
  */
 export function useOverlays() {

@@ -19,8 +19,12 @@ function listUnbreakableTexts(children, isSingleLine) {
   return isSingleLine ? [children] : (children.match(WORD_PATTERN) ?? []);
 }
 
+export function isSingleWord(text) {
+  return listUnbreakableTexts(text, false)[0] === text;
+}
+
 /** Returns an upper bound of the width of the widest of `texts`. */
-function measureWidestText(texts, { fontFamily, fontSize }) {
+export function measureWidestText(texts, { fontFamily, fontSize }) {
   const widths = texts.map(text =>
     measureText(text, { font: 'bold', fontSize }),
   );

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,16 +8,30 @@ import { useOverlays } from '../../context/OverlayContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { BrandMark } from './BrandMark';
-import { FittedText } from './FittedText';
+import { HeaderTitle, measureWrappedTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 // The back button or logo, and the narrowest useful title.
 const RESERVED_WIDTH = 160;
-const BAR_TEXT_PROPS = {
-  numberOfLines: 1,
-  maxFontSizeMultiplier: MAX_FONT_SCALE.bar,
-};
+// The back button or logo, and the bar's padding.
+const TITLE_MARGIN = 56;
+// A long title leaves this many slots. In the editor they hold Undo, Redo and the menu.
+const MIN_SLOT_COUNT = 3;
+
+/** Returns how many buttons fit beside `title` in a bar of `width`. */
+function countSlots(width, title = '', fontScale) {
+  const scale = Math.min(Math.max(1, fontScale), MAX_FONT_SCALE.bar);
+  const countSlotsBeside = reservedWidth =>
+    Math.floor((width - reservedWidth) / TOUCH_TARGET_SIZE);
+  return Math.min(
+    countSlotsBeside(RESERVED_WIDTH * scale),
+    Math.max(
+      MIN_SLOT_COUNT,
+      countSlotsBeside(TITLE_MARGIN + measureWrappedTitle(title) * scale),
+    ),
+  );
+}
 
 /** Moves the last of `actions` into the menu until the rest, and the menu's button, fit in `slotCount`. */
 function distributeActions(actions, menuItems, slotCount) {
@@ -49,10 +64,11 @@ export function Header({
   const insets = useSafeAreaInsets();
   const { width, fontScale, isLandscape, isTablet } = useWindowClass();
   const { showMenu } = useOverlays();
-  const reservedWidth =
-    RESERVED_WIDTH * Math.min(Math.max(1, fontScale), MAX_FONT_SCALE.bar);
-  const slotCount = Math.floor(
-    (width - insets.left - insets.right - reservedWidth) / TOUCH_TARGET_SIZE,
+  const anchorRef = useRef(null);
+  const slotCount = countSlots(
+    width - insets.left - insets.right,
+    title,
+    fontScale,
   );
   const { buttons, items } = distributeActions(actions, menuItems, slotCount);
   const insetPadding = {
@@ -86,18 +102,19 @@ export function Header({
         )}
         <View style={styles.titles}>
           {children ?? (
-            <FittedText
-              role="heading"
+            <HeaderTitle
+              title={hasBrand ? t('common.appName') : title}
               variant={hasBrand ? 'largeTitle' : 'title'}
-              color="headerForeground"
               isItalic={isTitleItalic}
-              {...BAR_TEXT_PROPS}
-            >
-              {hasBrand ? t('common.appName') : title}
-            </FittedText>
+            />
           )}
           {subtitle ? (
-            <Text variant="caption" color="headerMuted" {...BAR_TEXT_PROPS}>
+            <Text
+              variant="caption"
+              color="headerMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+            >
               {subtitle}
             </Text>
           ) : null}
@@ -114,10 +131,11 @@ export function Header({
         ))}
         {items.length > 0 && (
           <IconButton
+            ref={anchorRef}
             icon="more-vert"
             label={t('common.more')}
             color="headerForeground"
-            onPress={() => showMenu({ title, items })}
+            onPress={() => showMenu({ title, items, anchorRef })}
           />
         )}
         {trailing && <View style={styles.trailing}>{trailing}</View>}

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { SelectField } from './SelectField';
 import { useOptionPicker } from './useOptionPicker';
 
@@ -10,11 +11,13 @@ export function ChoiceField({
   ...props
 }) {
   const pickOption = useOptionPicker();
+  const anchorRef = useRef(null);
   const title = props.label ?? props['aria-label'];
   return (
     <SelectField
+      ref={anchorRef}
       text={options.find(option => option.value === value)?.label}
-      onPress={() => pickOption({ title, options, value, onChange })}
+      onPress={() => pickOption({ title, options, value, anchorRef, onChange })}
       onClear={isClearable ? () => onChange(null) : undefined}
       {...props}
     />

@@ -13,6 +13,7 @@ import { Touchable } from '../common/Touchable';
  * With `onClear` and `text`, a clear button replaces `icon`. `action` sits beside the box.
  */
 export function SelectField({
+  ref,
   label,
   'aria-label': name = label,
   text,
@@ -31,7 +32,7 @@ export function SelectField({
   return (
     <Field label={label} isRequired={isRequired} error={error}>
       <View style={styles.row}>
-        <View style={[styles.box, error && styles.invalid]}>
+        <View ref={ref} style={[styles.box, error && styles.invalid]}>
           <Touchable
             aria-label={
               text ? t('inspector.fields.value', { name, value: text }) : name

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useOverlays } from '../../context/OverlayContext';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
-import { MenuSheet } from '../modals/MenuSheet';
+import { Menu } from '../modals/Menu';
 import { SearchableListSheet } from '../modals/SearchableListSheet';
 import { SHEET_PADDING } from '../modals/Sheet';
 import { filterByQuery } from '../../diagram/text/filterByQuery';
@@ -42,20 +42,30 @@ function SearchableMenuSheet({ title, items, onClose }) {
 }
 
 /**
- * Returns pickOption({ title, options, value, onChange }), which offers `options`, [{ value, label,
- * subtitle, leading }], in a sheet and calls `onChange` with a different value. A long list is searchable.
+ * Returns pickOption({ title, options, value, anchorRef, onChange }), which offers `options`, [{ value,
+ * label, subtitle, leading }], in a Menu and calls `onChange` with a different value. A long list is searchable.
  */
 export function useOptionPicker() {
   const { showOverlay } = useOverlays();
-  return async function pickOption({ title, options, value, onChange }) {
+  return async function pickOption({
+    title,
+    options,
+    value,
+    anchorRef,
+    onChange,
+  }) {
     const items = options.map(option => ({
       ...option,
       isSelected: option.value === value,
     }));
-    const Menu =
-      items.length > MAX_MENU_LENGTH ? SearchableMenuSheet : MenuSheet;
+    const Picker = items.length > MAX_MENU_LENGTH ? SearchableMenuSheet : Menu;
     const item = await showOverlay(close => (
-      <Menu title={title} items={items} onClose={close} />
+      <Picker
+        title={title}
+        items={items}
+        anchorRef={anchorRef}
+        onClose={close}
+      />
     ));
     if (item && !item.isSelected) {
       onChange(item.value);

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOverlays } from '../../context/OverlayContext';
@@ -9,28 +10,14 @@ import { ListRow } from '../common/ListRow';
 import { LanguageBadge } from './LanguageBadge';
 import { LanguageSheet } from './LanguageSheet';
 
-/** A card of model languages. Each callback receives a language code. The default cannot be removed. */
-export function LanguageListEditor({
-  languages,
-  defaultLanguage,
-  onAdd,
-  onRemove,
-  onSetDefault,
-}) {
+function LanguageMenuButton({ language, onSetDefault, onRemove }) {
   const { t } = useTranslation();
-  const { showMenu, showOverlay } = useOverlays();
+  const { showMenu } = useOverlays();
+  const anchorRef = useRef(null);
 
-  async function chooseLanguage() {
-    const language = await showOverlay(close => (
-      <LanguageSheet excludedLanguages={languages} onClose={close} />
-    ));
-    if (language) {
-      onAdd(language);
-    }
-  }
-
-  function showLanguageMenu(language) {
+  function showLanguageMenu() {
     showMenu({
+      anchorRef,
       title: getLanguageName(language),
       items: [
         {
@@ -49,6 +36,39 @@ export function LanguageListEditor({
   }
 
   return (
+    <IconButton
+      ref={anchorRef}
+      icon="more-vert"
+      label={t('languages.actionsFor', {
+        name: getLanguageName(language),
+      })}
+      style={styles.menuButton}
+      onPress={showLanguageMenu}
+    />
+  );
+}
+
+/** A card of model languages. Each callback receives a language code. The default cannot be removed. */
+export function LanguageListEditor({
+  languages,
+  defaultLanguage,
+  onAdd,
+  onRemove,
+  onSetDefault,
+}) {
+  const { t } = useTranslation();
+  const { showOverlay } = useOverlays();
+
+  async function chooseLanguage() {
+    const language = await showOverlay(close => (
+      <LanguageSheet excludedLanguages={languages} onClose={close} />
+    ));
+    if (language) {
+      onAdd(language);
+    }
+  }
+
+  return (
     <RowCard>
       {languages.map(language => (
         <ListRow
@@ -62,13 +82,10 @@ export function LanguageListEditor({
           }
           trailing={
             language !== defaultLanguage && (
-              <IconButton
-                icon="more-vert"
-                label={t('languages.actionsFor', {
-                  name: getLanguageName(language),
-                })}
-                style={styles.menuButton}
-                onPress={() => showLanguageMenu(language)}
+              <LanguageMenuButton
+                language={language}
+                onSetDefault={onSetDefault}
+                onRemove={onRemove}
               />
             )
           }

@@ -23,7 +23,14 @@ export function useEntranceProgress() {
  * Covers its parent with a backdrop. The back button and the screen reader's escape call `onClose`.
  * It is a plain view, since iOS cannot present a second Modal or a share sheet over a Modal that is closing.
  */
-export function ModalLayer({ closesOnBackdrop, onClose, style, children }) {
+export function ModalLayer({
+  closesOnBackdrop,
+  hasClearBackdrop,
+  onLayout,
+  onClose,
+  style,
+  children,
+}) {
   const styles = useStyles();
   const progress = useEntranceProgress();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -32,9 +39,12 @@ export function ModalLayer({ closesOnBackdrop, onClose, style, children }) {
     <View
       aria-modal
       onAccessibilityEscape={() => onClose()}
+      onLayout={onLayout}
       style={[styles.layer, style]}
     >
-      <Animated.View style={[styles.backdrop, fadeStyle]}>
+      <Animated.View
+        style={[styles.backdrop, !hasClearBackdrop && styles.dimmed, fadeStyle]}
+      >
         {closesOnBackdrop && (
           <Pressable
             testID="backdrop"
@@ -51,9 +61,6 @@ export function ModalLayer({ closesOnBackdrop, onClose, style, children }) {
 
 const useStyles = createThemedStyles(colors => ({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  backdrop: {
-    position: 'absolute',
-    inset: 0,
-    backgroundColor: colors.backdrop,
-  },
+  backdrop: { position: 'absolute', inset: 0 },
+  dimmed: { backgroundColor: colors.backdrop },
 }));

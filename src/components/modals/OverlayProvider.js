@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { OverlayContext } from '../../context/OverlayContext';
 import { ConfirmDialog } from './ConfirmDialog';
-import { MenuSheet } from './MenuSheet';
+import { Menu } from './Menu';
 import { NameDialog } from './NameDialog';
 import { Toast } from './Toast';
 
@@ -35,7 +35,7 @@ function createOverlayFunctions({ setOverlays, setToast, setToastOffsets }) {
       showOverlay(close => <NameDialog {...props} onClose={close} />),
     async showMenu(props) {
       const item = await showOverlay(close => (
-        <MenuSheet {...props} onClose={close} />
+        <Menu {...props} onClose={close} />
       ));
       item?.onPress?.();
       return item;

@@ -44,8 +44,8 @@ export function LibraryScreen({ navigation }) {
     },
     onToggleFolder: toggleFolder,
     onOpenProject: projectId => navigation.navigate('Project', { projectId }),
-    onShowMenu: (item, title) =>
-      showMenu({ title, items: listMenuItems(item) }),
+    onShowMenu: (item, title, anchorRef) =>
+      showMenu({ title, items: listMenuItems(item), anchorRef }),
   };
   const leaveFolder = () => handlers.onOpenFolder(folder.parentId);
   useBackHandler(leaveFolder, isFocused && folderId !== null);

@@ -100,8 +100,9 @@ export function useDiagramMenu(languageOrder) {
   const navigation = useNavigation();
   const { showMenu } = useOverlays();
   const actions = useDiagramActions(languageOrder);
-  return diagram =>
+  return (diagram, anchorRef) =>
     showMenu({
+      anchorRef,
       title: getText(diagram.name, languageOrder),
       items: [
         {

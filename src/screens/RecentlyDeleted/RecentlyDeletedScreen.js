@@ -37,8 +37,9 @@ export function RecentlyDeletedScreen({ navigation }) {
     onPress: () => actions.promptPurgeAll(items.length),
   };
 
-  const showItemMenu = (item, name) =>
+  const showItemMenu = (item, name, anchorRef) =>
     showMenu({
+      anchorRef,
       title: name,
       items: [
         {

@@ -21,6 +21,7 @@ function ChoiceRow({ settingName, options, ...props }) {
   const menu = useSettingMenu(settingName, props.title, options);
   return (
     <NavigationRow
+      ref={menu.anchorRef}
       value={menu.selectedLabel}
       onPress={menu.showOptions}
       {...props}

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -15,6 +16,7 @@ export function LanguagePill({ editor }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { showMenu } = useOverlays();
+  const anchorRef = useRef(null);
   const languages = useSelector(
     state => selectProject(state, projectId).languages,
   );
@@ -25,6 +27,7 @@ export function LanguagePill({ editor }) {
 
   function showLanguages() {
     showMenu({
+      anchorRef,
       title: t('editor.language.title'),
       items: [
         ...languages.map(language => ({
@@ -44,6 +47,7 @@ export function LanguagePill({ editor }) {
 
   return (
     <Pill
+      ref={anchorRef}
       aria-label={t('editor.language.switch', {
         language: getLanguageName(activeLanguage),
       })}

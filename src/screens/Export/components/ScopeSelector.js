@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/cards/Card';
 import { Icon } from '../../../components/common/Icon';
@@ -15,6 +16,7 @@ export function ScopeSelector({
 }) {
   const { t } = useTranslation();
   const { showMenu } = useOverlays();
+  const anchorRef = useRef(null);
   const options = [
     {
       value: 'diagram',
@@ -26,6 +28,7 @@ export function ScopeSelector({
   ];
   const chooseDiagram = () =>
     showMenu({
+      anchorRef,
       title: t('exports.chooseDiagram'),
       items: listDrawableModels(request.bundle, null).map(({ diagram }) => ({
         label: getText(diagram.name, request.languageOrder),
@@ -46,6 +49,7 @@ export function ScopeSelector({
       {request.scope === 'diagram' && !isDiagramFixed && (
         <Card>
           <ListRow
+            ref={anchorRef}
             aria-label={t('exports.chooseDiagram')}
             accessibilityHint={request.title}
             icon={getNotation(request.models[0].diagram.type).icon}

@@ -23,6 +23,7 @@ export function FilterBar({ query, onChangeQuery }) {
         style={styles.field}
       />
       <IconButton
+        ref={sortMenu.anchorRef}
         icon="sort"
         color="iconForeground"
         label={t('library.sort')}

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FittedText } from '../../../components/common/FittedText';
@@ -28,7 +29,8 @@ export function FolderRow({
   const countText = t('library.projectCount', { count: projectCount });
   const leafPadding = hasToggleColumn ? TOUCH_TARGET_SIZE : ROW_PADDING;
   const paddingLeft = getIndentWidth(depth) + (hasChildren ? 0 : leafPadding);
-  const showMenu = () => onShowMenu({ table: 'folders', id }, name);
+  const anchorRef = useRef(null);
+  const showMenu = () => onShowMenu({ table: 'folders', id }, name, anchorRef);
   return (
     <View style={[styles.row, isSelected && styles.selected, { paddingLeft }]}>
       {hasChildren && (
@@ -59,6 +61,7 @@ export function FolderRow({
         </Text>
       </Touchable>
       <IconButton
+        ref={anchorRef}
         icon="more-vert"
         label={t('library.actionsFor', { name })}
         onPress={showMenu}

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/cards/Card';
@@ -31,7 +32,8 @@ export function ProjectCard({
     t('library.diagramCount', { count: diagrams.length }),
     dateText,
   ]);
-  const showMenu = () => onShowMenu({ table: 'projects', id }, name);
+  const anchorRef = useRef(null);
+  const showMenu = () => onShowMenu({ table: 'projects', id }, name, anchorRef);
   return (
     <Card style={styles.card}>
       <Touchable
@@ -82,6 +84,7 @@ export function ProjectCard({
         </View>
       </Touchable>
       <IconButton
+        ref={anchorRef}
         icon="more-vert"
         label={t('library.actionsFor', { name })}
         onPress={showMenu}

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/cards/Card';
@@ -15,13 +16,15 @@ export function DiagramCard({ diagram, languageOrder, onOpen, onShowMenu }) {
   const styles = useStyles();
   const notation = getNotation(diagram.type);
   const { text: name, isFallback } = resolveText(diagram.name, languageOrder);
+  const anchorRef = useRef(null);
+  const showMenu = () => onShowMenu(diagram, anchorRef);
   return (
     <Card style={styles.fill}>
       <Touchable
         aria-label={name}
         accessibilityHint={t(notation.nameKey)}
         onPress={() => onOpen(diagram)}
-        onLongPress={() => onShowMenu(diagram)}
+        onLongPress={showMenu}
         style={styles.fill}
       >
         <View style={styles.preview}>
@@ -52,10 +55,11 @@ export function DiagramCard({ diagram, languageOrder, onOpen, onShowMenu }) {
         </View>
       </Touchable>
       <IconButton
+        ref={anchorRef}
         icon="more-vert"
         size={20}
         label={t('library.actionsFor', { name })}
-        onPress={() => onShowMenu(diagram)}
+        onPress={showMenu}
         style={styles.menuButton}
       />
     </Card>

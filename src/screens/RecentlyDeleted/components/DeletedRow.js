@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/common/Icon';
 import { IconTile } from '../../../components/common/IconTile';
@@ -34,6 +35,7 @@ function describeItem(t, library, item) {
 export function DeletedRow({ library, item, onShowMenu }) {
   const { t } = useTranslation();
   const { icon, name, summary } = describeItem(t, library, item);
+  const anchorRef = useRef(null);
   // An expired item is listed until the next purge.
   const dayCount = Math.max(1, countRemainingDays(item));
   const details = joinDetails([
@@ -42,13 +44,14 @@ export function DeletedRow({ library, item, onShowMenu }) {
   ]);
   return (
     <ListRow
+      ref={anchorRef}
       aria-label={name}
       accessibilityHint={details}
       leading={<IconTile icon={icon} />}
       title={name}
       subtitle={details}
       trailing={<Icon name="more-vert" color="textMuted" />}
-      onPress={() => onShowMenu(item, name)}
+      onPress={() => onShowMenu(item, name, anchorRef)}
     />
   );
 }
