@@ -15,6 +15,18 @@ const getRowKind = ({ kind }) => kind;
 const findRowIndex = (rows, id) =>
   rows.findIndex(({ elementId }) => elementId === id);
 
+/** scrollToIndex renders the rows on its way to measure them, which a row next to the visible ones does not need. */
+async function centerRow(list, index, listHeight) {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  if (index < startIndex - 1 || index > endIndex + 1) {
+    await list.scrollToIndex({ index, viewPosition: 0.5 });
+  } else {
+    const { y, height } = list.getLayout(index);
+    const offset = Math.max(0, y - (listHeight - height) / 2);
+    list.scrollToOffset({ offset, animated: false });
+  }
+}
+
 /** The diagram as a list that keeps the selection in view. `bottomInset` is the height that controls cover. */
 export function OutlineList({ editor, elementActions, bottomInset }) {
   const { selectedId } = editor;
@@ -37,8 +49,8 @@ export function OutlineList({ editor, elementActions, bottomInset }) {
     if (index < 0 || isInView) {
       return;
     }
-    await listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
-    // scrollToIndex stops short of the end padding, which lifts the last rows above the action bar.
+    await centerRow(listRef.current, index, height);
+    // That stops short of the end padding, which lifts the last rows above the action bar.
     if (index >= rows.length - COVERED_ROW_COUNT) {
       listRef.current?.getNativeScrollRef().scrollToEnd({ animated: false });
     }

@@ -22,14 +22,14 @@ function isEqualExceptLabels(previousElements, elements) {
   );
 }
 
-/** Returns `model`, or an earlier version that differs from it only in the labels of its objects. */
+/** Returns `model`, or an earlier version that differs from it only in labels. */
 function useStructureModel(model) {
   const [state, setState] = useState({ model, structureModel: model });
   if (state.model === model) {
     return state.structureModel;
   }
   const hasSameStructure =
-    state.model.edges === model.edges &&
+    isEqualExceptLabels(state.model.edges, model.edges) &&
     isEqualExceptLabels(state.model.objects, model.objects);
   const structureModel = hasSameStructure ? state.structureModel : model;
   setState({ model, structureModel });
@@ -37,13 +37,13 @@ function useStructureModel(model) {
 }
 
 /**
- * Returns { rows, warningsById, readingGraph }. Typing an object's label rebuilds none of them.
+ * Returns { rows, warningsById, readingGraph }. Typing a label does not rebuild the outline.
  * The order of two rows already shows the edge between them, so that edge has a row only while it
  * is selected or has a label or a warning.
  */
 export function useOutlineRows({ model, warnings, selectedId }) {
   const structureModel = useStructureModel(model);
-  const { edges } = structureModel;
+  const { edges } = model;
   const allRows = useMemo(() => buildOutline(structureModel), [structureModel]);
   const warningsById = useMemo(
     () => groupItems(warnings, ({ elementId }) => elementId),

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Touchable } from '../../../src/components/common/Touchable';
 import { buildOutline } from '../../../src/diagram/reading/buildOutline';
-import { tapElement } from '../../helpers/canvas';
+import { tapEdge, tapElement } from '../../helpers/canvas';
 import { pressControl, typeText } from '../../helpers/renderApp';
 import { enterText, openEditor, THREE_STEPS } from './editorTestKit';
 import { chooseFromMenu } from './presentationTestKit';
@@ -56,6 +56,17 @@ test('a keystroke renders only the outline row that it changes', async () => {
 });
 
 test('a keystroke does not rebuild the outline', async () => {
+  await startRenaming({ isInOutline: true });
+  buildOutline.mockClear();
+
+  await enterText('Rep');
+
+  expect(screen.getByText('Rep')).toBeOnTheScreen();
+  expect(buildOutline).not.toHaveBeenCalled();
+});
+
+test("a keystroke in a line's label does not rebuild the outline", async () => {
+  await tapEdge('Inspect', 'Refund');
   await startRenaming({ isInOutline: true });
   buildOutline.mockClear();
 
