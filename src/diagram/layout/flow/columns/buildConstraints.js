@@ -5,16 +5,16 @@ const MIN_ISOLATED_ROW_LENGTH = 3;
 
 function createVertex(node) {
   return {
-    node,
-    outgoing: [],
     pendingCount: 0,
     flowCount: 0,
     visitState: 0,
-    column: node.marginColumnCount,
     isLeading: true,
     isSender: false,
     isScheduled: false,
     group: null,
+    node,
+    outgoing: [],
+    column: node.marginColumnCount,
   };
 }
 
@@ -22,7 +22,7 @@ function createVertex(node) {
 export function addConstraint(from, to, distance, edge) {
   const length =
     distance + from.node.marginColumnCount + to.node.marginColumnCount;
-  from.outgoing.push({ to, length, edge, isBack: false });
+  from.outgoing.push({ isBack: false, to, length, edge });
   to.pendingCount++;
   to.flowCount += edge ? 1 : 0;
 }

@@ -13,29 +13,26 @@ export function isChannel(index) {
 
 export function createLine(index, margin) {
   return {
-    index,
     blocks: null,
     tracks: null,
     pool: null,
     isTrack: false,
     isBandBorder: false,
+    minDistances: null,
+    items: null,
+    order: 0,
+    position: 0,
     // The room that content takes on each side, and the gap that follows it.
     extentBefore: 0,
     extentAfter: 0,
     marginBefore: margin,
     marginAfter: margin,
-    minDistances: null,
-    items: null,
-    order: 0,
-    position: 0,
+    index,
   };
 }
 
 export function createSpan(line, start, end) {
   return {
-    line,
-    start,
-    end,
     offset: 0,
     item: null,
     // A border or bar has a `frame`; any other span has at least one edge.
@@ -52,6 +49,9 @@ export function createSpan(line, start, end) {
     startTurn: 0,
     endTurn: 0,
     pin: 0,
+    line,
+    start,
+    end,
   };
 }
 

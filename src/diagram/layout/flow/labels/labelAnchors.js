@@ -1,7 +1,7 @@
 import { SPACING } from '../../spacing';
 import { getPointKey, listSpansInRange } from '../grid/gridLines';
+import { HEADINGS, getSideKey } from '../grid/headings';
 import { getHostOffset } from '../grid/nodeExtents';
-import { HEADINGS, getSideKey } from '../routes/terminals';
 
 /*
  * A label keeps a fixed offset from its anchor, the intersection of two final

@@ -7,7 +7,7 @@ import {
   UP,
   getBoundaryHeading,
   getSideKey,
-} from '../routes/terminals';
+} from '../grid/headings';
 import { visitInBatches } from '../../../runSteps';
 import {
   createLabelBox,
@@ -94,8 +94,7 @@ function placeBoundaryLabel(grid, boundary) {
 }
 
 function centerLabelOnSide(anchor, { width, height, label }, heading) {
-  const sign = heading === RIGHT || heading === DOWN ? 1 : -1;
-  const isHorizontal = heading === RIGHT || heading === LEFT;
+  const { isHorizontal, sign } = heading;
   const x = isHorizontal
     ? sign * ((width + label.width) / 2 + SPACING.label)
     : 0;

@@ -4,9 +4,9 @@ import {
   isChannel,
   listSpansInRange,
 } from '../grid/gridLines';
+import { getSideKey } from '../grid/headings';
 import { FACING, checkPortSegment } from './checkPortSegment';
 import { getTurn, sharesPort } from './crossingCost';
-import { DOWN, RIGHT, LEFT, getSideKey } from './terminals';
 
 const NO_PORTS = Object.freeze([]);
 
@@ -15,15 +15,14 @@ export function getSide(grid, node, x, y, heading) {
   const key = getSideKey(grid, x, y, heading);
   let side = grid.sides.get(key);
   if (!side) {
-    const isHorizontal = heading === RIGHT || heading === LEFT;
-    const sign = heading === RIGHT || heading === DOWN ? 1 : -1;
+    const { isHorizontal, sign } = heading;
     side = {
-      node,
-      isHorizontal,
-      sign,
       hasBoundaries: false,
       portPitch: 0,
       firstOffset: null,
+      node,
+      isHorizontal,
+      sign,
       line: isHorizontal ? grid.yLines[y] : grid.xLines[x],
       crossLine: isHorizontal ? grid.xLines[x] : grid.yLines[y],
       // The farthest grid index that a segment from this side reaches.
@@ -47,14 +46,14 @@ function attachToPort(grid, edge, terminal, isStraight) {
     return;
   }
   terminal.port = {
-    node,
-    isSource,
-    edge,
     isShared: false,
     // The segment of the edges that bend, and that of the one that does not.
     span: null,
     straightSpan: null,
     offset: 0,
+    node,
+    isSource,
+    edge,
   };
   const { side, port } = terminal;
   side.ports = side.ports === NO_PORTS ? [port] : side.ports.concat(port);

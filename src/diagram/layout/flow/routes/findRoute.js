@@ -1,3 +1,4 @@
+import { DOWN, LEFT, RIGHT, UP } from '../grid/headings';
 import { COST } from './routeCost';
 import {
   allowsTwoBends,
@@ -8,14 +9,7 @@ import {
   tryThreeBendsNearTarget,
   tryTwoBends,
 } from './routeTemplates';
-import {
-  DOWN,
-  LEFT,
-  RIGHT,
-  UP,
-  createTerminal,
-  listTerminals,
-} from './terminals';
+import { createTerminal, listTerminals } from './terminals';
 
 const MAX_BEND_COUNT = 4;
 const MAX_CORNER_ROUTE_COST = 1.3 * COST.bend;

@@ -1,4 +1,5 @@
 import { visitInBatches } from '../../../runSteps';
+import { DOWN, LEFT, RIGHT, UP, getBoundaryHeading } from '../grid/headings';
 import { commitRoute, getSide } from './commitRoute';
 import { findDetour } from './findDetour';
 import { createSearch, findRoute } from './findRoute';
@@ -7,14 +8,7 @@ import {
   listStraightIndices,
   tryStraightRoute,
 } from './routeTemplates';
-import {
-  DOWN,
-  LEFT,
-  RIGHT,
-  UP,
-  createTerminal,
-  getBoundaryHeading,
-} from './terminals';
+import { createTerminal } from './terminals';
 
 function routeStraight(flowGraph, grid, edge, sourceHeading, targetHeading) {
   const search = createSearch(flowGraph, grid, edge);

@@ -11,7 +11,7 @@ import { getEndLabel } from './terminals';
 const WORK_COUNT_PER_ROUTE = 20;
 
 export function createRoute({ source, target }, indices) {
-  return { source, target, indices, spans: null };
+  return { spans: null, source, target, indices };
 }
 
 export function listStraightIndices({ source, target }) {

@@ -1,16 +1,17 @@
-import { getPointKey, isChannel } from '../grid/gridLines';
+import { isChannel } from '../grid/gridLines';
+import {
+  DOWN,
+  HEADINGS,
+  UP,
+  getBoundaryHeading,
+  getSideKey,
+} from '../grid/headings';
 
 /*
  * A terminal is one way for an edge end to meet its node: a grid point and the
  * heading away from the node. All ends at one point and heading form a side,
  * and the ends that coincide exactly form a port of that side.
  */
-
-export const RIGHT = 0;
-export const DOWN = 1;
-export const LEFT = 2;
-export const UP = 3;
-export const HEADINGS = [RIGHT, DOWN, LEFT, UP];
 
 /** The cost of each heading, in the order of HEADINGS, or null if it is never used. One bend costs 10. */
 const HEADING_COSTS = {
@@ -51,14 +52,6 @@ function getHeadingCosts(edge, node, isSource) {
     return isSource ? HEADING_COSTS.gatewayExit : HEADING_COSTS.gatewayEntry;
   }
   return isSource ? HEADING_COSTS.stepExit : HEADING_COSTS.stepEntry;
-}
-
-export function getSideKey(grid, x, y, heading) {
-  return getPointKey(grid, x, y) * HEADINGS.length + heading;
-}
-
-export function getBoundaryHeading(boundary) {
-  return boundary.isOnTopBorder ? UP : DOWN;
 }
 
 export function getEndLabel(edge, isSource) {
@@ -116,25 +109,26 @@ function getOccupiedSideCost(edge, { node, port, isSource }) {
 function createTerminalAt(search, isSource, x, y, heading) {
   const { grid, edge } = search;
   const node = isSource ? edge.source : edge.target;
-  const isHorizontal = heading === RIGHT || heading === LEFT;
+  const { isHorizontal, sign } = heading;
   const side = grid.sides.get(getSideKey(grid, x, y, heading)) ?? null;
   const terminal = {
+    port: null,
+    cost: 0,
+    // The shortest length at which a segment from here was found blocked.
+    blockedLength: Infinity,
     node,
     isSource,
     x,
     y,
     heading,
     isHorizontal,
-    sign: heading === RIGHT || heading === DOWN ? 1 : -1,
+    sign,
     lineIndex: isHorizontal ? y : x,
     position: isHorizontal ? x : y,
     side,
-    port: side && findSharedPort(search, node, isSource, side),
-    cost: 0,
-    // The shortest length at which a segment from here was found blocked.
-    blockedLength: Infinity,
   };
   if (side) {
+    terminal.port = findSharedPort(search, node, isSource, side);
     terminal.cost = getOccupiedSideCost(edge, terminal);
   }
   return terminal;
@@ -149,15 +143,15 @@ export function createTerminal(search, isSource, heading) {
   const { grid, edge } = search;
   const node = isSource ? edge.source : edge.target;
   const other = isSource ? edge.target : edge.source;
-  if (heading === RIGHT || heading === LEFT) {
-    const x = heading === RIGHT ? node.right : node.left;
+  if (heading.isHorizontal) {
+    const x = heading.sign > 0 ? node.right : node.left;
     const y = node.isBar ? clampIndex(other.y, node.top, node.bottom) : node.y;
     return createTerminalAt(search, isSource, x, y, heading);
   }
   const x = node.isFrame
     ? clampIndex(other.x, node.x, grid.columnIndices[node.lastColumn])
     : node.x;
-  const y = heading === DOWN ? node.bottom : node.top;
+  const y = heading.sign > 0 ? node.bottom : node.top;
   return createTerminalAt(search, isSource, x, y, heading);
 }
 
@@ -207,10 +201,11 @@ export function listTerminals(search, isSource) {
   }
   const costs = getHeadingCosts(search.edge, node, isSource);
   const terminals = [];
-  for (let heading = RIGHT; heading <= UP; heading++) {
-    if (costs[heading] !== null) {
+  for (const heading of HEADINGS) {
+    const headingCost = costs[heading.index];
+    if (headingCost !== null) {
       const terminal = createTerminal(search, isSource, heading);
-      terminal.cost += costs[heading];
+      terminal.cost += headingCost;
       terminals.push(terminal);
     }
   }
