@@ -2,7 +2,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { addOrigin, convertToScene } from '../../diagram/scene/camera';
 import { getHeaderFrame } from '../../diagram/scene/itemGeometry';
-import { listItemsInArea } from '../../diagram/scene/spatialIndex';
+import { listItemsInArea } from '../../diagram/scene/itemQueries';
 import { Text } from '../common/Text';
 
 const SWIMLANE_ROLES = ['pool', 'lane'];

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { listItemsInArea } from '../../diagram/scene/spatialIndex';
+import { listItemsInArea } from '../../diagram/scene/itemQueries';
 import {
   interpolateItems,
   planTransition,

@@ -1,3 +1,5 @@
+import { visitInBatches } from '../runSteps';
+
 const EPSILON = 1e-6;
 
 /** An enlarged shape stretches in its middle, so its corners keep their form. */
@@ -54,7 +56,7 @@ function findOutlinePoint(origin, end, outline, bounds) {
 }
 
 /** Moves each edge end of `layout` along its segment onto the node's outline. */
-export function clipEdgeEnds(graph, layout) {
+export function* clipEdgeEnds(graph, layout) {
   const outlinedNodes = new Map();
   graph.nodes.forEach(node => {
     if (node.outline) {
@@ -73,7 +75,7 @@ export function clipEdgeEnds(graph, layout) {
       );
     }
   };
-  graph.edges.forEach(edge => {
+  yield* visitInBatches(graph.edges, edge => {
     const { points } = layout.edges.get(edge.id);
     clipEnd(points, 0, 1, edge.sourceId);
     clipEnd(points, points.length - 1, points.length - 2, edge.targetId);

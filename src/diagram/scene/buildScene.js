@@ -1,5 +1,6 @@
 import { groupItems } from '../collections';
 import { getBoundingBox } from '../geometry';
+import { mapInBatches, visitInBatches } from '../runSteps';
 
 // Paint order. Containers come first, outermost first, at their nesting depth.
 const OVERLAY_LAYER = 1000;
@@ -68,26 +69,24 @@ function sortByLayer(objectItems, edgeItems) {
  * Joins the results of measureModel and computeLayout into { width, height, items, itemsById }.
  * `items` is in paint order. drawItem gives an item's primitives, so items off screen cost none.
  */
-export function buildScene({ objects, edges }, layout) {
+export function* buildScene({ objects, edges }, layout) {
   const containersById = new Map(
     objects
       .filter(({ metrics }) => metrics.padding)
       .map(measurement => [measurement.object.id, measurement]),
   );
-  const objectItems = objects.map(measurement =>
+  const objectItems = yield* mapInBatches(objects, measurement =>
     buildObjectItem(
       measurement,
       layout.nodes.get(measurement.object.id),
       getObjectLayer(measurement, containersById),
     ),
   );
-  const edgeItems = edges.map(measurement =>
+  const edgeItems = yield* mapInBatches(edges, measurement =>
     buildEdgeItem(measurement, layout.edges.get(measurement.id)),
   );
   const items = sortByLayer(objectItems, edgeItems);
   const itemsById = new Map();
-  for (const item of items) {
-    itemsById.set(item.id, item);
-  }
+  yield* visitInBatches(items, item => itemsById.set(item.id, item));
   return { width: layout.width, height: layout.height, items, itemsById };
 }

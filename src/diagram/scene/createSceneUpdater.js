@@ -30,11 +30,11 @@ export function createSceneUpdater() {
     if (!isDeepEqual(languageOrder, currentLanguageOrder)) {
       currentLanguageOrder = languageOrder;
     }
-    const steps = measureModelInSteps(model, currentLanguageOrder);
-    const measurements =
-      listObjects(model).length > MAX_UNINTERRUPTED_OBJECT_COUNT
-        ? await runStepsInSlices(steps, signal)
-        : runStepsAtOnce(steps);
+    const isLarge = listObjects(model).length > MAX_UNINTERRUPTED_OBJECT_COUNT;
+    const measureSteps = measureModelInSteps(model, currentLanguageOrder);
+    const measurements = isLarge
+      ? await runStepsInSlices(measureSteps, signal)
+      : runStepsAtOnce(measureSteps);
     if (signal.aborted) {
       return null;
     }
@@ -46,7 +46,11 @@ export function createSceneUpdater() {
       return null;
     }
     previous = { graph, layout };
-    return { ...buildScene(measurements, layout), direction: graph.direction };
+    const sceneSteps = buildScene(measurements, layout);
+    const scene = isLarge
+      ? await runStepsInSlices(sceneSteps, signal)
+      : runStepsAtOnce(sceneSteps);
+    return signal.aborted ? null : { ...scene, direction: graph.direction };
   }
 
   return { updateScene, abortUpdate };

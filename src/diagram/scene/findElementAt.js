@@ -1,6 +1,6 @@
 import { inflateRectangle } from '../geometry';
 import { getHeaderFrame, isNode, listSegments } from './itemGeometry';
-import { listItemsInArea } from './spatialIndex';
+import { listItemsInArea } from './itemQueries';
 
 // Inside a container its border takes at most this share, so that free space remains at any zoom.
 const MAX_BORDER_RATIO = 0.12;

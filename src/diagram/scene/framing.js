@@ -10,7 +10,7 @@ import {
 } from './camera';
 import { isDeepEqual } from '../isDeepEqual';
 import { getFocusFrame, isNode } from './itemGeometry';
-import { findNearestItem, listItemsInArea } from './spatialIndex';
+import { findNearestItem, listItemsInArea } from './itemQueries';
 
 const MAX_ELEMENT_SCALE = 2;
 // Below this scale a label cannot be read while it is typed.

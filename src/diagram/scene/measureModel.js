@@ -1,4 +1,4 @@
-import { runStepsAtOnce, visitInBatches } from '../runSteps';
+import { mapInBatches, runStepsAtOnce } from '../runSteps';
 import { listAncestors, listEdges, listObjects } from '../model/queries';
 import { getNotation } from '../notations/registry';
 import { listVisibleObjects } from './listVisibleObjects';
@@ -44,19 +44,18 @@ function listVisibleEdges(model, objects, edges) {
 /** The steps of measureModel, for runStepsInSlices. */
 export function* measureModelInSteps(model, languageOrder) {
   const notation = getNotation(model.diagram.type);
-  const objects = [];
-  const edges = [];
-  yield* visitInBatches(listVisibleObjects(model), (object, index) => {
-    objects[index] = measureObject(model, object, languageOrder);
-  });
-  yield* visitInBatches(listEdges(model), (edge, index) => {
-    edges[index] = measureEdge(model, edge, languageOrder);
-  });
-  const connectors = notation.isTree
-    ? objects
-        .filter(({ object }) => object.parentId)
-        .map(measurement => createConnector(model, notation, measurement))
+  const objects = yield* mapInBatches(listVisibleObjects(model), object =>
+    measureObject(model, object, languageOrder),
+  );
+  const edges = yield* mapInBatches(listEdges(model), edge =>
+    measureEdge(model, edge, languageOrder),
+  );
+  const children = notation.isTree
+    ? objects.filter(({ object }) => object.parentId)
     : [];
+  const connectors = yield* mapInBatches(children, measurement =>
+    createConnector(model, notation, measurement),
+  );
   return {
     notation,
     direction: model.diagram.layoutDirection,

@@ -2,7 +2,7 @@
 // origin, not the camera, keeps an object still across a layout change within one React commit.
 import { getCenter } from '../geometry';
 import { getEdgeMidpoint, isNode } from './itemGeometry';
-import { findNearestItem } from './spatialIndex';
+import { findNearestItem } from './itemQueries';
 
 const NO_OFFSET = { x: 0, y: 0 };
 

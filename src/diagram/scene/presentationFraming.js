@@ -1,7 +1,7 @@
 // Cameras for an audience. Each function takes a view of framing.js.
 import { fitRectangle, isSameCamera, MAX_SCALE } from './camera';
 import { fitScene, zoomToItem } from './framing';
-import { listItemsInArea } from './spatialIndex';
+import { listItemsInArea } from './itemQueries';
 
 // The scene area that a walk-through shows: the current object and its neighbors.
 const SPOTLIGHT_SIZE = { width: 520, height: 320 };

@@ -1,5 +1,5 @@
 import { isDeepEqual } from '../isDeepEqual';
-import { listItemsInArea } from './spatialIndex';
+import { listItemsInArea } from './itemQueries';
 
 // Each frame redraws every item in the drawn area. Above this count it would stutter.
 const MAX_ANIMATED_ITEM_COUNT = 120;

@@ -1,4 +1,5 @@
 // Builds scenes with explicit coordinates, so that tests do not depend on a layout engine.
+import { runStepsAtOnce } from '../../../src/diagram/runSteps';
 import { buildScene } from '../../../src/diagram/scene/buildScene';
 import { measureModel } from '../../../src/diagram/scene/measureModel';
 import { createTestModel } from '../../helpers/bundles';
@@ -26,7 +27,7 @@ export function createTestScene({
     objects: objects.map(object => ({ objectType: 'flowStep', ...object })),
     edges: edges.map(edge => ({ edgeType: 'flow', ...edge })),
   });
-  return buildScene(measureModel(model, ['en']), {
+  const layout = {
     width: Math.max(0, ...objects.map(({ frame }) => frame[0] + frame[2])),
     height: Math.max(0, ...objects.map(({ frame }) => frame[1] + frame[3])),
     nodes: new Map(
@@ -46,7 +47,8 @@ export function createTestScene({
         },
       ]),
     ),
-  });
+  };
+  return runStepsAtOnce(buildScene(measureModel(model, ['en']), layout));
 }
 
 /** Takes { id: [x, y] } and returns a scene of unconnected steps of 100 by 60. */

@@ -9,18 +9,14 @@ const resultCache = new Map();
 /**
  * Like runElk, but reuses recent results. Most edits leave the input of most calls unchanged: other
  * containers, the other side of a mind map, or a whole tree while a label only grows wider.
- * Rejects without running elkjs once `signal` is aborted.
  */
-export async function computeElkLayout(elkGraph, { signal } = {}) {
+export function* computeElkLayout(elkGraph) {
   const inputJson = JSON.stringify(elkGraph);
   let resultJson = resultCache.get(inputJson);
   if (!resultJson) {
     // Keystrokes that arrived during the previous call supersede this one first.
-    await waitForTimeout(0);
-    if (signal?.aborted) {
-      throw new Error('signal aborted the elkjs layout');
-    }
-    resultJson = JSON.stringify(await runElk(elkGraph));
+    yield waitForTimeout(0);
+    resultJson = JSON.stringify(yield runElk(elkGraph));
   }
   resultCache.delete(inputJson);
   resultCache.set(inputJson, resultJson);

@@ -4,7 +4,7 @@ import { computeLayeredLayout } from './layered/computeLayeredLayout';
 import { computeMindMapLayout } from './tree/computeMindMapLayout';
 import { computeTreeLayout } from './tree/computeTreeLayout';
 
-// Each works from left to right and resolves to { nodes, edges }, or ends early when it is aborted.
+// Each works from left to right and returns { nodes, edges }.
 const LAYOUTS_BY_KIND = {
   layered: computeLayeredLayout,
   tree: computeTreeLayout,
@@ -14,24 +14,13 @@ const LAYOUTS_BY_KIND = {
 
 /**
  * Lays out a graph of kind `layered`, `tree`, `mindMap` or `grid`; see docs/structure-layouts.md.
- * Edges end on bounding boxes. Resolves to null if `options.signal` aborts the layout.
+ * Edges end on bounding boxes.
  */
-export async function computeStructureLayout(graph, options = {}) {
+export function* computeStructureLayout(graph) {
   if (graph.nodes.length === 0) {
     return { width: 0, height: 0, nodes: new Map(), edges: new Map() };
   }
-  try {
-    const layout = await LAYOUTS_BY_KIND[graph.kind](
-      orientGraph(graph),
-      options,
-    );
-    return options.signal?.aborted
-      ? null
-      : normalizeLayout(layout, graph.direction);
-  } catch (error) {
-    if (options.signal?.aborted) {
-      return null;
-    }
-    throw error;
-  }
+  const orientedGraph = yield* orientGraph(graph);
+  const layout = yield* LAYOUTS_BY_KIND[graph.kind](orientedGraph);
+  return yield* normalizeLayout(layout, graph.direction);
 }

@@ -1,4 +1,5 @@
 import { getBoundingBox } from '../../geometry';
+import { mapInBatches, runStepsAtOnce, visitInBatches } from '../../runSteps';
 
 export const CROSS_AXES = { x: 'y', y: 'x' };
 export const SIZE_KEYS = { x: 'width', y: 'height' };
@@ -19,7 +20,8 @@ function transposeNode(node) {
   const { outline, padding } = node;
   return {
     ...node,
-    ...transposeSize(node),
+    width: node.height,
+    height: node.width,
     outline: outline && outline.map(transposePoint),
     label: transposeSize(node.label),
     padding: padding && {
@@ -31,20 +33,26 @@ function transposeNode(node) {
   };
 }
 
+function transposeEdge(edge) {
+  return edge.label || edge.sourceLabel || edge.targetLabel
+    ? {
+        ...edge,
+        label: transposeSize(edge.label),
+        sourceLabel: transposeSize(edge.sourceLabel),
+        targetLabel: transposeSize(edge.targetLabel),
+      }
+    : edge;
+}
+
 /** Returns `graph` with the sizes that a left-to-right layout needs. `direction` keeps its value. */
-export function orientGraph(graph) {
+export function* orientGraph(graph) {
   if (graph.direction === 'right') {
     return graph;
   }
   return {
     ...graph,
-    nodes: graph.nodes.map(transposeNode),
-    edges: graph.edges.map(edge => ({
-      ...edge,
-      label: transposeSize(edge.label),
-      sourceLabel: transposeSize(edge.sourceLabel),
-      targetLabel: transposeSize(edge.targetLabel),
-    })),
+    nodes: yield* mapInBatches(graph.nodes, transposeNode),
+    edges: yield* mapInBatches(graph.edges, transposeEdge),
   };
 }
 
@@ -57,49 +65,52 @@ export function getLayoutBounds({ nodes, edges }) {
   return getBoundingBox(parts);
 }
 
-function mapLayout(layout, mapPoint, mapSize) {
+function* mapLayout(layout, mapPoint, isTransposed) {
   const mapFrame = frame => {
     if (!frame) {
       return null;
     }
     const { x, y } = mapPoint(frame);
-    const { width, height } = mapSize(frame);
+    const { width, height } = isTransposed ? transposeSize(frame) : frame;
     return { x, y, width, height };
   };
   const nodes = new Map();
-  layout.nodes.forEach((frame, nodeId) =>
-    nodes.set(nodeId, { ...mapFrame(frame), label: mapFrame(frame.label) }),
-  );
+  yield* visitInBatches([...layout.nodes.keys()], nodeId => {
+    const frame = layout.nodes.get(nodeId);
+    const mappedFrame = mapFrame(frame);
+    mappedFrame.label = mapFrame(frame.label);
+    nodes.set(nodeId, mappedFrame);
+  });
   const edges = new Map();
-  layout.edges.forEach((route, edgeId) =>
+  yield* visitInBatches([...layout.edges.keys()], edgeId => {
+    const route = layout.edges.get(edgeId);
     edges.set(edgeId, {
       points: route.points.map(mapPoint),
       label: mapFrame(route.label),
       sourceLabel: mapFrame(route.sourceLabel),
       targetLabel: mapFrame(route.targetLabel),
-    }),
-  );
+    });
+  });
   return { nodes, edges };
 }
 
 export function translateLayout(layout, offset) {
-  return mapLayout(
-    layout,
-    ({ x, y }) => ({ x: x + offset.x, y: y + offset.y }),
-    size => size,
-  );
+  const mapPoint = ({ x, y }) => ({ x: x + offset.x, y: y + offset.y });
+  return runStepsAtOnce(mapLayout(layout, mapPoint, false));
 }
 
 /** Turns left-to-right { nodes, edges } at any origin into the result of a layout in `direction`. */
-export function normalizeLayout(layout, direction) {
-  const { x, y, width, height } = getLayoutBounds(layout);
-  if (direction === 'right') {
-    return { width, height, ...translateLayout(layout, { x: -x, y: -y }) };
-  }
-  const mapPoint = point => ({ x: point.y - y, y: point.x - x });
+export function* normalizeLayout(layout, direction) {
+  yield;
+  const bounds = getLayoutBounds(layout);
+  const isTransposed = direction === 'down';
+  const mapPoint = isTransposed
+    ? ({ x, y }) => ({ x: y - bounds.y, y: x - bounds.x })
+    : ({ x, y }) => ({ x: x - bounds.x, y: y - bounds.y });
+  const { width, height } = isTransposed ? transposeSize(bounds) : bounds;
   return {
-    width: height,
-    height: width,
-    ...mapLayout(layout, mapPoint, transposeSize),
+    width,
+    height,
+    ...(yield* mapLayout(layout, mapPoint, isTransposed)),
   };
 }

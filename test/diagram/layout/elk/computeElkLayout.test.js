@@ -1,5 +1,6 @@
 import { computeElkLayout } from '../../../../src/diagram/layout/elk/computeElkLayout';
 import { runElk } from '../../../../src/diagram/layout/elk/runElk';
+import { runSteps } from '../../../../src/diagram/runSteps';
 
 jest.mock('../../../../src/diagram/layout/elk/runElk', () => ({
   runElk: jest.fn(
@@ -7,13 +8,13 @@ jest.mock('../../../../src/diagram/layout/elk/runElk', () => ({
   ),
 }));
 
-function layOutBox(width, options) {
+function layOutBox(width, signal) {
   const elkGraph = {
     id: 'root',
     layoutOptions: { 'elk.algorithm': 'box' },
     children: [{ id: 'box', width, height: 10 }],
   };
-  return computeElkLayout(elkGraph, options);
+  return runSteps(computeElkLayout(elkGraph), signal);
 }
 
 beforeEach(() => runElk.mockClear());
@@ -31,9 +32,9 @@ test('gives each caller a result of its own', async () => {
 
 test('does not run elkjs when the signal aborts in the same task', async () => {
   const controller = new AbortController();
-  const layoutPromise = layOutBox(3, controller);
+  const layoutPromise = layOutBox(3, controller.signal);
   controller.abort();
-  await expect(layoutPromise).rejects.toThrow('aborted');
+  expect(await layoutPromise).toBeNull();
   expect(runElk).not.toHaveBeenCalled();
 });
 

@@ -1,11 +1,11 @@
-import { computeStructureLayout } from '../../../../src/diagram/layout/elk/computeStructureLayout';
+import { computeLayout } from '../../../../src/diagram/layout/computeLayout';
 import { createGraph } from '../createGraph';
 import { createIds, getRight, layOutGraph } from './layOutGraph';
 
 const KINDS = ['layered', 'tree', 'mindMap', 'grid'];
 
 test.each(KINDS)('an empty %s graph has no size', async kind => {
-  expect(await computeStructureLayout(createGraph({ kind }))).toMatchObject({
+  expect(await computeLayout(createGraph({ kind }))).toMatchObject({
     width: 0,
     height: 0,
   });
@@ -17,7 +17,7 @@ describe.each([3, 1200])('with %i nodes', nodeCount => {
       kind,
       paths: [createIds('n', nodeCount).join(' ')],
     });
-    const layout = await computeStructureLayout(
+    const layout = await computeLayout(
       { ...graph, options: { tileAspectRatio: 3 } },
       { signal: AbortSignal.abort() },
     );

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { clipEdgeEnds } from '../../../../src/diagram/layout/clipEdgeEnds';
 import { computeFlowLayout } from '../../../../src/diagram/layout/flow/computeFlowLayout';
+import { runSteps } from '../../../../src/diagram/runSteps';
 import { listLayoutDefects } from '../../../helpers/listLayoutDefects';
 import { arbitraryGraph } from '../arbitraryGraph';
 
@@ -8,8 +9,8 @@ describe('random graphs', () => {
   test('have no defect', () =>
     fc.assert(
       fc.asyncProperty(arbitraryGraph, async graph => {
-        const layout = await computeFlowLayout(graph);
-        clipEdgeEnds(graph, layout);
+        const layout = await runSteps(computeFlowLayout(graph));
+        await runSteps(clipEdgeEnds(graph, layout));
         expect(listLayoutDefects(graph, layout)).toEqual([]);
       }),
       { seed: 1, numRuns: 200 },
@@ -24,8 +25,8 @@ describe('random graphs', () => {
             (_, index) => `copy${99 - index}`,
           ),
         );
-        const expected = await computeFlowLayout(graph);
-        const actual = await computeFlowLayout(copy);
+        const expected = await runSteps(computeFlowLayout(graph));
+        const actual = await runSteps(computeFlowLayout(copy));
         expect([...actual.nodes.values(), ...actual.edges.values()]).toEqual([
           ...expected.nodes.values(),
           ...expected.edges.values(),
@@ -38,7 +39,7 @@ describe('random graphs', () => {
     fc.assert(
       fc.asyncProperty(arbitraryGraph, async graph => {
         const expected = JSON.stringify(graph);
-        await computeFlowLayout(graph);
+        await runSteps(computeFlowLayout(graph));
         expect(JSON.stringify(graph)).toBe(expected);
       }),
       { seed: 3, numRuns: 50 },

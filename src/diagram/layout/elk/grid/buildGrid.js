@@ -34,11 +34,11 @@ function listSections(nodes) {
  * Packs `cellCount` cells toward `aspectRatio`, in columns per row, and evens out the rows.
  * `box` sorts by size, so it keeps `order` only for cells of equal size.
  */
-async function countColumns(cellCount, aspectRatio) {
+function* countColumns(cellCount, aspectRatio) {
   if (cellCount <= 1) {
     return 1;
   }
-  const { children } = await computeElkLayout({
+  const { children } = yield* computeElkLayout({
     id: 'root',
     layoutOptions: {
       'elk.algorithm': 'box',
@@ -133,18 +133,18 @@ function measureLines(sections, axis) {
 }
 
 /**
- * Resolves to { sections, items, lineSizes }. `items` maps a node's id to { node, section, x, y },
+ * Returns { sections, items, lineSizes }. `items` maps a node's id to { node, section, x, y },
  * where `x` and `y` are the { first, last } lines that it covers. A group's `section` is null.
  */
-export async function buildGrid({ nodes, options }) {
+export function* buildGrid({ nodes, options }) {
   const { tileAspectRatio, groupAspectRatio, isCentered } = options;
   const sections = listSections(nodes);
-  const columnCount = await countColumns(
+  const columnCount = yield* countColumns(
     getMaxTileCount(sections),
     tileAspectRatio,
   );
   const sectionsPerRow = groupAspectRatio
-    ? await countColumns(sections.length, groupAspectRatio)
+    ? yield* countColumns(sections.length, groupAspectRatio)
     : 1;
 
   const items = new Map();
@@ -171,6 +171,7 @@ export async function buildGrid({ nodes, options }) {
       left = x.last + 2;
     }
     top = y.last + 2;
+    yield;
   }
   const lineSizes = {
     x: measureLines(sections, 'x'),

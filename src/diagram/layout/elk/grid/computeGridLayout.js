@@ -1,6 +1,6 @@
 import { mapValues } from '../../../collections';
 import { getBoundingBox, getCenter } from '../../../geometry';
-import { runStepsInSlices } from '../../../runSteps';
+import { mapInBatches } from '../../../runSteps';
 import { CROSS_AXES, SIZE_KEYS } from '../coordinates';
 import { buildGrid, GRID_GAP } from './buildGrid';
 import { buildSegments } from './buildSegments';
@@ -102,7 +102,9 @@ function routeEdge(edge, items, occupancy) {
   return { edge, ...buildSegments(points, source, target, edge.label) };
 }
 
-function* layOutGrid(graph, grid) {
+/** Lays out groups of equal width with their tiles in `order`, and routes edges through the gaps. */
+export function* computeGridLayout(graph) {
+  const grid = yield* buildGrid(graph);
   const { sections, items, lineSizes } = grid;
   const occupancy = createOccupancy(grid);
   const routes = [];
@@ -131,13 +133,9 @@ function* layOutGrid(graph, grid) {
     }
     joinChevrons(row, geometry);
   }
-  const edges = new Map(
-    routes.map(route => [route.edge.id, buildEdgeGeometry(route, geometry)]),
-  );
-  return { nodes: frames, edges };
-}
-
-/** Lays out groups of equal width with their tiles in `order`, and routes edges through the gaps. */
-export async function computeGridLayout(graph, { signal }) {
-  return runStepsInSlices(layOutGrid(graph, await buildGrid(graph)), signal);
+  const edgeEntries = yield* mapInBatches(routes, route => [
+    route.edge.id,
+    buildEdgeGeometry(route, geometry),
+  ]);
+  return { nodes: frames, edges: new Map(edgeEntries) };
 }

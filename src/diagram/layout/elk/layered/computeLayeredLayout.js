@@ -17,22 +17,18 @@ function reserveTitleCorner(node) {
 }
 
 /** Lays out a network in layers, with elkjs up to its size limit and with the flow layout above it. */
-export async function computeLayeredLayout(graph, options) {
+export function* computeLayeredLayout(graph) {
   const nodeCount = graph.nodes.length;
   const edgeCount = graph.edges.length;
   const layout =
     nodeCount > ELK_MAX_NODE_COUNT || edgeCount > ELK_MAX_EDGE_COUNT
-      ? await computeFlowLayout(
-          {
-            ...graph,
-            direction: 'right',
-            nodes: graph.nodes.map(reserveTitleCorner),
-          },
-          options,
-        )
-      : await computeNestedLayout(graph, options);
+      ? yield* computeFlowLayout({
+          ...graph,
+          direction: 'right',
+          nodes: graph.nodes.map(reserveTitleCorner),
+        })
+      : yield* computeNestedLayout(graph);
   if (
-    layout &&
     graph.options?.hasStraightEdges &&
     nodeCount + edgeCount <= MAX_STRAIGHTENED_ELEMENT_COUNT
   ) {

@@ -98,7 +98,7 @@ function insertContent(container, level, layout) {
   });
 }
 
-async function computeLevel(levels, parentId, options) {
+function* computeLevel(levels, parentId) {
   const level = levels.get(parentId);
   const nodes = [];
   for (const node of level.nodes) {
@@ -107,7 +107,7 @@ async function computeLevel(levels, parentId, options) {
         ? encloseLevel(
             node,
             levels.get(node.id),
-            await computeLevel(levels, node.id, options),
+            yield* computeLevel(levels, node.id),
           )
         : node,
     );
@@ -115,7 +115,7 @@ async function computeLevel(levels, parentId, options) {
   const graph = { ...level, nodes };
   const layout = readElkLayout(
     graph,
-    await computeElkLayout(buildElkGraph(graph), options),
+    yield* computeElkLayout(buildElkGraph(graph)),
   );
   nodes
     .filter(node => node.content)
@@ -123,9 +123,9 @@ async function computeLevel(levels, parentId, options) {
   return layout;
 }
 
-/** Resolves to { nodes, edges }. It recurses over containers, whose number ELK_MAX_NODE_COUNT limits. */
-export async function computeNestedLayout(graph, options) {
-  const layout = await computeLevel(splitIntoLevels(graph), null, options);
+/** Returns { nodes, edges }. It recurses over containers, whose number ELK_MAX_NODE_COUNT limits. */
+export function* computeNestedLayout(graph) {
+  const layout = yield* computeLevel(splitIntoLevels(graph), null);
   removeJogs(graph, layout);
   return layout;
 }

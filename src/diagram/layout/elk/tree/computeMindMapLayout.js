@@ -1,4 +1,5 @@
 import { getBoundingBox, getCenter } from '../../../geometry';
+import { visitInBatches } from '../../../runSteps';
 import { addSlot, assignCenters } from './assignCenters';
 import { buildForest } from './buildForest';
 
@@ -13,26 +14,26 @@ const BRANCH_GROWTH_RATIO = 0.08;
 const MAX_BRANCH_GROWTH = 80;
 const CONTOUR_RESOLUTION = 8;
 
-function buildSlots(root, mainTopics) {
+function* buildSlots(root, mainTopics) {
   const slots = [];
   addSlot(slots, null, {
     vertex: { ...root, children: mainTopics },
     height: root.node.height + 2 * MAIN_TOPIC_MARGIN,
   });
-  for (let index = 0; index < slots.length; index++) {
-    const parent = slots[index];
+  // The visit includes the slots that it adds.
+  yield* visitInBatches(slots, parent => {
     const { children } = parent.vertex;
     const getMargin = isOuter => {
       const margin = isOuter ? OUTER_TOPIC_MARGIN : TOPIC_MARGIN;
       return parent.level === 0 ? MAIN_TOPIC_MARGIN : margin;
     };
-    parent.children = children.map((vertex, childIndex) => {
+    children.forEach((vertex, childIndex) => {
       const marginTop = getMargin(childIndex === 0);
       const marginBottom = getMargin(childIndex === children.length - 1);
       const height = marginTop + vertex.node.height + marginBottom;
-      return addSlot(slots, parent, { vertex, height, marginTop });
+      addSlot(slots, parent, { vertex, height, marginTop });
     });
-  }
+  });
   return slots;
 }
 
@@ -40,11 +41,17 @@ function buildSlots(root, mainTopics) {
 function createContour(bounds) {
   const getIndex = y => Math.floor((y - bounds.y) / CONTOUR_RESOLUTION);
   const extents = new Float64Array(getIndex(bounds.y + bounds.height) + 1);
-  const getRange = ({ y, height }) =>
-    extents.subarray(getIndex(y), getIndex(y + height) + 1);
   return {
-    getRight: span => getRange(span).reduce((a, b) => Math.max(a, b)),
-    setRight: (span, right) => getRange(span).fill(right),
+    getRight({ y, height }) {
+      const lastIndex = getIndex(y + height);
+      let right = 0;
+      for (let index = getIndex(y); index <= lastIndex; index++) {
+        right = extents[index] > right ? extents[index] : right;
+      }
+      return right;
+    },
+    setRight: ({ y, height }, right) =>
+      extents.fill(right, getIndex(y), getIndex(y + height) + 1),
   };
 }
 
@@ -53,19 +60,20 @@ function createContour(bounds) {
  * Children follow their own parent, so a long label moves no other branch. A branch runs straight
  * until it has passed every topic beside it, and curves from there.
  */
-function positionTopics(slots) {
-  const [root, ...topics] = slots;
+function* positionTopics(slots) {
+  const root = slots[0];
   const { width, height } = root.vertex.node;
   root.frame = { x: -width / 2, y: -height / 2, width, height };
-  for (const slot of topics) {
+  yield* visitInBatches(slots.slice(1), slot => {
     const { node } = slot.vertex;
     const y = slot.centerY - root.centerY - slot.height / 2 + slot.marginTop;
     slot.frame = { x: 0, y, width: node.width, height: node.height };
-  }
+  });
   const contour = createContour(getBoundingBox(slots.map(slot => slot.frame)));
   contour.setRight(root.frame, width / 2);
 
-  for (const parent of slots.filter(slot => slot.children.length > 0)) {
+  const parents = slots.filter(slot => slot.children.length > 0);
+  yield* visitInBatches(parents, parent => {
     const start = {
       x: parent.frame.x + parent.frame.width,
       y: getCenter(parent.frame).y,
@@ -86,49 +94,50 @@ function positionTopics(slots) {
       child.points = fork.x > start.x ? [start, fork, end] : [start, end];
       contour.setRight(child.frame, left + child.frame.width);
     }
-  }
+  });
 }
 
 /** Returns the slots of one side of `root`, mirrored when `isLeft`. */
-async function computeSide(root, isLeft, options) {
+function* computeSide(root, isLeft) {
   // Main topics run clockwise, so adding or deleting one moves at most one other across.
   const rightCount = Math.ceil(root.children.length / 2);
   const mainTopics = isLeft
     ? root.children.slice(rightCount).reverse()
     : root.children.slice(0, rightCount);
-  const slots = buildSlots(root, mainTopics);
+  const slots = yield* buildSlots(root, mainTopics);
   if (mainTopics.length > 0) {
-    await assignCenters(slots, options);
+    yield* assignCenters(slots);
   }
-  positionTopics(slots);
+  yield* positionTopics(slots);
   if (isLeft) {
-    for (const slot of slots.slice(1)) {
+    yield* visitInBatches(slots.slice(1), slot => {
       slot.frame.x = -slot.frame.x - slot.frame.width;
       slot.points = slot.points.map(({ x, y }) => ({ x: -x, y }));
-    }
+    });
   }
   return slots;
 }
 
 /** Lays out main topics on both sides of the root. Further roots, if any, follow below. */
-export async function computeMindMapLayout(graph, options) {
+export function* computeMindMapLayout(graph) {
   const nodes = new Map();
   const edges = new Map();
   let top = 0;
-  for (const root of buildForest(graph)) {
+  for (const root of yield* buildForest(graph)) {
     const slots = [
-      ...(await computeSide(root, false, options)),
-      ...(await computeSide(root, true, options)),
+      ...(yield* computeSide(root, false)),
+      ...(yield* computeSide(root, true)),
     ];
     const bounds = getBoundingBox(slots.map(slot => slot.frame));
     const offsetY = top - bounds.y;
-    const applyOffset = part => ({ ...part, y: part.y + offsetY });
-    for (const { vertex, frame, points } of slots) {
-      nodes.set(vertex.node.id, applyOffset(frame));
+    const movePoint = ({ x, y }) => ({ x, y: y + offsetY });
+    yield* visitInBatches(slots, ({ vertex, frame, points }) => {
+      frame.y += offsetY;
+      nodes.set(vertex.node.id, frame);
       if (vertex.edge) {
-        edges.set(vertex.edge.id, { points: points.map(applyOffset) });
+        edges.set(vertex.edge.id, { points: points.map(movePoint) });
       }
-    }
+    });
     top += bounds.height + MAIN_BRANCH_LENGTH;
   }
   return { nodes, edges };

@@ -1,3 +1,4 @@
+import { visitInBatches } from '../../../runSteps';
 import { SPACING } from '../../spacing';
 import { addSlot, assignCenters } from './assignCenters';
 import { buildForest } from './buildForest';
@@ -44,29 +45,34 @@ function addStackSlots(slots, parent, parentNode, leaves) {
   }
 }
 
-function buildSlots(graph) {
+function addChildSlots(slots, parent, direction) {
+  const { node, edge, children } = parent.vertices[0];
+  const slot = addStaffSlots(slots, parent, children.filter(isStaff));
+  const members = children.filter(child => !isStaff(child));
+  const isStacked =
+    direction === 'down' &&
+    edge !== null &&
+    members.length === children.length &&
+    members.length >= MIN_STACK_SIZE &&
+    members.every(isLeaf);
+  if (isStacked) {
+    addStackSlots(slots, slot, node, members);
+  } else {
+    addLineSlots(slots, slot, members);
+  }
+}
+
+function* buildSlots(graph) {
   const slots = [];
   // An empty root joins a forest into one tree, which keeps the trees in order.
   const root = addSlot(slots, null, { height: 2 * SPACING.node });
-  addLineSlots(slots, root, buildForest(graph));
-  for (let index = 1; index < slots.length; index++) {
-    if (slots[index].kind === 'line') {
-      const [{ node, edge, children }] = slots[index].vertices;
-      const slot = addStaffSlots(slots, slots[index], children.filter(isStaff));
-      const members = children.filter(child => !isStaff(child));
-      const isStacked =
-        graph.direction === 'down' &&
-        edge !== null &&
-        members.length === children.length &&
-        members.length >= MIN_STACK_SIZE &&
-        members.every(isLeaf);
-      if (isStacked) {
-        addStackSlots(slots, slot, node, members);
-      } else {
-        addLineSlots(slots, slot, members);
-      }
+  addLineSlots(slots, root, yield* buildForest(graph));
+  // The visit includes the slots that it adds.
+  yield* visitInBatches(slots, slot => {
+    if (slot.kind === 'line') {
+      addChildSlots(slots, slot, graph.direction);
     }
-  }
+  });
   return slots;
 }
 
@@ -74,11 +80,12 @@ function buildSlots(graph) {
 function computeLevelOffsets(slots) {
   const levels = [];
   for (const { level, kind, vertices } of slots) {
-    const { gap = 0, width = 0 } = levels[level] ?? {};
-    levels[level] = {
-      gap: Math.max(gap, LEVEL_GAPS[kind]),
-      width: Math.max(width, ...vertices.map(({ node }) => node.width)),
-    };
+    levels[level] ??= { gap: 0, width: 0 };
+    const size = levels[level];
+    size.gap = Math.max(size.gap, LEVEL_GAPS[kind]);
+    for (const { node } of vertices) {
+      size.width = Math.max(size.width, node.width);
+    }
   }
   let right = 0;
   return levels.map(({ gap, width }) => {
@@ -129,14 +136,14 @@ function routeConnector(kind, parentFrame, frame) {
 }
 
 /** Lays out an organizational chart: children on a bus, staff beside the line, and teams as lists. */
-export async function computeTreeLayout(graph, options) {
-  const allSlots = buildSlots(graph);
-  await assignCenters(allSlots, options);
+export function* computeTreeLayout(graph) {
+  const allSlots = yield* buildSlots(graph);
+  yield* assignCenters(allSlots);
   const slots = allSlots.slice(1);
   const levelOffsets = computeLevelOffsets(slots);
   const nodes = new Map();
   const edges = new Map();
-  for (const slot of slots) {
+  yield* visitInBatches(slots, slot => {
     for (const vertex of slot.vertices) {
       const { node, edge } = vertex;
       const parentFrame = nodes.get(edge?.sourceId);
@@ -152,6 +159,6 @@ export async function computeTreeLayout(graph, options) {
         edges.set(edge.id, { points });
       }
     }
-  }
+  });
   return { nodes, edges };
 }

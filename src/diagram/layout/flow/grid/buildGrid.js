@@ -1,3 +1,4 @@
+import { visitInBatches } from '../../../runSteps';
 import { SPACING } from '../../spacing';
 import { addBoundaries } from './addBoundaries';
 import { createLine, createSpan, getPointKey, indexSpan } from './gridLines';
@@ -149,7 +150,7 @@ function addShape(grid, node) {
 }
 
 /** Builds one grid for the whole diagram, and gives every node its grid indices. */
-export function buildGrid(flowGraph) {
+export function* buildGrid(flowGraph) {
   const { root, bands, containers, overlays, cellNodes } = flowGraph;
   const { rowCount, borders: yBorders } = stackBands(root);
   offsetRows(flowGraph);
@@ -188,13 +189,13 @@ export function buildGrid(flowGraph) {
     pinCount: 0,
   };
   [...bands, ...containers, ...overlays].forEach(node => addFrame(grid, node));
-  for (const node of cellNodes) {
+  yield* visitInBatches(cellNodes, node => {
     if (!node.isFrame) {
       addShape(grid, node);
     }
     if (node.boundaries.length > 0) {
       addBoundaries(grid, node);
     }
-  }
+  });
   return grid;
 }
