@@ -12,8 +12,8 @@ import {
   listVisibleFields,
 } from '../diagram/notations/registry';
 import { listAllInReadingOrder } from '../diagram/reading/listAllInReadingOrder';
+import { mapInBatches } from '../diagram/runSteps';
 import { formatAttributeValue } from './formatValues';
-import { mapInBatches } from './steps';
 
 function getTypeName(object, { model, t }) {
   return t(getTypeNameKey(model, object));

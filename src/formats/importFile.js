@@ -1,7 +1,6 @@
 import { runStepsAtOnce } from '../diagram/runSteps';
 import { OBJECT_ELEMENT_NAMES } from './bpmn/elementTypes';
 import { importBpmn, isBpmnRoot } from './bpmn/importBpmn';
-import { omitUnreadGeometry } from './bpmn/read/omitUnreadGeometry';
 import { ImportError } from './ImportError';
 import { importArchive, isArchive } from './laneway/importArchive';
 import {
@@ -36,7 +35,6 @@ export function* importFileInSteps(bytes, { fileName, language }) {
   }
   const root = yield* parseXmlInSteps(bytes, {
     objectTagNames: READERS.flatMap(reader => reader.objectTagNames),
-    shortenText: omitUnreadGeometry,
   });
   const reader = READERS.find(({ isRoot }) => isRoot(root));
   if (!reader) {

@@ -1,14 +1,5 @@
 // Readers and writers are generators, which src/diagram/runSteps.js runs at once or in time slices.
-import { runStepsInSlices, visitInBatches } from '../diagram/runSteps';
-
-/** Like `items.map(mapItem)`, but yields after each batch. */
-export function* mapInBatches(items, mapItem) {
-  const results = [];
-  yield* visitInBatches(items, (item, index) => {
-    results.push(mapItem(item, index));
-  });
-  return results;
-}
+import { runStepsInSlices } from '../diagram/runSteps';
 
 /** Runs the generator `mapItem(item, index)` for each of `items`, and returns the results. */
 export function* mapInSteps(items, mapItem) {

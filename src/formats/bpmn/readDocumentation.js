@@ -1,4 +1,4 @@
-import { decodeReferences } from '../xml/decodeReferences';
+import { decodeHTML } from 'entities';
 import { escapeXmlText } from '../xml/escapeXml';
 import { splitName } from '../xml/xmlNames';
 import { findChildren, isElement } from '../xml/xmlTree';
@@ -14,7 +14,7 @@ function convertHtmlToText(html) {
     .replace(/<br\b[^<>]*>|<\/(?:p|div|li|tr|h\d)> ?/gi, '\n')
     .replace(/<\/t[dh]> ?(?=<t[dh])/gi, ' ')
     .replace(/<[/!a-z][^<>]*>/gi, '');
-  return decodeReferences(text).trim();
+  return decodeHTML(text).trim();
 }
 
 /** Returns the markup of `node` without attributes and prefixes, which the text does not need. */

@@ -1,7 +1,7 @@
 import { remapReferences } from '../../diagram/model/copy';
 import { listEdges, listObjects } from '../../diagram/model/queries';
-import { runStepsAtOnce } from '../../diagram/runSteps';
-import { mapInBatches, mapInSteps } from '../steps';
+import { mapInBatches, runStepsAtOnce } from '../../diagram/runSteps';
+import { mapInSteps } from '../steps';
 import { indentChildren } from '../xml/indentChildren';
 import {
   createXmlElement,

@@ -8,8 +8,9 @@ import {
   createProject,
 } from '../../diagram/model/entities';
 import { getText } from '../../diagram/model/localizedText';
+import { mapInBatches } from '../../diagram/runSteps';
 import { ImportError } from '../ImportError';
-import { mapInBatches, mapInSteps } from '../steps';
+import { mapInSteps } from '../steps';
 import { ATTRIBUTE_VALUE_SCHEMAS } from '../valueSchemas';
 import { splitName } from '../xml/xmlNames';
 import { getTextContent, isElement } from '../xml/xmlTree';

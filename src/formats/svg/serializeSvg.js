@@ -1,9 +1,8 @@
-import { runStepsAtOnce } from '../../diagram/runSteps';
+import { mapInBatches, runStepsAtOnce } from '../../diagram/runSteps';
 import { drawItem } from '../../diagram/scene/drawItem';
 import { PAINTS } from '../../diagram/shapes/paints';
 import { roundCoordinate } from '../../diagram/shapes/paths';
 import { buildFontStyle, FONT_FACES, TEXT_FONT_STACK } from '../embedFonts';
-import { mapInBatches } from '../steps';
 import {
   createXmlElement,
   serializeDocumentInSteps,

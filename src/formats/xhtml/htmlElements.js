@@ -1,10 +1,11 @@
+import { mapInBatches } from '../../diagram/runSteps';
 import { DOCUMENT_COLORS } from '../documentColors';
 import {
   buildFontStyle,
   TEXT_FONT_STACK,
   TITLE_FONT_STACK,
 } from '../embedFonts';
-import { mapInBatches, mapInSteps } from '../steps';
+import { mapInSteps } from '../steps';
 import { createXmlElement } from '../xml/serializeXml';
 
 // The fonts that BASE_STYLE gives to elements, for buildFontStyle.

@@ -73,15 +73,6 @@ function assertWellFormed(text) {
   }
 }
 
-/** Returns `shortText` if it is well-formed. Otherwise `text` is checked, since only that gives the line in the file. */
-function selectValidText(text, shortText) {
-  if (shortText !== text && XMLValidator.validate(shortText) === true) {
-    return shortText;
-  }
-  assertWellFormed(text);
-  return text;
-}
-
 function parseNodes(text) {
   try {
     return new XMLParser(PARSER_OPTIONS).parse(text);
@@ -95,11 +86,11 @@ function parseNodes(text) {
  * An element is { name, localName, namespace, namespaces, attributes, children }: `namespaces` maps
  * each prefix in scope to its URI, and `children` holds elements and strings, white space included.
  * Elements whose local name is in `objectTagNames` count toward the object limit.
- * `maxMegabytes` replaces the limit on the size of a file. `shortenText(text)` may omit elements that the caller does not read.
+ * `maxMegabytes` replaces the limit on the size of a file.
  */
 export function* parseXmlInSteps(
   bytes,
-  { objectTagNames = [], maxMegabytes, shortenText = text => text } = {},
+  { objectTagNames = [], maxMegabytes } = {},
 ) {
   assertFileSize(bytes.length, maxMegabytes);
   // A binary file is refused by its header, before the scan takes its bytes for tags.
@@ -111,9 +102,9 @@ export function* parseXmlInSteps(
     throw new ImportError('exchange.errors.empty', 'document is empty');
   }
   yield;
-  const validText = selectValidText(text, shortenText(text));
+  assertWellFormed(text);
   yield;
-  const nodes = parseNodes(validText);
+  const nodes = parseNodes(text);
   yield;
   return buildTree(nodes);
 }

@@ -3,16 +3,15 @@ import { escapeXmlAttribute, escapeXmlText } from './escapeXml';
 
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
 const NODES_PER_STEP = 1000;
-const BATCH_NAME = 'batch';
 
 // The builder's own escaping leaves line breaks in attributes, so it is given escaped values.
-// It writes the content of a stop node as it is, with empty elements as <name/>, and in half the time.
 const BUILDER_OPTIONS = {
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
   processEntities: false,
-  stopNodes: [BATCH_NAME],
+  suppressEmptyNode: true,
+  suppressBooleanAttributes: false,
   maxNestedTags: 1000,
 };
 
@@ -49,13 +48,6 @@ function toBuilderNode(node) {
   return createBuilderElement(node, content);
 }
 
-/** Writes `builderNodes` as the content of a stop node, and removes that node's tags. */
-function buildBatch(builder, builderNodes) {
-  return builder
-    .build([{ [BATCH_NAME]: builderNodes }])
-    .slice(`<${BATCH_NAME}>`.length, -`</${BATCH_NAME}>`.length);
-}
-
 /** Counts `node` and its descendants, but stops once they exceed NODES_PER_STEP. */
 function countNodes(node) {
   const children = node?.children;
@@ -85,13 +77,13 @@ function* serializeNodes(nodes, builder) {
     );
     batchNodeCount += nodeCount;
     if (batchNodeCount > NODES_PER_STEP) {
-      fragments.push(buildBatch(builder, batch));
+      fragments.push(builder.build(batch));
       batch = [];
       batchNodeCount = 0;
       yield;
     }
   }
-  return [...fragments, buildBatch(builder, batch)].join('');
+  return [...fragments, builder.build(batch)].join('');
 }
 
 /** Adds no white space, so text is written exactly as given. */

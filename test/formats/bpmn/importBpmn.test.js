@@ -127,6 +127,11 @@ describe('elements', () => {
       'Fish 2',
     ],
     [
+      'named entities',
+      '<![CDATA[<p>Pr&uuml;fung &ndash; 5 &euro;</p>]]>',
+      'Prüfung – 5 €',
+    ],
+    [
       'comparison signs',
       '<![CDATA[<p>1 < 2 and 3 > 2</p>]]>',
       '1 < 2 and 3 > 2',

@@ -5,9 +5,10 @@ import {
   isSubprocess,
   isSwimlane,
 } from '../../../diagram/notations/bpmn/predicates';
+import { mapInBatches } from '../../../diagram/runSteps';
 import { getSwatchName, PAINTS } from '../../../diagram/shapes/paints';
 import { computeExportScene } from '../../computeExportScene';
-import { mapInBatches, runUntilAborted } from '../../steps';
+import { runUntilAborted } from '../../steps';
 import { createXmlElement } from '../../xml/serializeXml';
 import { findChildren } from '../../xml/xmlTree';
 import { splitIntoPlanes } from './splitIntoPlanes';
