@@ -1,9 +1,6 @@
 import { groupItems } from '../../diagram/collections';
 import { ImportError } from '../ImportError';
 
-// Layout and the folder list recurse once for each level.
-const MAX_TREE_DEPTH = 1000;
-
 /** Returns a Map from id to entity. `location` names the owner of `entities` in an error. */
 export function indexUniqueIds(entities, location) {
   const entitiesById = new Map();
@@ -32,29 +29,25 @@ export function assertReference(id, entitiesById, location) {
   }
 }
 
-/** Asserts that `parentId` leads from each of `entitiesById` to the top level. */
-export function assertForest(entitiesById, location) {
-  const childrenByParentId = groupItems(
-    entitiesById.values(),
-    entity => entity.parentId,
-  );
-  for (const parentId of childrenByParentId.keys()) {
-    assertReference(parentId, entitiesById, location);
-  }
-  let reachedCount = 0;
+/** Returns the entities of each level, from the top. Those in a cycle of `parentId` are on none. */
+export function listLevels(entities) {
+  const childrenByParentId = groupItems(entities, entity => entity.parentId);
+  const levels = [];
   let level = childrenByParentId.get(null) ?? [];
-  for (let depth = 1; level.length > 0; depth++) {
-    if (depth > MAX_TREE_DEPTH) {
-      throw new ImportError(
-        'exchange.errors.tooDeep',
-        `parentId depth in ${location} exceeds ${MAX_TREE_DEPTH}`,
-        { limit: MAX_TREE_DEPTH },
-      );
-    }
-    reachedCount += level.length;
+  while (level.length > 0) {
+    levels.push(level);
     level = level.flatMap(({ id }) => childrenByParentId.get(id) ?? []);
   }
-  if (reachedCount < entitiesById.size) {
+  return levels;
+}
+
+/** Asserts that `parentId` leads from each of `entitiesById` to the top level. */
+export function assertForest(entitiesById, location) {
+  const entities = [...entitiesById.values()];
+  for (const { parentId } of entities) {
+    assertReference(parentId, entitiesById, location);
+  }
+  if (listLevels(entities).flat().length < entities.length) {
     throw new ImportError(
       'exports.fileErrors.cycle',
       `parentId forms a cycle in ${location}`,

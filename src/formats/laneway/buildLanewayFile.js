@@ -2,7 +2,6 @@ import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { MAX_FILE_BYTES, MAX_OBJECT_COUNT } from '../limits';
 import { createFile, zipFiles } from '../packFiles';
 import { mapInSteps } from '../steps';
-import { assertForest } from './assertReferences';
 import { exportLanewayInSteps } from './exportLaneway';
 import { getShare, splitBundles } from './splitBundles';
 
@@ -29,14 +28,9 @@ function* writeParts(folders, bundles) {
 
 /**
  * Returns { name, mimeType, bytes }: one Laneway file called `title` or, when the import limits
- * would refuse that file, a zip of several. Throws ImportError for a diagram with more levels
- * of parents than import accepts.
+ * would refuse that file, a zip of several.
  */
 export function* buildLanewayFile({ folders, bundles }, title) {
-  for (const { diagram, objects } of bundles.flatMap(({ models }) => models)) {
-    assertForest(new Map(Object.entries(objects)), diagram.id);
-    yield;
-  }
   const parts = yield* writeParts(folders, bundles);
   if (parts.length === 1 && parts[0].length <= MAX_FILE_BYTES) {
     return createFile(title, EXTENSION, parts[0]);

@@ -8,6 +8,7 @@ import {
   createProject,
 } from '../../diagram/model/entities';
 import { getText } from '../../diagram/model/localizedText';
+import { getNotation } from '../../diagram/notations/registry';
 import { mapInBatches } from '../../diagram/runSteps';
 import { ImportError } from '../ImportError';
 import { mapInSteps } from '../steps';
@@ -27,6 +28,7 @@ import {
   JSON_ELEMENT_NAMES,
   ROOT_NAME,
 } from './fileSchema';
+import { flattenDeepLevels } from './flattenDeepLevels';
 
 export const LANEWAY_OBJECT_NAMES = ['object'];
 
@@ -165,6 +167,26 @@ function* readBundle(record, skipped) {
   return { project, attributeDefinitions, models };
 }
 
+function reportFlattening(skipped, name, elementType) {
+  skipped.push({ name, elementType, reasonKey: 'exchange.skipped.tooDeep' });
+}
+
+/** A mind map or organizational chart keeps any depth, since its layout does not recurse. */
+function flattenDeepContainers({ project, models }, skipped) {
+  for (const { diagram, objects } of models) {
+    if (
+      !getNotation(diagram.type).isTree &&
+      flattenDeepLevels(Object.values(objects))
+    ) {
+      reportFlattening(
+        skipped,
+        getText(diagram.name, project.languages),
+        'diagram',
+      );
+    }
+  }
+}
+
 /** Converts the result of parseRecords to the result of importFile. */
 export function* importRecords({
   folder: folderRecords,
@@ -181,11 +203,15 @@ export function* importRecords({
     }),
   );
   const skipped = [];
+  if (flattenDeepLevels(folders)) {
+    reportFlattening(skipped, '', 'folder');
+  }
   const bundles = [];
   for (const record of projectRecords) {
     assertReference(record.folderId, folderIds, record.name);
     const bundle = yield* readBundle(record, skipped);
     assertBundle(bundle);
+    flattenDeepContainers(bundle, skipped);
     yield;
     bundles.push(
       copyBundle(bundle, { folderId: getFolderId(record.folderId) }),
