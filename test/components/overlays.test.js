@@ -6,7 +6,12 @@ import { Text } from '../../src/components/common/Text';
 import { OverlayProvider } from '../../src/components/modals/OverlayProvider';
 import { useOverlays } from '../../src/context/OverlayContext';
 import { i18n } from '../../src/i18n';
-import { pressControl, typeText } from '../helpers/renderApp';
+import {
+  PHONE_SIZE,
+  pressControl,
+  resizeWindow,
+  typeText,
+} from '../helpers/renderApp';
 
 function Providers({ children }) {
   return (
@@ -87,6 +92,24 @@ test('runs the chosen menu item', async () => {
   await pressControl('Copy');
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('turns a popover into a sheet when a rotation unmounts its button', () => {
+  resizeWindow({ width: 834, height: 1194 });
+  renderOverlay(overlays =>
+    overlays.showMenu({
+      items: [{ label: 'Copy' }],
+      anchorRef: { current: null },
+    }),
+  );
+
+  fireEvent(screen.getByTestId('popover'), 'layout', {
+    nativeEvent: { layout: { width: 1194, height: 834 } },
+  });
+
+  expect(screen.queryByTestId('popover')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Copy' })).toBeOnTheScreen();
+  resizeWindow(PHONE_SIZE);
 });
 
 test('mounts the app anew after a render error', async () => {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { Icon } from '../common/Icon';
@@ -6,12 +7,13 @@ import { Popover } from './Popover';
 import { Sheet } from './Sheet';
 
 /**
- * A bottom sheet or, on a tablet, a popover at the view in `anchorRef` if that is given. `items` is
+ * A bottom sheet or, on a tablet, a popover at the view in `anchorRef` while there is one. `items` is
  * [{ label, icon, leading, subtitle, isSelected, isDestructive, disabled }]. Calls `onClose(item)`.
  */
 export function Menu({ title, items, anchorRef, onClose }) {
   const { isTablet } = useWindowClass();
-  const isPopover = isTablet && Boolean(anchorRef);
+  const [hasAnchor, setHasAnchor] = useState(Boolean(anchorRef));
+  const isPopover = isTablet && hasAnchor;
   const rows = items.map((item, index) => (
     <ListRow
       key={index}
@@ -30,7 +32,12 @@ export function Menu({ title, items, anchorRef, onClose }) {
     />
   ));
   return isPopover ? (
-    <Popover anchorRef={anchorRef} label={title} onClose={onClose}>
+    <Popover
+      anchorRef={anchorRef}
+      label={title}
+      onAnchorUnmount={() => setHasAnchor(false)}
+      onClose={onClose}
+    >
       {rows}
     </Popover>
   ) : (

@@ -8,7 +8,13 @@ import { getPopoverPosition } from './getPopoverPosition';
 import { ModalLayer, useEntranceProgress } from './ModalLayer';
 
 /** A card at the view in `anchorRef`, shown through showOverlay. `label` is for screen readers. */
-export function Popover({ anchorRef, label, onClose, children }) {
+export function Popover({
+  anchorRef,
+  label,
+  onAnchorUnmount,
+  onClose,
+  children,
+}) {
   const styles = useStyles();
   const insets = useContentInsets();
   const [layerSize, setLayerSize] = useState(null);
@@ -22,7 +28,7 @@ export function Popover({ anchorRef, label, onClose, children }) {
         setAnchor({ x, y, width, height }),
       );
     } else {
-      onClose();
+      onAnchorUnmount();
     }
   });
   // A rotation or the closing keyboard moves the anchor, or unmounts it.
