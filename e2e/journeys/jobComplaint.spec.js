@@ -164,7 +164,8 @@ test('on a phone, a complaint procedure is captured, corrected, translated and m
   await addCustomerPool(page);
   await addOwners(page);
   await translateToGerman(page);
-  await tapControl(page, 'Export');
+  // The long German title has moved Export into the menu.
+  await chooseFromMenu(page, t, 'editor.header.export');
   await downloadExport(page, 'Mail');
 
   const mailedNames = await page.evaluate(() =>
