@@ -1,7 +1,15 @@
 import { expect } from '@playwright/test';
 import { listSeedChanges } from '../../test/helpers/listSeedChanges';
 
+/** Leaving the page would abort the copy of the database to IndexedDB. */
+function waitForWrites(page) {
+  const isWriting = async () =>
+    (await window.preview?.getConnection())?.isWriting();
+  return expect.poll(() => page.evaluate(isWriting)).toBeFalsy();
+}
+
 export async function loadApp(page, query = '') {
+  await waitForWrites(page);
   await page.goto(`/${query}`);
   await page.waitForFunction(() => window.preview?.navigation.isReady());
 }

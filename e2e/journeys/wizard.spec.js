@@ -31,6 +31,13 @@ function startCounting(page) {
   });
 }
 
+function readSettingsText(page) {
+  return page.evaluate(async () => {
+    const connection = await window.preview.getConnection();
+    return JSON.stringify(await connection.query('SELECT * FROM settings', []));
+  });
+}
+
 test.beforeEach(async ({ page }) => {
   const diagrams = [{ type: 'bpmnCollaboration' }];
   await openApp(page, { bundles: [createTestBundle({ diagrams })] });
@@ -104,8 +111,7 @@ test('scrolls to the end of a long pasted list, and restores it after a restart'
   );
   await tapControl(page, 'Paste a list');
   await expect(getControl(page, 'Step 80, Task')).toBeInViewport();
-  // The draft is stored within 300 ms, and the preview then copies its database to IndexedDB.
-  await page.waitForTimeout(1000);
+  await expect.poll(() => readSettingsText(page)).toContain('Step 80');
 
   await loadApp(page);
   await openWizard(page);
