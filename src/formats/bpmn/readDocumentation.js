@@ -9,11 +9,12 @@ const HTML_PATTERN = /^<(?:html|p|div|span|ul|ol|h\d)[\s>]/i;
 
 function convertHtmlToText(html) {
   const text = html
-    .replace(/<(head|style|script)[\s>][^]*?(?:<\/\1>|$)/gi, '')
+    .replace(/<!--[^]*?(?:-->|$)/g, '')
+    .replace(/<(title|style|script)[\s>][^]*?(?:<\/\1\s*>|$)/gi, '')
     .replace(/\s+|&nbsp;/g, ' ')
     .replace(/<br\b[^<>]*>|<\/(?:p|div|li|tr|h\d)> ?/gi, '\n')
     .replace(/<\/t[dh]> ?(?=<t[dh])/gi, ' ')
-    .replace(/<[/!a-z][^<>]*>/gi, '');
+    .replace(/<[/!?a-z][^<>]*>/gi, '');
   return decodeHTML(text).trim();
 }
 

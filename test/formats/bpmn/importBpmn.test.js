@@ -117,6 +117,26 @@ describe('elements', () => {
       'Fish',
     ],
     [
+      'a head without an end tag',
+      '<![CDATA[<html><head><title>Menu</title><body><p>Fish</p></body></html>]]>',
+      'Fish',
+    ],
+    [
+      'white space in the end tag of a style sheet',
+      '<![CDATA[<div><style>p {}</style ><p>Fish</p></div>]]>',
+      'Fish',
+    ],
+    [
+      "Word's namespace instruction",
+      '<![CDATA[<p>Fish<?xml:namespace prefix = o /><o:p></o:p></p>]]>',
+      'Fish',
+    ],
+    [
+      'markup in a comment',
+      '<![CDATA[<p>Fish<!--[if gte mso 9]><xml>Normal</xml><![endif]--></p>]]>',
+      'Fish',
+    ],
+    [
       'a line break with attributes',
       '<![CDATA[<p>Fish<br class="x">Peas</p>]]>',
       'Fish\nPeas',
