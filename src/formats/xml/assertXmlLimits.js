@@ -77,8 +77,9 @@ function skipSection(units, index) {
   if (!section) {
     return index;
   }
-  const { terminator } = section;
-  let endIndex = index;
+  const { opener, terminator } = section;
+  // The terminator cannot overlap the opener, as it would in "<!-->".
+  let endIndex = index + opener.length + terminator.length - 2;
   do {
     endIndex = units.indexOf(GREATER_THAN, endIndex + 1);
   } while (

@@ -128,6 +128,7 @@ describe('refusals', () => {
     ['empty elements with ">" in an attribute and in text', '<b c=">"/>>'],
     ['elements with non-ASCII names', '<ü></ü>'],
     ['tags in comments', '<!-- <b> -->'],
+    ['tags in comments that start with ">"', '<!--> <b> -->'],
     ['tags in CDATA sections', '<![CDATA[<b>]]>'],
     ['processing instructions', '<?b c?>'],
   ])('does not count %s as nesting', (description, markup) => {
