@@ -28,7 +28,7 @@ export function hasRole(model, object, ...roles) {
 
 /** True for the nodes that edges order. Boundary objects are not among them. */
 export function isStepLike(model, object) {
-  return hasRole(model, object, ...FLOW_NODE_ROLES);
+  return FLOW_NODE_ROLES.includes(getObjectType(model, object).role);
 }
 
 export function isFlowEdge(model, edge) {

@@ -4,7 +4,7 @@ import { groupItems } from '../collections';
 import { listEdges } from '../model/queries';
 import { isBranch } from '../operations/edges/branches';
 import { hasRole } from '../operations/roles';
-import { getReadingGraph, isExit } from './getReadingGraph';
+import { getReadingGraph } from './getReadingGraph';
 
 /** A relation is listed at its source, unless that is only a note or data. */
 function getOwnerId(model, { sourceId, targetId }) {
@@ -33,7 +33,7 @@ function findOpenBlock(block) {
 export function buildOutline(model) {
   const graph = getReadingGraph(model);
   const relationsByOwnerId = groupItems(
-    listEdges(model).filter(edge => !isExit(model, edge)),
+    listEdges(model).filter(({ id }) => !graph.exitIds.has(id)),
     edge => getOwnerId(model, edge),
   );
   const arrivalsById = new Map();

@@ -26,7 +26,7 @@ export function getReadingScopeId(model, object) {
     : getScopeId(getModelNotation(model), model, object);
 }
 
-export function isExit(model, edge) {
+function isExit(model, edge) {
   const source = model.objects[edge.sourceId];
   const target = model.objects[edge.targetId];
   return (
@@ -114,6 +114,7 @@ function buildReadingGraph(model) {
   return {
     visibleIds: new Set(objects.map(({ id }) => id)),
     hasExits: exits.length > 0,
+    exitIds: new Set(exits.map(({ id }) => id)),
     loopEdgeIds,
     listExits,
     listEntries,

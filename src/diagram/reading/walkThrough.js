@@ -5,7 +5,7 @@
 // - pendingEdgeIds: the parallel branches that are still to be shown
 import { hasRole, listIncidentEdges } from '../operations/roles';
 import { listReadingOrder } from './buildOutline';
-import { getReadingGraph, isExit } from './getReadingGraph';
+import { getReadingGraph } from './getReadingGraph';
 import { createMove, listFlowMoves, listStartMoves } from './listFlowMoves';
 
 /** A flow is walked along its edges, so it cannot start at a lane or a note. */
@@ -43,7 +43,7 @@ function createListRoute(model) {
 /** The object, its relations with their notes and data, and the options that `moves` offer. */
 function listEmphasizedIds(model, object, moves) {
   const relations = listIncidentEdges(model, [object]).filter(
-    edge => !isExit(model, edge),
+    ({ id }) => !getReadingGraph(model).exitIds.has(id),
   );
   return [
     object.id,
