@@ -49,12 +49,19 @@ function buildTrie(names) {
 /** Returns whether `trie` holds the local name of the start tag from `index` to `endIndex`. */
 function hasLocalName(trie, units, index, endIndex) {
   let node = trie;
+  let isAfterPrefix = false;
   for (let i = index + 1; i < endIndex; i++) {
     const unit = units[i];
-    if (unit <= SPACE || unit === SLASH) {
+    if (unit === COLON) {
+      node = trie;
+      isAfterPrefix = true;
+    } else if (unit <= SPACE || unit === SLASH) {
+      break;
+    } else if (node) {
+      node = node.children[unit];
+    } else if (isAfterPrefix) {
       break;
     }
-    node = unit === COLON ? trie : node?.children[unit];
   }
   return node?.isTerminal === true;
 }
