@@ -39,10 +39,10 @@ function readPlainText(documentation) {
     : readText(documentation);
 }
 
-/** Returns all <documentation> of `element` as one plain text. */
-export function readDocumentation(element) {
+/** Returns all <documentation> of `element` as one plain text. `convertToText` reads each of them. */
+export function readDocumentation(element, convertToText = readPlainText) {
   return findChildren(element, 'documentation')
-    .map(readPlainText)
+    .map(convertToText)
     .filter(Boolean)
     .join('\n\n');
 }

@@ -2,7 +2,7 @@ import { getText } from '../../../diagram/model/localizedText';
 import { createXmlElement } from '../../xml/serializeXml';
 import { findChild } from '../../xml/xmlTree';
 import { removeChildren } from '../elements';
-import { readDocumentation } from '../readDocumentation';
+import { isDescriptionEdited } from './isDescriptionEdited';
 import { addExtensions, buildEntityExtensions } from './writeExtensions';
 
 // BPMN gives these edges no name, so their label is an extension in every language.
@@ -21,7 +21,7 @@ export function writeCommonFields(target, entity) {
   }
 
   const description = getText(entity.description, languageOrder);
-  if (description !== readDocumentation(element)) {
+  if (isDescriptionEdited(description, element)) {
     const attributes = {
       ...findChild(element, 'documentation')?.attributes,
       textFormat: 'text/plain',
