@@ -6,7 +6,7 @@ import { computeScene } from '../../../src/diagram/scene/computeScene';
 import { ImportError } from '../../../src/formats/ImportError';
 import { importFile } from '../../../src/formats/importFile';
 import { exportLaneway } from '../../../src/formats/laneway/exportLaneway';
-import { buildSvgElement } from '../../../src/formats/svg/serializeSvg';
+import { serializeSvg } from '../../../src/formats/svg/serializeSvg';
 import { i18n } from '../../../src/i18n';
 import { listModelDefects } from '../../helpers/listModelDefects';
 import { mutateBytes } from '../../helpers/mutateBytes';
@@ -197,7 +197,9 @@ test(
           defects: [],
         });
         getNotation(model.diagram.type).listWarnings(model);
-        buildSvgElement(await computeScene(model, ['en']));
+        expect(serializeSvg(await computeScene(model, ['en']))).toContain(
+          '</svg>',
+        );
         drawnCount++;
       }
     }
