@@ -6,7 +6,6 @@ import { buildDiagramPage } from '../../src/formats/pdf/buildDiagramPage';
 import { buildHandbook } from '../../src/formats/pdf/buildHandbook';
 import { serializeSvg } from '../../src/formats/svg/serializeSvg';
 import { exportXhtml } from '../../src/formats/xhtml/exportXhtml';
-import { parseXml } from '../../src/formats/xml/parseXml';
 import {
   getTextContent,
   listChildElements,
@@ -18,6 +17,7 @@ import {
   createTestModel,
 } from '../helpers/bundles';
 import { createMarkupBundle, MARKUP_LABELS } from '../helpers/markupBundle';
+import { parseXmlAtOnce } from './xml/parseXmlAtOnce';
 
 const OPTIONS = {
   languageOrder: ['en'],
@@ -33,7 +33,7 @@ function findElements(element, name) {
   );
 }
 
-const parseDocument = text => parseXml(utf8fromString(text));
+const parseDocument = text => parseXmlAtOnce(utf8fromString(text));
 const listTexts = (element, name) =>
   findElements(element, name).map(child => getTextContent(child).trim());
 

@@ -156,7 +156,7 @@ function reportUnshownFigures({
   }
 }
 
-/** Converts the root element of parseXml to the result of importFile. */
+/** Converts the root element of parseXmlInSteps to the result of importFile. */
 export function* importBpmn(root, { fileName, language }) {
   const source = yield* createSource(root, language);
   const plans = planDiagrams(source);

@@ -83,7 +83,7 @@ function formatLocation({ path, keys = [] }) {
   );
 }
 
-/** Converts the root element of parseXml to validated { folder, project } records. */
+/** Converts the root element of parseXmlInSteps to validated { folder, project } records. */
 export function* parseRecords(root) {
   const { version } = root.attributes;
   if (Number(version) > FORMAT_VERSION) {

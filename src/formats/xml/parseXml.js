@@ -1,6 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import { runStepsAtOnce } from '../../diagram/runSteps';
 import { ImportError } from '../ImportError';
 import { assertFileSize, MAX_NESTING_DEPTH } from '../limits';
 import { assertXmlLimits } from './assertXmlLimits';
@@ -107,8 +106,4 @@ export function* parseXmlInSteps(
   const nodes = parseNodes(text);
   yield;
   return buildTree(nodes);
-}
-
-export function parseXml(bytes, options) {
-  return runStepsAtOnce(parseXmlInSteps(bytes, options));
 }

@@ -1,4 +1,4 @@
-// Read access to the elements of parseXml and createXmlElement.
+// Read access to the elements of parseXmlInSteps and createXmlElement.
 
 export function isElement(node) {
   return typeof node !== 'string';

@@ -4,7 +4,7 @@ import { listEdges, listObjects } from '../../../src/diagram/model/queries';
 import { indexElements } from '../../../src/formats/bpmn/elements';
 import { exportBpmn } from '../../../src/formats/bpmn/exportBpmn';
 import { importFile } from '../../../src/formats/importFile';
-import { parseXml } from '../../../src/formats/xml/parseXml';
+import { parseXmlAtOnce } from '../xml/parseXmlAtOnce';
 
 export const encodeText = text => new Uint8Array(Buffer.from(text));
 
@@ -64,7 +64,7 @@ export function importXml(xml, options) {
 /** Exports `bundle`. `findElement(id)` gives the XML element with this id. */
 export async function exportXml(bundle, options) {
   const xml = await exportBpmn(bundle, { languageOrder: ['en'], ...options });
-  const root = parseXml(encodeText(xml));
+  const root = parseXmlAtOnce(encodeText(xml));
   const elementsById = indexElements([root]);
   return { xml, root, findElement: id => elementsById.get(id) };
 }

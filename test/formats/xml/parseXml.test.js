@@ -1,10 +1,10 @@
 import { MAX_FILE_BYTES } from '../../../src/formats/limits';
-import { parseXml } from '../../../src/formats/xml/parseXml';
 import { getTextContent } from '../../../src/formats/xml/xmlTree';
+import { parseXmlAtOnce } from './parseXmlAtOnce';
 
 const encodeText = (text, encoding) =>
   new Uint8Array(Buffer.from(text, encoding));
-const parseText = (text, options) => parseXml(encodeText(text), options);
+const parseText = (text, options) => parseXmlAtOnce(encodeText(text), options);
 const declareEncoding = encoding =>
   `<?xml version="1.0" encoding="${encoding}"?>`;
 const matchImportError = (name, values = expect.anything()) =>
@@ -33,7 +33,7 @@ describe('text', () => {
       ),
     ],
   ])('decodes %s', (description, bytes) => {
-    expect(getTextContent(parseXml(bytes))).toBe('Prüfung');
+    expect(getTextContent(parseXmlAtOnce(bytes))).toBe('Prüfung');
   });
 
   test('decodes the euro sign of windows-1252', () => {
@@ -41,7 +41,7 @@ describe('text', () => {
       `${declareEncoding('windows-1252')}<a>\x80</a>`,
       'latin1',
     );
-    expect(getTextContent(parseXml(bytes))).toBe('€');
+    expect(getTextContent(parseXmlAtOnce(bytes))).toBe('€');
   });
 
   test('decodes character references once', () => {
@@ -136,7 +136,7 @@ describe('refusals', () => {
   });
 
   test('refuses a file over the size limit', () => {
-    expect(() => parseXml(new Uint8Array(MAX_FILE_BYTES + 1))).toThrow(
+    expect(() => parseXmlAtOnce(new Uint8Array(MAX_FILE_BYTES + 1))).toThrow(
       matchImportError('tooLarge', { limit: 25 }),
     );
   });
@@ -165,7 +165,7 @@ describe.each([
   ['UTF-16BE', text => Buffer.from(`\ufeff${text}`, 'utf16le').swap16()],
 ])('limits in %s', (encoding, encodeDocument) => {
   const parseObjects = objectCount =>
-    parseXml(
+    parseXmlAtOnce(
       encodeDocument(`<a xmlns:p="urn:p">${'<p:b/>'.repeat(objectCount)}</a>`),
       { objectTagNames: ['b'] },
     );
@@ -182,8 +182,8 @@ describe.each([
 
   test('does not take characters that contain the bytes of "<t>" for tags', () => {
     const text = '\u743c\u3e3e\u3c74\u3e3e'.repeat(200);
-    expect(getTextContent(parseXml(encodeDocument(`<a>${text}</a>`)))).toBe(
-      text,
-    );
+    expect(
+      getTextContent(parseXmlAtOnce(encodeDocument(`<a>${text}</a>`))),
+    ).toBe(text);
   });
 });

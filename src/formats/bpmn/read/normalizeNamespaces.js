@@ -80,7 +80,7 @@ function listSignificantChildren({ namespace, localName, children }) {
 }
 
 /**
- * Converts the tree of parseXml to plain { name, attributes, children } elements in which BPMN is the
+ * Converts the tree of parseXmlInSteps to plain { name, attributes, children } elements in which BPMN is the
  * default namespace and a prefix means the same everywhere. Returns { definitions, namespaces };
  * `namespaces` maps each prefix that is not reserved to its URI.
  */
