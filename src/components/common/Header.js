@@ -154,6 +154,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   compactBar: { minHeight: 48 },
   brand: { paddingLeft: 12, paddingRight: 4 },
-  titles: { flex: 1, paddingLeft: 4 },
+  titles: { flex: 1, paddingLeft: 4, paddingVertical: 4 },
   trailing: { paddingHorizontal: 8 },
 }));
