@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { zipSync } from 'fflate';
 import { listObjects } from '../../../src/diagram/model/queries';
 import { getNotation } from '../../../src/diagram/notations/registry';
 import { computeScene } from '../../../src/diagram/scene/computeScene';
@@ -207,3 +208,20 @@ test(
   },
   RUN_COUNT * 200,
 );
+
+test(`refuses or reads each of ${RUN_COUNT} mutated zips`, () => {
+  const archive = zipSync(
+    { 'Shop.laneway': Buffer.from(VALID_FILE) },
+    { mtime: '2027-01-04T09:00:00' },
+  );
+
+  const results = Array.from({ length: RUN_COUNT }, (_, seed) =>
+    tryImport(mutateBytes(archive, seed)),
+  );
+
+  const models = results.flatMap(
+    ({ content }) => content?.bundles.flatMap(bundle => bundle.models) ?? [],
+  );
+  expect(results.some(({ message }) => message)).toBe(true);
+  expect(models.flatMap(listModelDefects)).toEqual([]);
+});

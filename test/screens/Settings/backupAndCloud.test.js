@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_LOGIN } from '../../../dev/fakes/cloudFileService';
 import {
   createFolder,
@@ -7,7 +7,9 @@ import {
 import { importFile } from '../../../src/formats/importFile';
 import { createTestBundle } from '../../helpers/bundles';
 import { CLOUD_LINK, createExportBundle } from '../../helpers/exportScreen';
+import { doubleTapButton } from '../../helpers/libraryControls';
 import {
+  findButton,
   openScreen,
   pressControl,
   renderApp,
@@ -101,6 +103,26 @@ describe('backup', () => {
         { project: { name: 'Hiring' } },
       ],
     });
+  });
+
+  test('saves one file for a double tap', async () => {
+    const { fileSystem } = (await openSettings(seed)).services;
+
+    await doubleTapButton('Back up all projects');
+    await screen.findByText('2 projects backed up to shared files');
+
+    expect(fileSystem.listPaths('/shared')).toHaveLength(1);
+  });
+
+  test('finishes after the user leaves Settings', async () => {
+    const { fileSystem } = (await openSettings(seed)).services;
+    const backButton = await findButton('Back');
+
+    fireEvent.press(await findButton('Back up all projects'));
+    fireEvent.press(backButton);
+    await screen.findByText('2 projects backed up to shared files');
+
+    expect(fileSystem.listPaths('/shared')).toHaveLength(1);
   });
 
   test('shares the file from its toast', async () => {
