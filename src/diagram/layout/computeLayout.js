@@ -13,9 +13,9 @@ const MAX_UNINTERRUPTED_ELEMENT_COUNTS = {
 };
 
 function* computeLayoutInSteps(graph) {
-  const layout = yield* graph.kind === 'flow'
-    ? computeFlowLayout(graph)
-    : computeStructureLayout(graph);
+  const computeEngineLayout =
+    graph.kind === 'flow' ? computeFlowLayout : computeStructureLayout;
+  const layout = yield* computeEngineLayout(graph);
   yield* clipEdgeEnds(graph, layout);
   return layout;
 }

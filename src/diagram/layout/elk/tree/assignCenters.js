@@ -48,9 +48,9 @@ export function addSlot(slots, parent, fields) {
 
 /** Sets the `centerY` of each of `slots`, whose first is the root. */
 export function* assignCenters(slots) {
-  const centers = (yield* slots.length > ELK_MAX_NODE_COUNT
-    ? stackSubtrees(slots)
-    : computeElkCenters(slots)).map(Math.round);
+  const computeCenters =
+    slots.length > ELK_MAX_NODE_COUNT ? stackSubtrees : computeElkCenters;
+  const centers = (yield* computeCenters(slots)).map(Math.round);
   for (const slot of slots) {
     slot.centerY = centers[slot.index];
   }
