@@ -10,13 +10,11 @@ const COMPUTATION_DIRECTORIES = [
   'node_modules/zod/v4',
 ];
 
-/** Omits iconLibrary.js, whose path data must not load at start-up. */
 function listFilePaths(relativeDirectory) {
   const directory = path.join(__dirname, relativeDirectory);
   return fs
     .readdirSync(directory, { recursive: true })
-    .map(relativePath => path.join(directory, relativePath))
-    .filter(filePath => path.basename(filePath) !== 'iconLibrary.js');
+    .map(relativePath => path.join(directory, relativePath));
 }
 
 const config = getDefaultConfig(__dirname);

@@ -1,6 +1,5 @@
 // Material Design Icons by Pictogrammers; see src/assets/licenses/MaterialDesignIcons-Apache-2.0.txt.
 import iconCategories from './iconCategories.json';
-import iconPaths from './iconPaths.generated.json';
 
 /**
  * [{ id, iconIds }]. A category's name is `icons.categories.<id>`. `icons.names.<iconId>` holds
@@ -10,5 +9,7 @@ export const ICON_CATEGORIES = iconCategories;
 
 /** Returns path data on a 24-unit grid, or null for an unknown `iconId`. */
 export function getIconPath(iconId) {
+  // Required here, so that start-up does not load the path data.
+  const iconPaths = require('./iconPaths.generated.json');
   return Object.hasOwn(iconPaths, iconId) ? iconPaths[iconId] : null;
 }
