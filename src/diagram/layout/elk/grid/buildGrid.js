@@ -1,5 +1,5 @@
 // On both axes, odd grid lines hold tiles or a group's border, and even ones are the gaps between them.
-import { groupItems } from '../../../collections';
+import { groupItems, splitIntoRows } from '../../../collections';
 import { computeElkLayout } from '../computeElkLayout';
 import { SIZE_KEYS } from '../coordinates';
 import { formatPadding } from '../runElk';
@@ -57,13 +57,6 @@ function* countColumns(cellCount, aspectRatio) {
   });
   const rowCount = new Set(children.map(child => child.y)).size;
   return Math.ceil(children.length / rowCount);
-}
-
-function splitIntoRows(items, columnCount) {
-  return Array.from(
-    { length: Math.ceil(items.length / columnCount) },
-    (_, index) => items.slice(index * columnCount, (index + 1) * columnCount),
-  );
 }
 
 function getMaxTileCount(sections) {
