@@ -4,13 +4,12 @@ const { findChromium } = require('./scripts/findChromium');
 
 module.exports = defineConfig({
   outputDir: `${PREVIEW_DIRECTORY}-test-results`,
-  // Timeouts only end a failing test, so they allow for a loaded machine.
-  timeout: 300000,
-  expect: { timeout: 60000 },
+  timeout: 180000,
+  expect: { timeout: 15000 },
   fullyParallel: true,
   reporter: 'list',
   use: {
-    actionTimeout: 60000,
+    actionTimeout: 15000,
     hasTouch: true,
     isMobile: true,
     locale: 'en-GB',

@@ -31,7 +31,7 @@ export async function getSettledBox(locator) {
     box = await locator.boundingBox();
     expect(box).not.toBeNull();
     expect(box).toEqual(previousBox);
-  }).toPass({ intervals: [120], timeout: 60000 });
+  }).toPass({ intervals: [120], timeout: 15000 });
   return box;
 }
 
