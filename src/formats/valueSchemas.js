@@ -2,9 +2,6 @@
 import { z } from 'zod';
 
 export const numberSchema = z.string().trim().min(1).pipe(z.coerce.number());
-export const languageSchema = z
-  .string()
-  .regex(/^[a-z]{2,3}(-[a-z\d]{1,8}){0,8}$/i);
 
 /** Reads the value of a custom attribute, by the `dataType` of its definition. */
 export const ATTRIBUTE_VALUE_SCHEMAS = {

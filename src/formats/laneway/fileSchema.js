@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { MAX_NAME_LENGTH, nameSchema } from '../../diagram/model/names';
 import { MAX_NESTING_DEPTH } from '../limits';
-import { dataTypeSchema, languageSchema, numberSchema } from '../valueSchemas';
+import { dataTypeSchema, numberSchema } from '../valueSchemas';
 
 export const ROOT_NAME = 'laneway';
 export const FORMAT_VERSION = 1;
@@ -43,6 +43,7 @@ const createKeyedListSchema = (schema, key) =>
 const idSchema = z.string().regex(/^[A-Za-z\d][\w-]*$/);
 const referenceSchema = idSchema.nullable().default(null);
 const tokenSchema = z.string().max(MAX_NAME_LENGTH);
+const languageSchema = z.string().regex(/^[a-z]{2,3}(-[a-z\d]{1,8}){0,8}$/i);
 const timestampFields = {
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),

@@ -3,16 +3,13 @@ import { z } from 'zod';
 import { mapValues } from '../../../diagram/collections';
 import { createAttributeDefinition } from '../../../diagram/model/entities';
 import { fitName } from '../../../diagram/model/names';
-import {
-  ATTRIBUTE_VALUE_SCHEMAS,
-  dataTypeSchema,
-  languageSchema,
-} from '../../valueSchemas';
+import { ATTRIBUTE_VALUE_SCHEMAS, dataTypeSchema } from '../../valueSchemas';
 import { findChild, findChildren, getTextContent } from '../../xml/xmlTree';
 import { normalizeText, readBoolean, readText } from '../elements';
 import { listElementNames } from '../elementTypes';
 import { describeSkipped } from './describeSkipped';
 
+const languageSchema = z.string().regex(/^[a-z]{2,3}(-[A-Za-z\d]{2,8})*$/);
 const definitionSchema = z.object({
   key: z.string(),
   objectType: z
