@@ -13,6 +13,14 @@ export function inflateRectangle({ x, y, width, height }, margin) {
   };
 }
 
+/** Returns 0 for a `point` inside the rectangle. */
+export function measureRectangleDistance(point, { x, y, width, height }) {
+  return Math.hypot(
+    Math.max(x - point.x, 0, point.x - x - width),
+    Math.max(y - point.y, 0, point.y - y - height),
+  );
+}
+
 /** Returns the smallest rectangle around `parts`: points or rectangles. Null entries are skipped. */
 export function getBoundingBox(parts) {
   let left = Infinity;

@@ -1,16 +1,9 @@
-import { inflateRectangle } from '../geometry';
+import { inflateRectangle, measureRectangleDistance } from '../geometry';
 import { getHeaderFrame, isNode, listSegments } from './itemGeometry';
 import { listItemsInArea } from './itemQueries';
 
 // Inside a container its border takes at most this share, so that free space remains at any zoom.
 const MAX_BORDER_RATIO = 0.12;
-
-function measureFrameDistance(point, { x, y, width, height }) {
-  return Math.hypot(
-    Math.max(x - point.x, 0, point.x - x - width),
-    Math.max(y - point.y, 0, point.y - y - height),
-  );
-}
 
 function measureSegmentDistance(point, { start, end, length }) {
   const deltaX = end.x - start.x;
@@ -33,7 +26,7 @@ function measureHit(point, frames, minSize) {
   return Math.min(
     ...frames
       .filter(frame => frame && isHit(frame))
-      .map(frame => measureFrameDistance(point, frame)),
+      .map(frame => measureRectangleDistance(point, frame)),
   );
 }
 
@@ -86,7 +79,7 @@ function isEmptyContainer({ measurement: { object, objectType, content } }) {
 
 /** From inside, a shared border belongs to the innermost container; from outside, to the outermost. */
 function findByBorderOrBody(containers, point, radius) {
-  const measureDistance = ({ frame }) => measureFrameDistance(point, frame);
+  const measureDistance = ({ frame }) => measureRectangleDistance(point, frame);
   const innermostFirst = [...containers].reverse();
   const enclosing = innermostFirst.filter(item => measureDistance(item) === 0);
   if (enclosing.length === 0) {
@@ -99,7 +92,7 @@ function findByBorderOrBody(containers, point, radius) {
       Math.min(width, height) * MAX_BORDER_RATIO,
     );
     const body = inflateRectangle(item.frame, -borderWidth);
-    return isEmptyContainer(item) || measureFrameDistance(point, body) > 0;
+    return isEmptyContainer(item) || measureRectangleDistance(point, body) > 0;
   });
 }
 

@@ -6,7 +6,7 @@ import {
 } from '../grid/nodeExtents';
 import { visitInBatches } from '../../../runSteps';
 
-export function createBounds(x, y, width, height, isTransposed) {
+function createBounds(x, y, width, height, isTransposed) {
   return isTransposed
     ? { x: y, y: x, width: height, height: width }
     : { x, y, width, height };

@@ -1,3 +1,5 @@
+import { getPointKey } from './gridLines';
+
 /* A heading is a direction on the grid. `sign` is its step along its axis. */
 
 export const RIGHT = { index: 0, isHorizontal: true, sign: 1 };
@@ -12,5 +14,5 @@ export function getBoundaryHeading(boundary) {
 
 /** Returns the key in `grid.sides` of the edge ends at one grid point and heading. */
 export function getSideKey(grid, x, y, heading) {
-  return (x * grid.yLines.length + y) * HEADINGS.length + heading.index;
+  return getPointKey(grid, x, y) * HEADINGS.length + heading.index;
 }
