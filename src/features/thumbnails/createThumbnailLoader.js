@@ -1,5 +1,5 @@
 import { getLanguageOrder } from '../../diagram/model/localizedText';
-import { createSceneUpdater } from '../../diagram/scene/createSceneUpdater';
+import { computeSceneInSlices } from '../../diagram/scene/computeSceneInSlices';
 import { selectProject } from '../library/librarySelectors';
 import { waitForTimeout } from '../../diagram/waitForTimeout';
 import { loadModel } from '../storage/storageThunks';
@@ -28,9 +28,7 @@ export function createThumbnailLoader({ dispatch, getState }, fileSystem) {
       selectProject(getState(), projectId),
     );
     const model = await dispatch(loadModel(id));
-    const { updateScene, abortUpdate } = createSceneUpdater();
-    signal.addEventListener('abort', abortUpdate);
-    const scene = !signal.aborted && (await updateScene(model, languageOrder));
+    const scene = await computeSceneInSlices(model, languageOrder, signal);
     if (!scene) {
       return null;
     }
