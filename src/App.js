@@ -19,14 +19,20 @@ import { createStore } from './store/createStore';
 /** Applies the language and appearance, then lets the launch screen go. */
 function Preferences({ uiLanguage, appearance, children }) {
   const { display, locale, splashScreen } = useServices();
-  const applyLanguage = useCallback(() => {
-    i18n.changeLanguage(
-      resolveInterfaceLanguage(uiLanguage, locale.getLanguageTags()),
-    );
-  }, [uiLanguage, locale]);
-  useLayoutEffect(applyLanguage, [applyLanguage]);
+  const resolveLanguage = useCallback(
+    () => resolveInterfaceLanguage(uiLanguage, locale.getLanguageTags()),
+    [uiLanguage, locale],
+  );
+  useLayoutEffect(() => {
+    i18n.changeLanguage(resolveLanguage());
+  }, [resolveLanguage]);
   // On Android the app keeps running while the user changes the system's language.
-  useAppStateChange(appState => appState === 'active' && applyLanguage());
+  // changeLanguage renders every text again, so it is skipped for the same language.
+  useAppStateChange(appState => {
+    if (appState === 'active' && resolveLanguage() !== i18n.language) {
+      i18n.changeLanguage(resolveLanguage());
+    }
+  });
   useLayoutEffect(() => {
     display.setAppearance(appearance);
   }, [appearance, display]);
