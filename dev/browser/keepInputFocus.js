@@ -28,7 +28,7 @@ function keepFocusOnReturn() {
     },
     { capture: true },
   );
-  HTMLInputElement.prototype.blur = function blur() {
+  HTMLInputElement.prototype.blur = function blurUnlessSubmitted() {
     if (pendingBlurCount > 0) {
       pendingBlurCount--;
     } else {

@@ -3,14 +3,14 @@ import { MAX_FILE_BYTES, MAX_OBJECT_COUNT } from '../limits';
 import { createFile, zipFiles } from '../packFiles';
 import { mapInSteps } from '../steps';
 import { exportLanewayInSteps } from './exportLaneway';
-import { getShare, splitBundles } from './splitBundles';
+import { getPartElements, splitBundles } from './splitBundles';
 
 const EXTENSION = 'laneway';
 
 function countObjects(bundles) {
   return bundles
     .flatMap(bundle => bundle.models)
-    .reduce((count, model) => count + getShare(model).objects.length, 0);
+    .reduce((count, model) => count + getPartElements(model).objects.length, 0);
 }
 
 /** Returns the bytes of each part. Only a part with a single object or edge can exceed MAX_FILE_BYTES. */

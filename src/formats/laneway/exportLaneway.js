@@ -9,7 +9,7 @@ import {
 } from '../xml/serializeXml';
 import { escapeText } from './escapeText';
 import { FORMAT_VERSION, JSON_ELEMENT_NAMES, ROOT_NAME } from './fileSchema';
-import { getShare } from './splitBundles';
+import { getPartElements } from './splitBundles';
 
 /** Escapes `attributes` in place. */
 function buildElement(name, attributes, children) {
@@ -98,7 +98,7 @@ function* buildDiagram(model, projectIds) {
     objects: assignFileIds(listObjects(model), 'o'),
     edges: assignFileIds(listEdges(model), 'e'),
   };
-  const { objects, edges } = getShare(model);
+  const { objects, edges } = getPartElements(model);
   return buildElement(
     'diagram',
     {

@@ -1,10 +1,13 @@
 // A bundle that is split has `allModels`, and `isContinuation` in each part but the first.
-// A model that is split has `share`: the { objects, edges } of that part.
+// A model that is split has `partElements`: the { objects, edges } of that part.
 import { listEdges, listObjects } from '../../diagram/model/queries';
 
-export function getShare(model) {
+export function getPartElements(model) {
   return (
-    model.share ?? { objects: listObjects(model), edges: listEdges(model) }
+    model.partElements ?? {
+      objects: listObjects(model),
+      edges: listEdges(model),
+    }
   );
 }
 
@@ -15,7 +18,7 @@ function splitInHalf(items) {
 
 /** Only the first half keeps the diagram's `sourceData`. */
 function splitModel(model) {
-  const { objects, edges } = getShare(model);
+  const { objects, edges } = getPartElements(model);
   if (objects.length + edges.length <= 1) {
     return [];
   }
@@ -24,7 +27,10 @@ function splitModel(model) {
     edges: elements.filter(element => element.edgeType),
   }));
   const diagram = { ...model.diagram, sourceData: null };
-  return [[{ ...model, share: first }], [{ ...model, diagram, share: second }]];
+  return [
+    [{ ...model, partElements: first }],
+    [{ ...model, diagram, partElements: second }],
+  ];
 }
 
 function splitBundle(bundle) {

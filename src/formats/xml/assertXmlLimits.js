@@ -50,8 +50,8 @@ function buildTrie(names) {
 function hasLocalName(trie, units, index, endIndex) {
   let node = trie;
   let isAfterPrefix = false;
-  for (let i = index + 1; i < endIndex; i++) {
-    const unit = units[i];
+  for (let unitIndex = index + 1; unitIndex < endIndex; unitIndex++) {
+    const unit = units[unitIndex];
     if (unit === COLON) {
       node = trie;
       isAfterPrefix = true;
